@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import type { ServerConfig } from './config';
 import type { ServerDependencies } from './context';
+import { purgePeriodically } from './purge/purge';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
@@ -16,7 +17,7 @@ export async function serve(
   config: ServerConfig,
   dependencies: ServerDependencies,
 ): Promise<void> {
-  const { logger } = dependencies;
+  const { database, logger } = dependencies;
   await mkdir(config.mediaDirectory, { recursive: true });
   const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 
@@ -26,11 +27,15 @@ export async function serve(
   const { address, port } = server.address() as AddressInfo;
   logger.info({ host: address, port }, 'Listening');
 
+  const purgeController = new AbortController();
+  const purgeLoop = purgePeriodically({ config, database }, logger, purgeController.signal);
+
   await shutdownSignal;
   logger.info('Shutting down');
+  purgeController.abort();
   server.close();
   // close() leaves open the keep-alive connections that become idle after it.
   setInterval(() => server.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS).unref();
   setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
-  await once(server, 'close');
+  await Promise.all([once(server, 'close'), purgeLoop]);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ApiError } from '../http/errors';
 import { defineRoute } from '../http/route';
+import { deleteAccount } from './deleteAccount';
 import { accountSchema, emailSchema, signInResultSchema } from './schemas';
 import { deleteSession } from './sessions';
 import { sendSignInCode, signIn } from './signIn';
@@ -51,5 +52,13 @@ export const authRoutes = [
     access: 'signedIn',
     response: accountSchema,
     handle: async ({ session }) => ({ id: session.accountId, email: session.email }),
+  }),
+  defineRoute({
+    operationId: 'deleteAccount',
+    summary: "Delete the caller's account, and hand each shared workspace to another member",
+    method: 'delete',
+    path: '/account',
+    access: 'signedIn',
+    handle: ({ context, session }) => deleteAccount(context, session.accountId),
   }),
 ];

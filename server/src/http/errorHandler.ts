@@ -27,7 +27,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, _next) => {
     const { code, message, headers } = convertToApiError(error);
     const status = ERROR_STATUSES[code];
-    if (status >= 500 && !(error instanceof ApiError)) logger.error({ error }, 'Request failed');
+    if (status >= 500) logger.error({ error }, 'Request failed');
     response.status(status).set(headers).json({ code, message });
   };
 }
