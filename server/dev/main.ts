@@ -11,10 +11,12 @@ import { migrateDatabase } from '../src/db/migrator';
 import { createRouter } from '../src/http/createRouter';
 import { createErrorHandler } from '../src/http/errorHandler';
 import { createLogger } from '../src/logger';
+import { createMapServices } from '../src/mapServices';
 import { serve } from '../src/serve';
 import { loadDevConfig } from './devConfig';
 import { createDevRoutes } from './devRoutes';
 import { FakeMailer } from './FakeMailer';
+import { FAKE_MAP_SERVICES } from './fakeMapServices';
 import { createLocalDatabase } from './localDatabase';
 import { createTemporaryStorage, type ServerStorage } from './temporaryStorage';
 
@@ -45,6 +47,7 @@ async function runServer(config: ServerConfig, database: Database): Promise<void
     database,
     logger: createLogger(config.logLevel),
     mailer,
+    ...(config.mapDataDirectory ? createMapServices(database, config) : FAKE_MAP_SERVICES),
   };
   await serve(createDevApp(config, dependencies), config, dependencies);
 }

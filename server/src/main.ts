@@ -6,6 +6,7 @@ import type { ServerDependencies } from './context';
 import { withDatabase, type Database } from './db/database';
 import { listPendingMigrations } from './db/migrator';
 import { createLogger } from './logger';
+import { createMapServices } from './mapServices';
 import { serve } from './serve';
 
 async function verifyDatabase(database: Database): Promise<void> {
@@ -25,6 +26,7 @@ runCommand(async () => {
       database,
       logger: createLogger(config.logLevel),
       mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+      ...createMapServices(database, config),
     };
     await serve(createApp(config, dependencies), config, dependencies);
   });

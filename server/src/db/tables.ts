@@ -3,6 +3,7 @@ import type { PlanId } from '../../../common/plans';
 import type { PhotoMimeType } from '../../../common/records/enums';
 import type { TimestampedFields } from '../../../common/records/merge';
 import type { RecordType } from '../../../common/records/types';
+import type { Place } from '../places/types';
 
 /** The schema that the migrations create. Queries use camelCase; PostgreSQL has snake_case. */
 export interface Tables {
@@ -70,6 +71,15 @@ export interface Tables {
     mimeType: PhotoMimeType;
     byteCount: number;
     uploadedAt: Date;
+  };
+  mapImports: {
+    id: string;
+    importedAt: Generated<Date>;
+  };
+  places: Place & {
+    /** The place's normalised names, each between two spaces. */
+    searchText: string;
+    grams: string[];
   };
   rateLimits: {
     key: string;

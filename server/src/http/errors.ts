@@ -22,10 +22,14 @@ export const ERROR_STATUSES = {
   invalidActivationCode: 422,
   planMismatch: 422,
   invalidInviteCode: 422,
+  noRoadNearby: 422,
+  noRoute: 422,
+  routeTooLong: 422,
   rateLimited: 429,
   internalError: 500,
   databaseUnavailable: 503,
   mailUnavailable: 503,
+  mapDataUnavailable: 503,
   mediaStorageFull: 507,
 } as const;
 

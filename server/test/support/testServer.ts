@@ -11,6 +11,7 @@ import { loadConfig } from '../../src/config';
 import { createDatabase } from '../../src/db/database';
 import { migrateDatabase } from '../../src/db/migrator';
 import { createLogger } from '../../src/logger';
+import { createMapServices } from '../../src/mapServices';
 
 export function generateEmail() {
   return `${randomUUID()}@example.test`;
@@ -49,6 +50,7 @@ export async function startTestServer(overrides = {}) {
       database,
       logger,
       mailer,
+      ...createMapServices(database, config),
       ...overrides.dependencies,
       ...copyOverrides.dependencies,
     };
