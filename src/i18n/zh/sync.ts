@@ -1,0 +1,3 @@
+import { syncErrors } from './syncErrors';
+
+export const sync = { errors: syncErrors };

@@ -1,0 +1,34 @@
+import type { AxiosInstance } from 'axios';
+import pLimit, { type LimitFunction } from 'p-limit';
+
+import type { DeviceAdapters } from '../device/types';
+import { createApiClient, type SessionHooks } from '../services/api/client';
+import { RecordStorage } from '../services/storage/RecordStorage';
+
+/** What every thunk receives as its third argument. */
+export interface StoreServices {
+  adapters: DeviceAdapters;
+  apiClient: AxiosInstance;
+  recordStorage: RecordStorage;
+  /** Runs read-modify-write tasks on storage one at a time. A task must not enqueue another. */
+  enqueueWrite: LimitFunction;
+  /** Runs sync runs, and workspace changes that must not overlap one, one at a time. */
+  enqueueSync: LimitFunction;
+  /** The device's clock, in milliseconds since the epoch. */
+  getTime: () => number;
+}
+
+export function createStoreServices(
+  adapters: DeviceAdapters,
+  sessionHooks: SessionHooks,
+  getTime: () => number,
+): StoreServices {
+  return {
+    adapters,
+    apiClient: createApiClient(adapters.api, sessionHooks),
+    recordStorage: new RecordStorage(adapters.storage),
+    enqueueWrite: pLimit(1),
+    enqueueSync: pLimit(1),
+    getTime,
+  };
+}
