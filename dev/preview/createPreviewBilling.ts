@@ -1,0 +1,1 @@
+export { createFakeBilling as createPreviewBilling } from '../FakeBilling';

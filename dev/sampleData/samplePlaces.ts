@@ -1,0 +1,73 @@
+import type { CommunityValues, DestinationValues } from '../../common/records/types';
+
+// The compounds, their positions and their figures are illustrative.
+export const SAMPLE_COMMUNITIES = {
+  xixi: {
+    name: '西溪云庐',
+    district: '西湖区',
+    street: '文二西路',
+    lat: 30.2865,
+    lng: 120.0712,
+    metroStation: '蒋村',
+    metroLine: '5号线',
+    metroDistanceM: 420,
+    buildYear: 2014,
+  },
+  cuiyuan: {
+    name: '翠苑四区',
+    district: '西湖区',
+    street: '翠柏路',
+    lat: 30.2921,
+    lng: 120.1216,
+    metroStation: '翠柏路',
+    metroLine: '10号线',
+    metroDistanceM: 280,
+    schoolDistrict: '翠苑第一小学',
+    schoolRating: 4,
+    buildYear: 1996,
+  },
+  jiangnan: {
+    name: '江南铭座',
+    district: '滨江区',
+    street: '江南大道',
+    lat: 30.2012,
+    lng: 120.1985,
+    metroStation: '江汉路',
+    metroLine: '6号线',
+    metroDistanceM: 1100,
+    schoolDistrict: '江南实验学校',
+    schoolRating: 5,
+    buildYear: 2011,
+  },
+  gudang: {
+    name: '古荡新村',
+    district: '西湖区',
+    street: '天目山路',
+    lat: 30.2752,
+    lng: 120.1134,
+    metroStation: '古荡',
+    metroLine: '3号线',
+    metroDistanceM: 350,
+    schoolDistrict: '行知小学',
+    schoolRating: 3,
+    buildYear: 1988,
+  },
+  vanke: {
+    name: '万科城市花园',
+    district: '余杭区',
+    street: '良睦路',
+    lat: 30.2793,
+    lng: 120.0089,
+    metroStation: '良睦路',
+    metroLine: '5号线',
+    metroDistanceM: 760,
+    schoolRating: 3,
+    buildYear: 2019,
+  },
+  yunhe: { name: '运河宸园二期（拱宸桥西历史街区）', district: '拱墅区', buildYear: 2016 },
+} satisfies Record<string, CommunityValues>;
+
+export const SAMPLE_DESTINATIONS = {
+  office: { name: '我的公司', lat: 30.2802, lng: 120.0238 },
+  partnerOffice: { name: '她的公司', lat: 30.1886, lng: 120.1902 },
+} satisfies Record<string, DestinationValues>;

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useAccountMonitor } from '../../hooks/useAccountMonitor';
+import { useDevice } from '../../hooks/useDevice';
+import { useRouteComputation } from '../../hooks/useRouteComputation';
+import { useSyncScheduler } from '../../hooks/useSyncScheduler';
+import { connectivityChanged } from '../../store/connectivitySlice';
+
+/** Runs the work that belongs to no screen, for as long as the notebook is open. */
+export function BackgroundTasks(): null {
+  const dispatch = useAppDispatch();
+  const { connectivity } = useDevice();
+  useEffect(
+    () => connectivity.subscribe(isOnline => dispatch(connectivityChanged(isOnline))),
+    [connectivity, dispatch],
+  );
+  useAccountMonitor();
+  useSyncScheduler();
+  useRouteComputation();
+  return null;
+}

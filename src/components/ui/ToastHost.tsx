@@ -1,0 +1,91 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { colors, radii, spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+interface ToastContent {
+  message: string;
+  tone?: 'success' | 'info' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+const TONES = {
+  success: { Icon: CircleCheck, color: colors.success },
+  info: { Icon: Info, color: colors.secondaryText },
+  error: { Icon: CircleAlert, color: colors.danger },
+};
+
+/** Clears the floating tab bar and a footer. */
+const BOTTOM_CLEARANCE = 84;
+
+export function showToast(content: ToastContent): void {
+  const visibilityTime = content.action || content.tone === 'error' ? 6_000 : 2_500;
+  Toast.show({ type: 'message', position: 'bottom', visibilityTime, props: content });
+  AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+function renderToast({
+  props,
+  isVisible,
+  hide,
+}: ToastConfigParams<ToastContent>): ReactElement | null {
+  if (!isVisible) return null;
+  const { message, tone = 'success', action } = props;
+  const { Icon, color } = TONES[tone];
+  return (
+    <View role="status" style={styles.toast}>
+      <Icon size={18} color={color} />
+      <AppText variant="label" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          label={action.label}
+          variant="text"
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { message: renderToast };
+
+/** Mounted at the root and in each native modal, which would otherwise cover the toast. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: '90%',
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderRadius: radii.button,
+    borderColor: colors.strongBorder,
+    backgroundColor: colors.track,
+    boxShadow: `0 6px 20px ${colors.scrim}`,
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.gap },
+});

@@ -1,0 +1,72 @@
+export const common = {
+  appName: 'Zhuxing',
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  confirm: 'OK',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  more: 'More',
+  reset: 'Reset',
+  retry: 'Retry',
+  save: 'Save',
+  saved: 'Saved',
+  undo: 'Undo',
+  loading: 'Loading…',
+  yes: 'Yes',
+  no: 'No',
+  notSet: 'Not set',
+  noData: 'no data',
+  openSettings: 'Open system settings',
+  mode: 'Mode',
+  loadFailed: 'Could not open your notebook',
+  crashTitle: 'This screen stopped working',
+  crashMessage: 'Your records are safe. Try again, or export a copy first.',
+  settings: 'Settings',
+  score: 'Score',
+  scoreValue: 'Score {{score}}',
+};
+
+export const modes = { buy: 'Buy', rent: 'Rent', car: 'Car' };
+
+export const errors = {
+  unknown: 'Something went wrong. Please try again.',
+  storageRead: 'This phone’s storage could not be read. Your records have not been changed.',
+  storageWrite: 'Could not save. Check this phone’s free space and try again.',
+  invalidRecord: 'Not saved, because a value is not valid. Check it and try again.',
+  recordPurged: 'This record has been permanently deleted.',
+  readOnlyWorkspace: 'This workspace is now read-only. You can still view and export it.',
+  listingLimit: 'A workspace holds up to {{limits.listingsPerWorkspace}} listings.',
+  destinationLimit: 'You can add up to {{limits.destinationsPerWorkspace}} destinations.',
+};
+
+export const issues = {
+  required: 'Required',
+  invalidValue: 'Check the format',
+  notInteger: 'Enter a whole number',
+  notPositive: 'Must be greater than 0',
+  unknownField: 'Not recognised',
+  floorAboveTotal: 'Floor cannot be above total floors',
+  discountNotBelowGuidePrice: 'Discount must be less than the guide price',
+  outOfRange: 'Must be between {{min}} and {{max}}',
+  tooLong: 'Longer than the limit of {{max}}',
+};
+
+export const units = {
+  yuan: 'CNY',
+  tenThousandYuan: '× 10,000 CNY',
+  yuanPerMonth: 'CNY/mo',
+  squareMetres: 'm²',
+  metres: 'm',
+  kilometres: 'km',
+  minutes: 'min',
+  seconds: 's',
+  kilowatts: 'kW',
+  years: 'years',
+  months: 'months',
+  floors: 'floors',
+  percent: '%',
+};

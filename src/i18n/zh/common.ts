@@ -1,0 +1,72 @@
+export const common = {
+  appName: '住行记',
+  add: '添加',
+  back: '返回',
+  cancel: '取消',
+  clear: '清除',
+  close: '关闭',
+  confirm: '确定',
+  delete: '删除',
+  done: '完成',
+  edit: '编辑',
+  more: '更多',
+  reset: '重置',
+  retry: '重试',
+  save: '保存',
+  saved: '已保存',
+  undo: '撤销',
+  loading: '正在加载…',
+  yes: '是',
+  no: '否',
+  notSet: '未填写',
+  noData: '无数据',
+  openSettings: '前往系统设置',
+  mode: '类别',
+  loadFailed: '没能打开你的记录',
+  crashTitle: '页面出错了',
+  crashMessage: '你的记录都还在。可以重试，也可以先导出一份备份。',
+  settings: '设置',
+  score: '评分',
+  scoreValue: '评分 {{score}}',
+};
+
+export const modes = { buy: '买房', rent: '租房', car: '选车' };
+
+export const errors = {
+  unknown: '出了点问题，请重试',
+  storageRead: '读取手机存储失败，你的记录没有被改动',
+  storageWrite: '没能保存，请检查手机存储空间后重试',
+  invalidRecord: '内容有误，没有保存，请检查后重试',
+  recordPurged: '这条记录已被彻底删除',
+  readOnlyWorkspace: '这个工作区已变为只读，仍可查看和导出',
+  listingLimit: '一个工作区最多保存 {{limits.listingsPerWorkspace}} 条记录',
+  destinationLimit: '最多添加 {{limits.destinationsPerWorkspace}} 个通勤目的地',
+};
+
+export const issues = {
+  required: '请填写此项',
+  invalidValue: '格式不正确',
+  notInteger: '请填写整数',
+  notPositive: '需大于 0',
+  unknownField: '无法识别此项',
+  floorAboveTotal: '所在楼层不能高于总楼层',
+  discountNotBelowGuidePrice: '优惠需小于指导价',
+  outOfRange: '需在 {{min}} 到 {{max}} 之间',
+  tooLong: '超出长度上限 {{max}}',
+};
+
+export const units = {
+  yuan: '元',
+  tenThousandYuan: '万元',
+  yuanPerMonth: '元/月',
+  squareMetres: '㎡',
+  metres: '米',
+  kilometres: '公里',
+  minutes: '分钟',
+  seconds: '秒',
+  kilowatts: 'kW',
+  years: '年',
+  months: '个月',
+  floors: '层',
+  percent: '%',
+};
