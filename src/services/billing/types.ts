@@ -1,14 +1,13 @@
 import type { AxiosInstance } from 'axios';
 
-export type PlanId = 'monthly' | 'yearly';
+import type { PlanId } from '../../../common/plans';
+import type { ApiSchemas } from '../api/types';
 
-export interface Entitlement {
-  isPro: boolean;
-  expiresAt: string | null;
-}
+export type Entitlement = ApiSchemas['Entitlement'];
 
 export interface Billing {
   getEntitlement(): Promise<Entitlement>;
+  /** Resolves to the entitlement afterwards, which is unchanged if the user cancels. */
   purchase(planId: PlanId): Promise<Entitlement>;
   restore(): Promise<Entitlement>;
 }
