@@ -2,6 +2,7 @@ import { authRoutes } from './auth/routes';
 import { entitlementRoutes } from './entitlements/routes';
 import { healthRoutes } from './health/routes';
 import type { Route } from './http/route';
+import { importRoutes } from './import/routes';
 import { placeRoutes } from './places/routes';
 import { routingRoutes } from './routing/routes';
 import { mediaRoutes } from './media/routes';
@@ -17,4 +18,5 @@ export const ROUTES: readonly Route[] = [
   ...mediaRoutes,
   ...placeRoutes,
   ...routingRoutes,
+  ...importRoutes,
 ];

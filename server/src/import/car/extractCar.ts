@@ -1,0 +1,52 @@
+import type { Findings, ImportKey } from '../fields';
+import { hasMatch, maskSpans } from '../text/findings';
+import { regex } from '../text/patterns';
+import { extractColour } from './colour';
+import { extractDealer } from './dealer';
+import { extractLoan } from './loan';
+import { extractModel } from './model';
+import { extractCarPrices } from './prices';
+import { extractPerformance, extractPowerType, extractUsage } from './specs';
+import { extractTrim } from './trim';
+
+const CAR_TRADE_TERM = regex`裸车|落地|指导价|购置税|上牌|4s店|提车|车型|表显|车况|msrp|mileage`;
+const OFFER_KEYS: ImportKey[] = ['salePrice', 'guidePrice', 'discount'];
+const DETAIL_KEYS: ImportKey[] = [
+  'modelYear',
+  'trim',
+  'mileageKm',
+  'powerKw',
+  'rangeKm',
+  'insurance',
+];
+
+/** A brand alone is no listing, because 小米 also makes phones and 大众 also means the public. */
+function isCarListing(text: string, findings: Findings): boolean {
+  const hasAny = (keys: ImportKey[]): boolean => keys.some(key => findings[key]);
+  const hasTradeTerm = hasMatch(text, CAR_TRADE_TERM);
+  if (findings.series) return hasAny(OFFER_KEYS) || hasAny(DETAIL_KEYS) || hasTradeTerm;
+  return hasAny(OFFER_KEYS) && (hasTradeTerm || (hasAny(['brand']) && hasAny(DETAIL_KEYS)));
+}
+
+export function extractCar(text: string): Findings {
+  const model = extractModel(text);
+  const { brand, series, modelYear } = model;
+  const { trim } = extractTrim(text, model);
+  // The figures in a name, such as 坦克300 or 530Li, are neither prices nor distances.
+  const textWithoutName = maskSpans(text, [series, trim]);
+  const usage = extractUsage(textWithoutName);
+  const findings = {
+    brand,
+    series,
+    modelYear,
+    trim,
+    ...usage,
+    ...extractCarPrices(textWithoutName, usage.isUsed !== undefined),
+    ...extractPowerType(text),
+    ...extractPerformance(textWithoutName),
+    ...extractColour(textWithoutName),
+    ...extractDealer(text),
+    ...extractLoan(textWithoutName),
+  };
+  return isCarListing(text, findings) ? findings : {};
+}

@@ -1,0 +1,104 @@
+import { scaleNumber } from '../../../../common/parsers/number';
+import type { Findings } from '../fields';
+import { createAmountFinder, selectAmounts, type Amount } from '../text/amounts';
+import {
+  createWordTable,
+  findFirst,
+  getTextAfter,
+  hasMatch,
+  withValue,
+  type Finding,
+} from '../text/findings';
+import { anyOf, regex } from '../text/patterns';
+
+const CAR_PRICE_RANGE = { min: 8_000, max: 20_000_000 };
+const DISCOUNT_RANGE = { min: 500, max: 1_000_000 };
+const INSURANCE_RANGE = { min: 1_500, max: 80_000 };
+const PLATE_FEE_RANGE = { min: 50, max: 20_000 };
+
+const LABELS = createWordTable({
+  guide:
+    '指导价 指导 厂商指导价 官方指导价 官方价 官价 官方售价 建议零售价 厂价 官网价 msrp list_price guide_price sticker_price rrp',
+  final: `
+    现价 现售 现在 现 现报价 最终裸车 优惠后 优惠完 优惠之后 优惠下来 做到 谈到 给到 砍到 降到 降至 成交价 成交 开票价 开票 发票价
+    our_price now after_discount
+  `,
+  sale: `
+    裸车 裸车价 净车价 车价 车款 售价 报价 车主报价 一口价 卖价 标价 要价 特价 秒杀价 活动价 会员价 购入价 转让价 卖 售 出
+    price asking sale_price selling_for offer offered
+  `,
+  unspecified: '价格 总价',
+  original: '原价 新车价',
+  discount: '优惠 现金优惠 直降 立减 让利 让 减 少 便宜 降 降了 降幅 折扣 discount off',
+  insurance: '保险 保费 全险 车险 首保险 insurance',
+  plateFee: '上牌 上牌费 上户 牌照 牌照费 挂牌费 代上牌 registration plate plates',
+  other: `
+    落地 落地价 上路 到手 包牌 全款 合计 总计 总共 一共 共计 总花费 办完 下来 购置税 购车税 税 稅 税费 车船税 交强险 商业险 商业保险 三者 车损
+    首付 首期 月供 贷 贷款 尾款 利息 息 分期 手续费 服务费 金融 出库 杂费 装潢 装饰 精品 加装 选装 保养 延保 双保 套餐 礼包 油卡 车衣 贴膜 膜
+    定金 订金 意向金 押金 补贴 补 国补 省补 厂补 置换 置换优惠 置换价 报废 返 送 价值 抵 预算 工资 花 花了 油费 已降 已降价 省 比新车 比新车便宜 含税价
+    续保 第二年保险 车商 收车 只给 估价 当年 当时买 买的时候 拍牌 牌价
+    on-road on_the_road drive-away tax deposit down down_payment monthly loan subsidy trade-in total new
+  `,
+});
+const findAmounts = createAmountFinder(LABELS);
+type CarAmount = Amount<ReturnType<typeof LABELS.getValue>>;
+
+/** `税保险上牌3.8` and `装潢+上牌8000` give one figure for several items. */
+const LISTED_ITEM = regex`${anyOf('税 保险 装潢 装饰 精品 杂费 上牌 服务费 出库 裸车')}费?[+加和与、及]?$`;
+const ADDED_ITEM = regex`^(?:费|价)?[+加和与、及]?${anyOf('购置税 税 保险 装潢 装饰 精品 杂费 上牌 服务费 出库')}`;
+const CONDITIONAL_LEAD_IN = regex`${anyOf('置换 报废 保险 贷款 金融 增购 老客户 大客户 比')}[^，,。\s\d]{0,6}$`;
+const RATE_SUFFIX = regex`^ ?(?:/|per |a )(?:月|mo)`;
+const FREE_PLATE = regex`(?:上牌|上户)费?[ :]{0,2}(?:免费|免了|全免|赠送|0(?![\d.]))|(?:免费?|包|送)上牌|free registration`;
+const PLATE_SERVICE = regex`(?<=(?:牌照|上牌)[^。\n\d]{0,12}代办[^。\n\d]{0,8})\d{3,4}(?![\d年])`;
+
+function isSingleItem(text: string, { role, labelStart, start }: CarAmount): boolean {
+  if (labelStart === undefined) return true;
+  const before = text.slice(Math.max(0, labelStart - 10), labelStart);
+  if (role === 'discount') return !hasMatch(before, CONDITIONAL_LEAD_IN);
+  if (role !== 'insurance' && role !== 'plateFee') return true;
+  return !hasMatch(before, LISTED_ITEM) && !hasMatch(text.slice(labelStart + 2, start), ADDED_ITEM);
+}
+
+function findSalePrice(amounts: CarAmount[], isUsed: boolean): Finding<number> | undefined {
+  const amountsWithUnit = amounts.filter(amount => amount.hasUnit);
+  return (
+    selectAmounts(amounts, 'final', CAR_PRICE_RANGE).at(-1) ??
+    selectAmounts(amounts, 'sale', CAR_PRICE_RANGE).at(0) ??
+    selectAmounts(amounts, 'unspecified', CAR_PRICE_RANGE).at(0) ??
+    // A used car's advertisement has one price, and often no label for it.
+    (isUsed ? selectAmounts(amountsWithUnit, undefined, CAR_PRICE_RANGE).at(0) : undefined)
+  );
+}
+
+export function extractCarPrices(text: string, isUsed: boolean): Findings {
+  const amounts = findAmounts(text).filter(
+    amount => isSingleItem(text, amount) && !hasMatch(getTextAfter(text, amount, 8), RATE_SUFFIX),
+  );
+  const guidePrice =
+    selectAmounts(amounts, 'guide', CAR_PRICE_RANGE).at(0) ??
+    (isUsed ? undefined : selectAmounts(amounts, 'original', CAR_PRICE_RANGE).at(0));
+  // `优惠7万，砍到7.6` haggles over the discount, and no new car sells for a third of its guide price.
+  const minSalePrice = isUsed ? 0 : (guidePrice?.value ?? 0) / 3;
+  const saleAmounts = amounts.filter(
+    ({ value }) => value >= minSalePrice || scaleNumber(value, 10_000) >= minSalePrice,
+  );
+  const salePrice = findSalePrice(saleAmounts, isUsed);
+  const priceDifference = guidePrice && salePrice && guidePrice.value - salePrice.value;
+  const statedDiscount = isUsed
+    ? undefined
+    : selectAmounts(amounts, 'discount', DISCOUNT_RANGE).at(0);
+  return {
+    guidePrice,
+    salePrice,
+    discount:
+      priceDifference && priceDifference > 0 && priceDifference !== statedDiscount?.value
+        ? withValue(salePrice, priceDifference)
+        : statedDiscount,
+    insurance: selectAmounts(amounts, 'insurance', INSURANCE_RANGE).at(0),
+    plateFee: isUsed
+      ? undefined
+      : (selectAmounts(amounts, 'plateFee', PLATE_FEE_RANGE).at(0) ??
+        findFirst(text, [FREE_PLATE], () => 0) ??
+        findFirst(text, [PLATE_SERVICE], Number)),
+  };
+}

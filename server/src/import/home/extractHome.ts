@@ -1,0 +1,90 @@
+import type { HomeMode } from '../../../../common/records/enums';
+import type { Findings, ImportKey } from '../fields';
+import { hasMatch, maskSpans } from '../text/findings';
+import { regex } from '../text/patterns';
+import { extractSchool, extractStreet } from './address';
+import { extractArea } from './area';
+import { extractBuildYear } from './buildYear';
+import { findCommunityInProse, findStatedCommunity } from './community';
+import { extractContact } from './contact';
+import { extractDecoration, extractElevator, extractOwnership } from './features';
+import { extractFloor } from './floor';
+import { extractLayout } from './layout';
+import { extractMetro } from './metro';
+import { extractOrientation } from './orientation';
+import { extractRegion } from './region';
+import { extractRent } from './rent';
+import { extractPaymentTerms, extractRentalType } from './rentalTerms';
+import { extractSalePrice } from './salePrice';
+
+/** Fields that only a home has. A meeting notice also has a floor, an amount and a phone number. */
+// prettier-ignore
+const HOME_KEYS: ImportKey[] = [
+  'layoutRooms', 'areaSqm', 'decoration', 'orientation', 'ownershipYears', 'rentalType', 'depositMonths', 'floorLevel',
+];
+const SUPPORTING_KEYS: ImportKey[] = [
+  'communityName',
+  'price',
+  'metroStation',
+  'totalFloors',
+  'hasElevator',
+];
+const OFFER = regex`出[售租]|急[售卖]|[转招直]租|房源|房东|业主|二手房|总价|月租|租金|for (?:sale|rent)`;
+/** Requests and renovation quotes describe a home, but offer none. */
+const NOT_AN_OFFER = regex`^[^]{0,12}求[租购]|(?:半包|全包|装修)(?:报价|预算|套餐)`;
+
+function isHomeListing(text: string, findings: Findings): boolean {
+  const countFound = (keys: ImportKey[]): number => keys.filter(key => findings[key]).length;
+  const homeEvidence = countFound(HOME_KEYS) + Number(hasMatch(text, OFFER));
+  return (
+    homeEvidence > 0 &&
+    homeEvidence + countFound(SUPPORTING_KEYS) >= 2 &&
+    !hasMatch(text, NOT_AN_OFFER)
+  );
+}
+
+function extractDetails(text: string, mode: HomeMode): Findings {
+  const terms =
+    mode === 'buy'
+      ? { ...extractSalePrice(text), ...extractOwnership(text) }
+      : { ...extractRent(text), ...extractRentalType(text), ...extractPaymentTerms(text) };
+  const isSharedRoom = terms.rentalType?.value === 'shared';
+  return {
+    ...terms,
+    ...extractLayout(text),
+    ...extractArea(text, isSharedRoom),
+    ...extractFloor(text),
+    ...extractOrientation(text, isSharedRoom),
+    ...extractBuildYear(text),
+    ...extractDecoration(text),
+    ...extractElevator(text),
+    ...extractContact(text),
+  };
+}
+
+/** Names run together in Chinese, so each is masked once found and the next starts where it ends. */
+function extractPlaces(text: string, details: Findings): Findings {
+  const statedCommunity = findStatedCommunity(text);
+  const region = extractRegion(maskSpans(text, [statedCommunity]));
+  const textWithoutRegion = maskSpans(text, Object.values(region));
+  const metro = extractMetro(textWithoutRegion);
+  const { schoolDistrict } = extractSchool(text);
+  const textWithoutLandmarks = maskSpans(textWithoutRegion, [metro.metroStation, schoolDistrict]);
+  const { street } = extractStreet(maskSpans(textWithoutLandmarks, [statedCommunity]));
+  const communityName =
+    statedCommunity ??
+    findCommunityInProse(maskSpans(textWithoutLandmarks, [street]), [
+      ...Object.values(details),
+      metro.metroLine,
+      metro.metroDistanceM,
+    ]) ??
+    // Older buildings have no name, and sites list them under their street address.
+    (street && /\d[号弄]$/.test(street.value) ? street : undefined);
+  return { ...region, ...metro, schoolDistrict, street, communityName };
+}
+
+export function extractHome(text: string, mode: HomeMode): Findings {
+  const details = extractDetails(text, mode);
+  const findings = { ...details, ...extractPlaces(text, details) };
+  return isHomeListing(text, findings) ? findings : {};
+}
