@@ -1,0 +1,32 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+
+import type { TokenStorage } from '../types';
+
+const SERVICE = 'app.zhuxing.session';
+const USERNAME = 'session';
+
+export const tokenStorage: TokenStorage = {
+  async getToken() {
+    const credentials = await getGenericPassword({ service: SERVICE });
+    return credentials ? credentials.password : null;
+  },
+
+  async setToken(token) {
+    const result = await setGenericPassword(USERNAME, token, {
+      service: SERVICE,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+    if (!result) throw new Error(`The keychain did not store the token for service ${SERVICE}`);
+  },
+
+  async removeToken() {
+    await resetGenericPassword({ service: SERVICE });
+  },
+};
