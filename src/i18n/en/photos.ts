@@ -1,0 +1,28 @@
+export const photos = {
+  title: 'Photos',
+  add: 'Add photos',
+  adding: 'Adding photos…',
+  emptyHint: 'Take a photo or choose from your library',
+  takePhoto: 'Take a photo',
+  chooseFromLibrary: 'Choose from library',
+  position: 'Photo {{number}} of {{total}}',
+  show: 'Show photo {{number}}',
+  cover: 'Cover',
+  view: 'View full size',
+  setCover: 'Set as cover',
+  remove: 'Remove photo',
+  hint: 'Tap a photo to make it the cover or remove it.',
+  missing: 'This photo is not on this phone yet',
+  deniedTitle: { camera: 'Camera access is off', library: 'Photo access is off' },
+  deniedMessage: {
+    camera: 'To take photos here, allow Zhuxing to use the camera in system settings.',
+    library: 'To add photos, allow Zhuxing to use your photos in system settings.',
+  },
+  unavailable: {
+    camera: 'The camera could not be opened. You can choose a photo from your library instead.',
+    library: 'The photos could not be read. If they are stored in the cloud, download them first.',
+  },
+  unsupportedFormat: 'Photos that are not JPEG, PNG, WebP or HEIC were not added.',
+  tooLarge: 'Photos over {{megabytes}} MB were not added.',
+  tooMany: 'A listing holds up to {{maxCount}} photos. Remove one to add another.',
+};

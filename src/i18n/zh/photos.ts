@@ -1,0 +1,28 @@
+export const photos = {
+  title: '照片',
+  add: '添加照片',
+  adding: '正在添加…',
+  emptyHint: '现场拍一张，或从相册选择',
+  takePhoto: '拍照',
+  chooseFromLibrary: '从相册选择',
+  position: '第 {{number}} 张，共 {{total}} 张',
+  show: '查看第 {{number}} 张',
+  cover: '封面',
+  view: '查看大图',
+  setCover: '设为封面',
+  remove: '删除照片',
+  hint: '点按照片可设为封面或删除',
+  missing: '这张照片还未下载到本机',
+  deniedTitle: { camera: '未开启相机权限', library: '未开启相册权限' },
+  deniedMessage: {
+    camera: '请在系统设置中允许住行记使用相机，即可现场拍照。',
+    library: '请在系统设置中允许住行记访问照片，即可从相册添加。',
+  },
+  unavailable: {
+    camera: '相机暂时无法使用，可以改从相册选择。',
+    library: '照片读取失败。如果照片存在云端，请先下载到本机。',
+  },
+  unsupportedFormat: '仅支持 JPEG、PNG、WebP 和 HEIC，其他格式的图片未添加。',
+  tooLarge: '超过 {{megabytes}} MB 的照片未添加。',
+  tooMany: '每条记录最多 {{maxCount}} 张照片，删除后可继续添加。',
+};
