@@ -55,9 +55,9 @@ export function parseSeconds(text: string): number | null {
   return parseQuantity(text, SECOND_UNITS);
 }
 
-/** Parses a percentage into 0 to 100: `30%`, `三成`. */
-export function parsePercentage(text: string): number | null {
-  return parseQuantity(text, PERCENTAGE_UNITS);
+/** Parses a percentage into 0 to 100: `30%`, `三成`. A bare number takes `bareScale`. */
+export function parsePercentage(text: string, bareScale = 1): number | null {
+  return parseQuantity(text, PERCENTAGE_UNITS, bareScale);
 }
 
 /** Parses a loan term into years: `3年`, `36期`. A bare number takes `bareScale`. */

@@ -1,0 +1,69 @@
+import { parseFloor, parseFloorLevel } from '../../../../common/parsers/floor';
+import { defineCombinedField, defineEnumField, defineNumberField } from './defineField';
+import { findBuildYear } from './homeText';
+import { createLabel, type CsvField } from './types';
+import { FLOOR_LEVEL_LABELS } from './valueLabels';
+
+const FLOOR_HEADER_PATTERN = /^(?!.*层高).*(?:楼层|层数|楼高|flo|storey|louceng|level)/;
+
+function hasLevelAndTotal(cell: string): boolean {
+  const floorInfo = cell.length < 50 && !cell.includes('|') ? parseFloor(cell) : null;
+  return floorInfo?.floorLevel !== undefined && floorInfo.totalFloors !== undefined;
+}
+
+export const FLOOR_FIELDS: readonly CsvField[] = [
+  {
+    // The cell can also give the total, as in 6/18, so it is read like a combined field.
+    ...defineCombinedField(
+      {
+        key: 'floor',
+        label: createLabel('楼层', 'Floor'),
+        names: '层 第几层 floornumber',
+        hint: /^(?!.*(?:总|层[高数]|total|sum|all|max)).*(?:楼层|flo|louceng)/,
+        isTypical: cell => parseFloor(cell)?.floor !== undefined,
+        owns: ['floor'],
+      },
+      parseFloor,
+    ),
+    format: String,
+  },
+  defineNumberField(
+    {
+      key: 'totalFloors',
+      label: createLabel('总楼层', 'Total floors'),
+      names:
+        '楼层总数 总层数 总层高 总高 楼高 层数 楼层数 totalfloor floortotal floors floorcount storeys',
+      hint: /总.*层|层.*总|(?:total|sum|all|max).*flo|flo.*(?:total|sum)|^(?:楼层|floor)$/,
+      isTypical: cell =>
+        Object.keys(parseFloor(cell, 'totalFloors') ?? {}).join() === 'totalFloors',
+    },
+    cell => parseFloor(cell, 'totalFloors')?.totalFloors ?? null,
+  ),
+  defineEnumField(
+    {
+      key: 'floorLevel',
+      label: createLabel('楼层位置', 'Floor level'),
+      hint: FLOOR_HEADER_PATTERN,
+      isTypical: cell => parseFloorLevel(cell) !== null && !/\d/.test(cell),
+      isSignature: cell => /^[低中高]楼层$/.test(cell),
+    },
+    FLOOR_LEVEL_LABELS,
+    parseFloorLevel,
+  ),
+  defineCombinedField(
+    {
+      key: 'floorDescription',
+      label: createLabel('楼层描述（中楼层/共6层）', 'Floor text (level and total)'),
+      hint: FLOOR_HEADER_PATTERN,
+      isTypical: hasLevelAndTotal,
+      isSignature: cell => /^[低中高]楼?层/.test(cell) && hasLevelAndTotal(cell),
+      owns: [],
+    },
+    cell => {
+      // Lianjia gives a low building no level, only its height: 3层2001年建.
+      const floorInfo = parseFloor(cell, 'totalFloors');
+      const buildYear = findBuildYear(cell);
+      return buildYear === null ? floorInfo : { ...floorInfo, buildYear };
+    },
+  ),
+];

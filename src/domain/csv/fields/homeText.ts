@@ -1,0 +1,146 @@
+import isNil from 'lodash/isNil';
+import omitBy from 'lodash/omitBy';
+
+import { findCitiesByDistrict, findCityByName } from '../../../../common/catalogs/cities';
+import { parseFloor } from '../../../../common/parsers/floor';
+import { parseLayout } from '../../../../common/parsers/layout';
+import { parseArea } from '../../../../common/parsers/measures';
+import { parsePaymentTerms } from '../../../../common/parsers/money';
+import { parseOrientation } from '../../../../common/parsers/orientation';
+import { takeLowerBound } from '../../../../common/parsers/quantity';
+import { foldText } from '../../../../common/parsers/text';
+import {
+  parseDecoration,
+  parseHasElevator,
+  parseIsOnlyHome,
+  parseOwnershipYears,
+  parseRentalType,
+} from '../../../../common/parsers/words';
+import type { UntypedFields } from '../../../../common/records/types';
+
+const COMMUNITY_SUFFIX_PATTERN =
+  /(?:[园苑城府里村湾庭期院居庄邸寓厦坊郡墅都阁轩岸界际境舍座弄]|小区|社区|[东南西北一二三四五六A-Z]区|公馆|广场|中心|人家|世家|[一壹]号)(?:[(（].*[)）])?$/;
+const ADVERTISEMENT_PATTERN =
+  /[，,。！!+|\s]|[\d一二两三四五][室房居厅]|精装|地铁|拎包|急[售租]|出[售租]|[整合]租/;
+const STREET_PATTERN = /(?:[路街道巷]|\d号|[交路]口|附近|\d米)$/;
+const LOCATION_SEPARATOR_PATTERN = /[\s\-–—/|>,，[\]]+/;
+const LEASE_TITLE_PATTERN = /^[整合]租\s*[·•・]\s*(.+?)\s*(?:\d{1,2}(?:居室?|室|房)|未知室|开间)/;
+const SALE_TITLE_PATTERN = /^(\S+)\s+\d{1,2}室\d厅/;
+const AREA_PATTERN = /(?<![\d.]|套内\D{0,3})\d+(?:\.\d+)?(?:-[\d.]+)? ?(?:m2|平)/;
+const ORIENTATION_PATTERN =
+  /(?:^|m2|[|/,丨 ])朝?([东南西北]{1,2}(?:[ /][东南西北]{1,2})*)向?(?=$|[|/,丨 \d])/;
+const FLOOR_PATTERN = /(?:[低中高底顶]楼?层|地下室)(?: ?[(/] ?共?\d+层\)?)?|\d+\/\d+[层楼]|共\d+层/;
+const BARE_TOTAL_FLOORS_PATTERN = /\| ?(\d{1,2})层 ?(?:\||$)/;
+
+/** Returns null, which marks a cell as unreadable, if `values` has only blanks. */
+function omitBlanks(values: object): UntypedFields | null {
+  const filledValues = omitBy(values, isNil);
+  return Object.keys(filledValues).length > 0 ? filledValues : null;
+}
+
+export function isDistrictName(text: string): boolean {
+  return (
+    findCitiesByDistrict(text).length > 0 ||
+    /^(?:高新|经开|园区|[^\d小社]{1,4}(?:新|开发|园|高新|经开)区)$/.test(text)
+  );
+}
+
+/** Whether `text` ends as the names of residential communities do, such as 花园, 苑 or 二期. */
+export function isCommunityName(text: string): boolean {
+  return (
+    text.length <= 30 &&
+    COMMUNITY_SUFFIX_PATTERN.test(text) &&
+    !ADVERTISEMENT_PATTERN.test(text) &&
+    !isDistrictName(text)
+  );
+}
+
+/**
+ * Splits a location such as `朝阳-管庄-朗廷`, `余杭-乔司`, `金城华庭 - 螺岭` or
+ * `东原启城 洪山-白沙洲-烽胜路` around its district.
+ */
+export function parseLocation(text: string): UntypedFields | null {
+  const allParts = text.split(LOCATION_SEPARATOR_PATTERN).filter(part => part !== '');
+  const city =
+    allParts.length > 1 && !isDistrictName(allParts[0]) ? findCityByName(allParts[0]) : undefined;
+  const parts = city ? allParts.slice(1) : allParts;
+  const districtIndex = parts.findIndex(isDistrictName);
+  if (districtIndex === -1) {
+    const [communityName, street, ...otherParts] = text.split(/\s+-\s+/);
+    return street && otherParts.length === 0 ? { communityName, street } : null;
+  }
+  const before = parts.slice(0, districtIndex).join(' ');
+  const after = parts.slice(districtIndex + 1);
+  const lastPart = after[after.length - 1] ?? '';
+  const endsWithCommunity =
+    before === '' &&
+    (after.length > 1
+      ? !STREET_PATTERN.test(lastPart)
+      : lastPart.length > 3 && isCommunityName(lastPart));
+  return omitBlanks({
+    cityCode: city?.code,
+    district: parts[districtIndex],
+    communityName: endsWithCommunity
+      ? after.slice(after.length > 1 ? 1 : 0).join('-')
+      : before || null,
+    street:
+      (endsWithCommunity ? after.slice(0, after.length > 1 ? 1 : 0) : after).join(' ') || null,
+  });
+}
+
+/** Reads a title that a site generated, such as `整租·美立方 1室1厅 西`. A seller's slogan gives null. */
+export function parseHomeTitle(text: string): UntypedFields | null {
+  const saleName = SALE_TITLE_PATTERN.exec(text)?.[1];
+  const communityName =
+    LEASE_TITLE_PATTERN.exec(text)?.[1] ??
+    (saleName && isCommunityName(saleName) ? saleName : null);
+  if (communityName === null) return null;
+  const description = text.slice(text.indexOf(communityName) + communityName.length);
+  return omitBlanks({
+    communityName,
+    ...parseLayout(description),
+    orientation: parseOrientation(/[东南西北][东南西北/ ]*$/.exec(description)?.[0] ?? ''),
+    rentalType: parseRentalType(text.slice(0, 2)),
+  });
+}
+
+export function findBuildYear(text: string): number | null {
+  const year = /(?<!\d)((?:19|20)\d{2})年(?!\d|代)/.exec(text)?.[1];
+  return year ? Number(year) : null;
+}
+
+/** Reads a list of facts, such as `3室2厅 | 89.73平米 | 南 | 毛坯 | 低楼层(共17层) | 2003年建`. */
+export function parseHomeDetails(text: string): UntypedFields | null {
+  const foldedText = foldText(text);
+  const [firstPart, secondPart = ''] = text.split(/[|/丨]/).map(part => part.trim());
+  const startsWithCommunity =
+    /^\d+室|别墅$/.test(secondPart) && !/^\d|[㎡楼层]|平米|[整合]租/.test(firstPart);
+  const floorText =
+    FLOOR_PATTERN.exec(foldedText)?.[0] ?? BARE_TOTAL_FLOORS_PATTERN.exec(foldedText)?.[1];
+  // A community's name can contain 一居 or 南, so it is not searched for facts.
+  const facts = startsWithCommunity ? foldText(text.slice(firstPart.length)) : foldedText;
+  return omitBlanks({
+    communityName: startsWithCommunity && firstPart !== '' ? firstPart : null,
+    ...parseLayout(facts),
+    ...parseFloor(floorText ?? '', 'totalFloors'),
+    areaSqm: parseArea(takeLowerBound(AREA_PATTERN.exec(facts)?.[0] ?? '')),
+    orientation: parseOrientation(ORIENTATION_PATTERN.exec(facts)?.[1] ?? ''),
+    buildYear: findBuildYear(facts),
+    ...parseHomeTags(facts),
+  });
+}
+
+/** Reads the terms in a list of tags, such as `近地铁,精装,押一付一`. Other tags are ignored. */
+export function parseHomeTags(text: string): UntypedFields {
+  return omitBy(
+    {
+      decoration: parseDecoration(text),
+      hasElevator: parseHasElevator(text),
+      ownershipYears: parseOwnershipYears(text),
+      isSellersOnlyHome: parseIsOnlyHome(text),
+      rentalType: parseRentalType(/[整合]租/.exec(text)?.[0] ?? ''),
+      ...parsePaymentTerms(/押.付./.exec(text)?.[0] ?? ''),
+    },
+    isNil,
+  );
+}

@@ -1,0 +1,38 @@
+import type { Mode } from '../../../../common/records/enums';
+import type { UntypedFields } from '../../../../common/records/types';
+import type { UnitRule } from './units';
+
+export type CsvLanguage = 'zh' | 'en';
+export type Label = Record<CsvLanguage, string>;
+
+export function createLabel(zh: string, en: string): Label {
+  return { zh, en };
+}
+
+/** What a column can hold: one stored field, or text that several stored fields are read from. */
+export interface CsvField {
+  /** The stored field's name, if `format` is present. */
+  key: string;
+  /** The export header without its unit. Released files contain it, so it must stay recognised. */
+  label: Label;
+  exportUnit?: Label;
+  /** The modes whose files normally have the field. Without it, every mode that lists the field. */
+  modes?: readonly Mode[];
+  isOwnExportOnly?: boolean;
+
+  /** Headers that mean this field, best first, separated by spaces and folded by `foldHeader`. */
+  names?: string;
+  /** Matches headers that mean this field only if the column's values fit. */
+  hint?: RegExp;
+  /** Whether only this field would have `cell`, whatever the header. */
+  isSignature?: (cell: string) => boolean;
+  /** Whether `cell` is typical of the field. The default is that `read` succeeds. */
+  isTypical?: (cell: string) => boolean;
+
+  units?: UnitRule;
+  /** Returns the values in a cell, or null if it is unreadable. `scale` applies to a bare number. */
+  read: (cell: string, scale: number) => UntypedFields | null;
+  /** The stored fields that the column is the authority for. Its other values only fill gaps. */
+  owns: readonly string[];
+  format?: (value: never, language: CsvLanguage) => string;
+}

@@ -1,0 +1,143 @@
+import sortBy from 'lodash/sortBy';
+
+import type { UntypedFields } from '../../../../common/records/types';
+import { findField } from '../fields/modeFields';
+import type { CsvTable } from '../table/readTable';
+import { hasBrokenQuote, isBlank, type CsvRecord } from '../table/splitRecords';
+import { buildListing } from './buildListing';
+import { createCarCompleter, resolvePrices, type CarCells } from './completeCar';
+import { completeHome } from './completeHome';
+import { isOwnExport } from './ownExport';
+import { createCellReader } from './readCell';
+import { REQUIREMENTS } from './requiredFields';
+import type { ImportedListing, ImportResult, ImportSettings, RowProblem } from './types';
+
+export type RowOutcome = { line: number } & (
+  { listing: ImportedListing; warnings: RowProblem[] } | { problem: RowProblem }
+);
+
+/** If one of these is unreadable, the car's price would be wrong, not merely incomplete. */
+const PRICE_KEYS = ['guidePrice', 'salePrice', 'discount'];
+
+function createCellsReader(table: CsvTable, { mode, columns }: ImportSettings) {
+  const mappedColumns = columns.flatMap(({ fieldKey, unit }, columnIndex) => {
+    const field = findField(mode, fieldKey);
+    const isAllowed = field !== undefined && (!field.isOwnExportOnly || isOwnExport(table));
+    return isAllowed
+      ? [
+          {
+            columnIndex,
+            field,
+            readCell: createCellReader(field, table.headers[columnIndex], unit),
+          },
+        ]
+      : [];
+  });
+  // A column for one field is read after a column for several, and so overrides it.
+  const orderedColumns = sortBy(mappedColumns, ({ field }) => field.owns.length === 1);
+  const ownedKeys = new Set(mappedColumns.flatMap(({ field }) => field.owns));
+
+  function readCells(cells: string[]): { values: UntypedFields; problems: RowProblem[] } {
+    const values: Record<string, unknown> = {};
+    const problems: RowProblem[] = [];
+    for (const { columnIndex, field, readCell } of orderedColumns) {
+      const result = readCell(cells[columnIndex] ?? '');
+      if (result.problem) problems.push(result.problem);
+      for (const key in result.values) {
+        if (field.owns.includes(key) || (!ownedKeys.has(key) && !(key in values)))
+          values[key] = result.values[key];
+      }
+    }
+    return { values, problems };
+  }
+  return { readCells, ownedKeys };
+}
+
+function createCompleter(
+  table: CsvTable,
+  settings: ImportSettings,
+  ownedKeys: ReadonlySet<string>,
+): (values: UntypedFields) => UntypedFields {
+  const isLiteral =
+    isOwnExport(table) &&
+    !settings.columns.some(
+      ({ fieldKey }) => fieldKey && !findField(settings.mode, fieldKey)?.format,
+    );
+  if (settings.mode !== 'car') {
+    const addCity = (values: UntypedFields) => ({ cityCode: settings.cityCode, ...values });
+    return isLiteral ? addCity : values => completeHome(addCity(values));
+  }
+  const completeCar = createCarCompleter(ownedKeys);
+  return isLiteral
+    ? values => values
+    : (values: CarCells) => ({ ...completeCar(values), ...resolvePrices(values) });
+}
+
+/** Replaces "required" by what was wrong with the cell that should have provided the value. */
+function explainProblem(
+  problem: RowProblem,
+  cellProblems: RowProblem[],
+  { mode }: ImportSettings,
+): RowProblem {
+  if (problem.code !== 'required') return problem;
+  const sourceKeys =
+    REQUIREMENTS[mode].find(({ fieldKey }) => fieldKey === problem.field)?.sourceKeys ?? [];
+  return (
+    cellProblems.find(
+      cellProblem => 'field' in cellProblem && sourceKeys.includes(cellProblem.field),
+    ) ?? problem
+  );
+}
+
+/** Returns a function that reads one row of `table`, so that a caller can spread the rows over time. */
+export function createRowReader(
+  table: CsvTable,
+  settings: ImportSettings,
+): (row: CsvRecord) => RowOutcome {
+  const { readCells, ownedKeys } = createCellsReader(table, settings);
+  const completeValues = createCompleter(table, settings, ownedKeys);
+  const headerCount = table.headers.length;
+
+  return row => {
+    const { line, cells } = row;
+    if (hasBrokenQuote(row)) return { line, problem: { code: 'brokenQuote' } };
+    const { values, problems } = readCells(cells);
+    // A missing or surplus blank cell is harmless at the end of a row. Elsewhere it shifts the values.
+    const isShifted =
+      cells.length !== headerCount &&
+      (problems.length > 0 || !cells.slice(headerCount).every(isBlank));
+    if (isShifted)
+      return { line, problem: { code: 'cellCount', cellCount: cells.length, headerCount } };
+
+    const priceProblem = problems.find(
+      problem => 'field' in problem && PRICE_KEYS.includes(problem.field),
+    );
+    if (priceProblem) return { line, problem: priceProblem };
+    const completedValues = completeValues(values);
+    if (values.salePrice && Number(completedValues.discount) < 0) {
+      return { line, problem: { code: 'priceAboveGuidePrice', field: 'salePrice' } };
+    }
+    const result = buildListing(settings.mode, completedValues);
+    return 'code' in result
+      ? { line, problem: explainProblem(result, problems, settings) }
+      : { line, listing: result, warnings: problems };
+  };
+}
+
+export function collectOutcomes(outcomes: readonly RowOutcome[]): ImportResult {
+  const result: ImportResult = { rows: [], skipped: [], warnings: [] };
+  for (const outcome of outcomes) {
+    const { line } = outcome;
+    if ('problem' in outcome) {
+      result.skipped.push(outcome);
+    } else {
+      result.rows.push({ line, ...outcome.listing });
+      result.warnings.push(...outcome.warnings.map(problem => ({ line, problem })));
+    }
+  }
+  return result;
+}
+
+export function readRows(table: CsvTable, settings: ImportSettings): ImportResult {
+  return collectOutcomes(table.rows.map(createRowReader(table, settings)));
+}

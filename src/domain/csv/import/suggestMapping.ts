@@ -1,0 +1,165 @@
+import orderBy from 'lodash/orderBy';
+
+import { foldText } from '../../../../common/parsers/text';
+import type { Mode } from '../../../../common/records/enums';
+import { isShortText } from '../fields/defineField';
+import { getFieldNames, getHeaderForms } from '../fields/matchHeader';
+import { findField, getExportHeader, isUsualInMode, MODE_FIELDS } from '../fields/modeFields';
+import type { CsvField } from '../fields/types';
+import type { CsvTable } from '../table/readTable';
+import { isOwnExport } from './ownExport';
+import { removeCellLabel } from './readCell';
+import { findMissingFields } from './requiredFields';
+import { sampleColumn, type ColumnSample } from './sampleColumn';
+
+interface Column extends ColumnSample {
+  header: string;
+  headerForms: string[];
+}
+
+/** What speaks for a pairing of column and field. Stronger evidence always wins. */
+const EVIDENCE = { nameAndValues: 40, hintAndValues: 30, valuesAlone: 20, nameAlone: 10 };
+const MIN_FIT = { name: 0.3, hint: 0.5, signature: 0.4 };
+
+/** Headers of numbers that resemble a field and are not it, such as a unit price or a down payment. */
+const DECOY_HEADER_PATTERN =
+  /单价|均价|每平|[元万]\/(?:平|m2)|首付(?!比例)(?!.*%)|月供|物业|落地|[质保]保|保修|unit.?price|price.?per|per.?price|avg|average|mean|^上牌(?!费)/;
+/** A slogan or a description can resemble anything, so only a combined field or the name reads it. */
+const PROSE_HEADER_PATTERN = /描述|介绍|卖点|desc|intro/;
+const PRICE_HEADER_PATTERN = /价|租金|金额|pri|money|cost|amount/;
+const TITLE_HEADER_PATTERN =
+  /^(?:名称|名字|标题|房源|房屋|位置|地址|name|title|location|position|address|property)$/;
+
+function measureFit(cells: string[], isMatch: (cell: string) => boolean): number {
+  return cells.length === 0 ? 0 : cells.filter(isMatch).length / cells.length;
+}
+
+function measureTypicalFit(column: Column, field: CsvField): number {
+  return measureFit(column.cells, cell => {
+    const text = removeCellLabel(cell, field);
+    return field.isTypical?.(text) ?? field.read(text, 1) !== null;
+  });
+}
+
+function findEvidence(column: Column, field: CsvField): { strength: number; fit: number } | null {
+  const isNamed = column.headerForms.some(form => getFieldNames(field).includes(form));
+  const isHinted = column.headerForms.some(form => field.hint?.test(form));
+  const fit = isNamed || isHinted ? measureTypicalFit(column, field) : 0;
+  if (isNamed && fit >= MIN_FIT.name) return { strength: EVIDENCE.nameAndValues, fit };
+  if (isHinted && fit >= MIN_FIT.hint) return { strength: EVIDENCE.hintAndValues, fit };
+  const signatureFit =
+    field.isSignature && !PROSE_HEADER_PATTERN.test(column.header)
+      ? measureFit(column.cells, field.isSignature)
+      : 0;
+  if (signatureFit >= MIN_FIT.signature)
+    return { strength: EVIDENCE.valuesAlone, fit: signatureFit };
+  return isNamed ? { strength: EVIDENCE.nameAlone, fit } : null;
+}
+
+/** Among equal evidence, the better fit wins, then the better name, then the fuller column. */
+function scorePairing(column: Column, field: CsvField): number {
+  const evidence = findEvidence(column, field);
+  if (!evidence) return 0;
+  const nameRank = getFieldNames(field).findIndex(name => column.headerForms.includes(name));
+  return (
+    evidence.strength + 5 * evidence.fit - 0.1 * Math.max(nameRank, 0) + 0.5 * column.filledFraction
+  );
+}
+
+function assignBestPairings(columns: Column[], fields: CsvField[]): (string | null)[] {
+  const pairings = columns.flatMap((column, columnIndex) =>
+    DECOY_HEADER_PATTERN.test(column.header)
+      ? []
+      : fields.map(field => ({
+          columnIndex,
+          fieldKey: field.key,
+          score: scorePairing(column, field),
+        })),
+  );
+  const fieldKeys: (string | null)[] = columns.map(() => null);
+  for (const { columnIndex, fieldKey } of orderBy(
+    pairings.filter(({ score }) => score > 0),
+    'score',
+    'desc',
+  )) {
+    if (fieldKeys[columnIndex] === null && !fieldKeys.includes(fieldKey))
+      fieldKeys[columnIndex] = fieldKey;
+  }
+  return fieldKeys;
+}
+
+/** Without a price column by name, the only column that looks like one is it. Two are left to the user. */
+function assignPriceFallback(
+  columns: Column[],
+  fieldKeys: (string | null)[],
+  field: CsvField,
+): void {
+  const candidates = columns.filter((column, index) => {
+    const hasPriceLook =
+      PRICE_HEADER_PATTERN.test(column.header) ||
+      measureFit(column.cells, cell => /\d万元?$/.test(cell)) >= MIN_FIT.hint;
+    return (
+      fieldKeys[index] === null &&
+      hasPriceLook &&
+      !DECOY_HEADER_PATTERN.test(column.header) &&
+      measureTypicalFit(column, field) >= MIN_FIT.hint
+    );
+  });
+  if (candidates.length === 1) fieldKeys[columns.indexOf(candidates[0])] = field.key;
+}
+
+/** Without a community anywhere in the file, a listing's title or address is its name. */
+function assignNameFallback(columns: Column[], fieldKeys: (string | null)[], mode: Mode): void {
+  const providesName = (column: Column, index: number) =>
+    fieldKeys[index] === 'communityName' ||
+    measureFit(
+      column.cells,
+      cell => findField(mode, fieldKeys[index])?.read(cell, 1)?.communityName !== undefined,
+    ) >= MIN_FIT.signature;
+  if (columns.some(providesName)) return;
+  const columnIndex = columns.findIndex(
+    (column, index) =>
+      [null, 'street'].includes(fieldKeys[index]) &&
+      column.headerForms.some(form => TITLE_HEADER_PATTERN.test(form)) &&
+      measureFit(column.cells, isShortText) >= MIN_FIT.hint,
+  );
+  if (columnIndex !== -1) fieldKeys[columnIndex] = 'communityName';
+}
+
+function findExportedField(header: string, mode: Mode): string | null {
+  const isSameHeader = (field: CsvField) =>
+    (['zh', 'en'] as const).some(
+      language => foldText(getExportHeader(field, language)) === foldText(header),
+    );
+  return MODE_FIELDS[mode].find(field => field.format && isSameHeader(field))?.key ?? null;
+}
+
+/** Suggests a field key for each column, from its header and a sample of its values. */
+export function suggestMapping(table: CsvTable, mode: Mode): (string | null)[] {
+  const exportedKeys = table.headers.map(header =>
+    isOwnExport(table) ? findExportedField(header, mode) : null,
+  );
+  const columns = table.headers.map((header, index): Column => ({
+    header: foldText(header),
+    headerForms: getHeaderForms(header),
+    ...sampleColumn(table, index),
+  }));
+  const fields = MODE_FIELDS[mode].filter(
+    field =>
+      isUsualInMode(field, mode) && !field.isOwnExportOnly && !exportedKeys.includes(field.key),
+  );
+  const otherColumns = columns.map((column, index) =>
+    exportedKeys[index] ? { header: '', headerForms: [], cells: [], filledFraction: 0 } : column,
+  );
+  const fieldKeys = assignBestPairings(otherColumns, fields).map(
+    (fieldKey, index) => exportedKeys[index] ?? fieldKey,
+  );
+
+  const priceField = findField(mode, mode === 'car' ? 'salePrice' : 'price');
+  const lacksPrice = findMissingFields(mode, fieldKeys).some(
+    key => key === 'price' || key === 'guidePrice',
+  );
+  if (priceField && lacksPrice) assignPriceFallback(columns, fieldKeys, priceField);
+  if (mode !== 'car') assignNameFallback(columns, fieldKeys, mode);
+  return fieldKeys;
+}
