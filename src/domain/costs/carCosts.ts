@@ -1,4 +1,5 @@
 import type { CarValues } from '../../../common/records/types';
+import { validateFields } from '../../../common/records/validateFields';
 import { getCarPrice } from '../listings/derivedValues';
 import type { CalculationContext } from '../preferences';
 import { sumExtraCosts } from './extraCosts';
@@ -59,4 +60,19 @@ export function calculateCarCosts(car: CarCostInput, context: CalculationContext
     monthlyCost: loan || monthlyFees !== 0 ? firstPayment + monthlyFees : null,
     totalCost: onRoadPrice + totalInterest,
   };
+}
+
+/** For a form in progress: null without a valid price, and no loan while a loan term is invalid. */
+export function calculateDraftCarCosts(
+  car: Partial<CarValues>,
+  context: CalculationContext,
+): CarCosts | null {
+  const { guidePrice, discount, downPaymentPct, loanYears, annualRatePct } = car;
+  if (guidePrice == null || validateFields('car', { guidePrice, discount }).length > 0) return null;
+  const hasValidLoan =
+    validateFields('car', { downPaymentPct, loanYears, annualRatePct }).length === 0;
+  return calculateCarCosts(
+    { ...car, guidePrice, loanYears: hasValidLoan ? loanYears : null },
+    context,
+  );
 }

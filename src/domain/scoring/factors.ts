@@ -27,7 +27,7 @@ export type MissingInput =
   | 'userRating';
 
 export type FactorResult =
-  /** `input` is the quantity that the formula read, such as minutes, years or an amount. */
+  /** `input` is the quantity that the formula read, such as minutes, years or a ratio. */
   { value: number; input: number } | { value: null; missingInput: MissingInput };
 
 function createResult(value: number, input: number): FactorResult {
@@ -40,6 +40,10 @@ function applyFormula(
   missingInput: MissingInput,
 ): FactorResult {
   return input == null ? { value: null, missingInput } : createResult(formula(input), input);
+}
+
+function getRatio(part: number | null | undefined, whole: number | null): number | null {
+  return part == null || whole === null ? null : part / whole;
 }
 
 function getAgeYears(
@@ -68,10 +72,11 @@ export function getCountedCommute(
 
 function evaluateBudget(listing: Listing, context: CalculationContext): FactorResult {
   const budgetField = BUDGET_FIELDS[listing.mode];
-  const budget = context.preferences[budgetField];
-  if (budget === null) return { value: null, missingInput: budgetField };
-  const amount = getBudgetedAmount(listing, context);
-  return createResult(formulas.scoreAffordability(amount, budget), amount / budget);
+  const budgetRatio = getRatio(
+    getBudgetedAmount(listing, context),
+    context.preferences[budgetField],
+  );
+  return applyFormula(formulas.scoreAffordability, budgetRatio, budgetField);
 }
 
 /** The result's `input` is 1 if any of `names` is preferred, and otherwise 0. */
@@ -108,7 +113,7 @@ function evaluateHomeFactor(
       return createResult(formulas.scoreLayout(fields.orientation, roomCount), roomCount);
     }
     case 'tax':
-      return applyFormula(fee => formulas.scoreTax(fee, fields.price), fields.taxFee, 'taxFee');
+      return applyFormula(formulas.scoreTax, getRatio(fields.taxFee, fields.price), 'taxFee');
     default:
       throw new RangeError(`factorKey must be a factor of homes, received ${factorKey}`);
   }
@@ -122,8 +127,8 @@ function evaluateCarFactor(
   switch (factorKey) {
     case 'discount':
       return applyFormula(
-        discount => formulas.scoreDiscount(discount, fields.guidePrice),
-        fields.discount,
+        formulas.scoreDiscount,
+        getRatio(fields.discount, fields.guidePrice),
         'discount',
       );
     case 'performance':

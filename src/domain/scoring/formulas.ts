@@ -51,16 +51,16 @@ export function scoreLayout(
   return ORIENTATION_VALUES[orientation] + (roomCount >= 2 ? 10 : 0);
 }
 
-export function scoreTax(taxFee: number, price: number): number {
-  return 100 - (taxFee * 1_000) / price;
+export function scoreTax(taxToPriceRatio: number): number {
+  return 100 - taxToPriceRatio * 1_000;
 }
 
-export function scoreAffordability(amount: number, budget: number): number {
-  return 100 * (1 - amount / budget) + 50;
+export function scoreAffordability(amountToBudgetRatio: number): number {
+  return 100 * (1 - amountToBudgetRatio) + 50;
 }
 
-export function scoreDiscount(discount: number, guidePrice: number): number {
-  return (discount * 500) / guidePrice;
+export function scoreDiscount(discountToGuidePriceRatio: number): number {
+  return discountToGuidePriceRatio * 500;
 }
 
 export function scorePreference(isPreferred: boolean): number {

@@ -1,5 +1,5 @@
 import { createContext } from '../../__tests__/listingFixtures';
-import { calculateCarCosts } from '../carCosts';
+import { calculateCarCosts, calculateDraftCarCosts } from '../carCosts';
 
 const offer = {
   guidePrice: 200_000,
@@ -61,6 +61,23 @@ describe('calculateCarCosts', () => {
       loan: null,
       monthlyPayment: null,
       monthlyCost: null,
+    });
+  });
+});
+
+describe('calculateDraftCarCosts', () => {
+  it.each([{}, { guidePrice: 0 }, { guidePrice: 20, discount: 20_000 }])(
+    'has no result for %j',
+    car => {
+      expect(calculateDraftCarCosts(car, createContext())).toBeNull();
+    },
+  );
+
+  it('keeps the on-road price and drops the loan while a loan term is invalid', () => {
+    const car = { ...offer, ...loanTerms, loanYears: 36 };
+    expect(calculateDraftCarCosts(car, createContext())).toMatchObject({
+      onRoadPrice: expect.closeTo(201_429.2),
+      loan: null,
     });
   });
 });
