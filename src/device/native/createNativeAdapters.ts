@@ -20,7 +20,6 @@ import { NativeGradientView } from './views/NativeGradientView';
 import { NativeMapView } from './views/NativeMapView';
 import { NativePhotoView } from './views/NativePhotoView';
 
-/** A named database has no size limit. The library's default one is capped at 6 MB on Android. */
 const DATABASE_NAME = 'zhuxing';
 
 export function createNativeAdapters(): DeviceAdapters {

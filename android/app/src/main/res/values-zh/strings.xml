@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">住行记</string>
+</resources>
