@@ -126,6 +126,8 @@ export const CAR_SPECIFICATION_FIELDS: readonly CsvField[] = [
       key: 'bodyType',
       label: createLabel('车身类型', 'Body type'),
       names: '车身结构 车身形式 body',
+      // A size class says nothing about the body.
+      noValuePattern: /^[微小中大紧凑]+型车$/,
       hint: /级别|类[型别]|车型|type|class|level|category/,
     },
     BODY_TYPE_LABELS,

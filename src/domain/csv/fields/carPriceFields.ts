@@ -17,7 +17,7 @@ const SALE_PRICE_FIELD = defineMoneyField({
   key: 'salePrice',
   label: createLabel('售价', 'Price after discount'),
   names:
-    '裸车价 成交价 现价 报价 车主报价 经销商报价 经销商价 二手价 二手车价 二手车价格 二手价格 当前价格 销售价格 一口价 价格 车价 ' +
+    '裸车价 成交价 现价 报价 车主报价 经销商报价 经销商价 二手价 二手车价 二手车价格 二手价格 当前价格 销售价格 一口价 定价 价格 车价 ' +
     'saleprice sellprice askingprice dealerprice usedprice currentprice nowprice pricenow shprice price 最低价 最低价格 最低售价 minprice',
   units: PRICE_UNITS,
 });

@@ -14,7 +14,13 @@ import {
   defineTextField,
   isShortText,
 } from './defineField';
-import { isCommunityName, isDistrictName, parseHomeTitle, parseLocation } from './homeText';
+import {
+  isCommunityName,
+  isDistrictName,
+  parseHomeTitle,
+  parseJoinedLocation,
+  parseLocation,
+} from './homeText';
 import { createLabel, type CsvField, type CsvLanguage } from './types';
 
 const WGS_84 = createLabel('WGS-84', 'WGS-84');
@@ -25,10 +31,9 @@ const CITY_CODE_PATTERN = /^\d{6}$/;
 function parseCity(cell: string): string | null {
   const text = unescapeText(cell) ?? cell;
   if (CITY_CODE_PATTERN.test(text)) return text;
-  const countyCities = findCitiesByDistrict(text.replace(/市?$/, '市'));
+  const prefectures = findCitiesByDistrict(text);
   return (
-    (findCityByName(text) ?? (countyCities.length === 1 ? countyCities[0] : undefined))?.code ??
-    null
+    (findCityByName(text) ?? (prefectures.length === 1 ? prefectures[0] : undefined))?.code ?? null
   );
 }
 
@@ -37,6 +42,10 @@ function formatCity(code: string, language: CsvLanguage): string {
   const city = getCityByCode(code);
   const names = language === 'zh' ? [city?.shortName, city?.name] : [city?.englishName, city?.name];
   return names.find(name => name !== undefined && parseCity(name) === code) ?? escapeText(code);
+}
+
+function parseAnyLocation(cell: string): object | null {
+  return parseLocation(cell) ?? parseJoinedLocation(cell);
 }
 
 function isSinglePlace(cell: string): boolean {
@@ -59,7 +68,7 @@ export const COMMUNITY_FIELDS: readonly CsvField[] = [
       key: 'cityCode',
       label: createLabel('城市', 'City'),
       names: '市 citycode chengshi',
-      isTypical: cell => parseCity(cell) !== null && !CITY_CODE_PATTERN.test(cell),
+      isTypical: cell => findCityByName(cell) !== undefined,
     },
     parseCity,
     formatCity,
@@ -69,7 +78,7 @@ export const COMMUNITY_FIELDS: readonly CsvField[] = [
     label: createLabel('行政区', 'District'),
     names: '区县 城区 区 市区 县区 行政区域 区域',
     hint: PLACE_HEADER_PATTERN,
-    isTypical: isDistrictName,
+    isTypical: (cell, isNamed) => isDistrictName(cell) || (isNamed && /^[a-z' ]+$/i.test(cell)),
     isSignature: isDistrictName,
   }),
   defineTextField({
@@ -145,12 +154,12 @@ export const COMMUNITY_FIELDS: readonly CsvField[] = [
     {
       key: 'location',
       label: createLabel('位置（区域-商圈-小区）', 'Location (district-area-community)'),
-      hint: PLACE_HEADER_PATTERN,
-      isTypical: cell => !isDistrictName(cell) && parseLocation(cell) !== null,
+      hint: /^(?!.*[小社]区$).*(?:区|地[址段点]|位置|area|region|zone|dis|addr|loc|pos|place)/,
+      isTypical: cell => !isDistrictName(cell) && parseAnyLocation(cell) !== null,
       isSignature: cell =>
         cell.length < 60 && /[-\s/]/.test(cell) && parseLocation(cell)?.district !== undefined,
       owns: [],
     },
-    parseLocation,
+    parseAnyLocation,
   ),
 ];

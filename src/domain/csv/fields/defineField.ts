@@ -12,9 +12,9 @@ type Parser<Value> = (text: string, scale: number) => Value | null;
 const MAX_VALUE_LENGTH = 300;
 const YES = createLabel('是', 'Yes');
 const NO = createLabel('否', 'No');
-const BRACKETED_UNIT_PATTERN = /[(（](万元?|元|ps|hp|马力|kw|km|万?公里)[)）]$/i;
-const BRACKETED_REMARK_PATTERN =
-  /\s*[(（](?![^()（）]*(?:[万千年季天]|平|㎡)[)）])[^()（）]*[)）]$/;
+const BRACKETED_UNIT_PATTERN = /[(（](万?元|万|ps|hp|马力|kw|km|万?公里)(?:\/套)?[)）]$/i;
+/** A remark that could hold a unit is not matched, so that its cell is reported. */
+const BRACKETED_REMARK_PATTERN = /\s*[(（][^()（）万千元年季天平㎡/]*[)）]$/;
 
 export const YUAN = createLabel('元', 'CNY');
 

@@ -1,5 +1,5 @@
 import { parseFloor, parseFloorLevel } from '../../../../common/parsers/floor';
-import { defineCombinedField, defineEnumField, defineNumberField } from './defineField';
+import { defineCombinedField, defineEnumField, defineParsedField } from './defineField';
 import { findBuildYear } from './homeText';
 import { createLabel, type CsvField } from './types';
 import { FLOOR_LEVEL_LABELS } from './valueLabels';
@@ -27,7 +27,7 @@ export const FLOOR_FIELDS: readonly CsvField[] = [
     ),
     format: String,
   },
-  defineNumberField(
+  defineParsedField(
     {
       key: 'totalFloors',
       label: createLabel('总楼层', 'Total floors'),
@@ -38,11 +38,13 @@ export const FLOOR_FIELDS: readonly CsvField[] = [
         Object.keys(parseFloor(cell, 'totalFloors') ?? {}).join() === 'totalFloors',
     },
     cell => parseFloor(cell, 'totalFloors')?.totalFloors ?? null,
+    String,
   ),
   defineEnumField(
     {
       key: 'floorLevel',
       label: createLabel('楼层位置', 'Floor level'),
+      noValuePattern: /^地下室/,
       hint: FLOOR_HEADER_PATTERN,
       isTypical: cell => parseFloorLevel(cell) !== null && !/\d/.test(cell),
       isSignature: cell => /^[低中高]楼层$/.test(cell),

@@ -26,6 +26,10 @@ function isLayout(cell: string): boolean {
   return /^(?:[\d一二两三四五六七八九]{1,2} ?(?:居室|房间|[室房居厅厨卫]) ?)+$/.test(cell);
 }
 
+function isSiteTitle(cell: string): boolean {
+  return cell.length < 80 && parseHomeTitle(cell) !== null;
+}
+
 export const SIZE_FIELDS: readonly CsvField[] = [
   defineNumberField(
     {
@@ -33,7 +37,7 @@ export const SIZE_FIELDS: readonly CsvField[] = [
       label: createLabel('建筑面积', 'Floor area'),
       exportUnit: createLabel('㎡', 'm²'),
       names: '面积 建面 areasqm area size sqm square mianji acreage',
-      hint: /^(?!.*(?:价|公摊|占地|price|ft|feet)).*(?:面积|大小|平米|平方|area|size|square|meter|space)/,
+      hint: /^(?!.*(?:价|公摊|占地|price|ft|feet)).*(?:面积|大小|平米|平方|area|size|square|meter|space|m2)/,
       isSignature: cell => /^[\d.]+ ?(?:㎡|平|m[2²])/.test(cell) && parseArea(cell) !== null,
     },
     parseArea,
@@ -84,8 +88,9 @@ export const FEATURE_FIELDS: readonly CsvField[] = [
     {
       key: 'decoration',
       label: createLabel('装修', 'Decoration'),
+      noValuePattern: /^(?:其[他它]|other)$/i,
       hint: /装修|decorat|renovat|fitment|zhuangxiu/,
-      isTypical: cell => /^(?:其[他它]|other)$/i.test(cell) || parseDecoration(cell) !== null,
+
       isSignature: cell => cell.length < 6 && parseDecoration(cell) !== null,
     },
     DECORATION_LABELS,
@@ -156,7 +161,8 @@ export const DESCRIPTION_FIELDS: readonly CsvField[] = [
     {
       key: 'title',
       label: createLabel('标题（整租·小区 户型）', 'Title (lease, community, layout)'),
-      isSignature: cell => cell.length < 80 && parseHomeTitle(cell) !== null,
+      isTypical: isSiteTitle,
+      isSignature: isSiteTitle,
       owns: [],
     },
     cell => parseHomeTitle(cell) ?? {},

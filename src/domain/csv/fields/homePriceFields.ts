@@ -1,4 +1,5 @@
 import { parseMoney, parsePaymentTerms, parseRent } from '../../../../common/parsers/money';
+import { takeLowerBound } from '../../../../common/parsers/quantity';
 import {
   parseIsOnlyHome,
   parseOwnershipYears,
@@ -28,8 +29,9 @@ export const SALE_PRICE_FIELDS: readonly CsvField[] = [
       '总价格 总售价 售价 挂牌价 挂牌价格 pricetotal askingprice saleprice zongjia 成交价 成交价格',
     hint: /^(?:价格|价钱|房价|报价|现价|price|total|money|jiage)$/,
     // Between these amounts, a bare number is a price a square metre or a rent.
-    isTypical: cell =>
-      parseMoney(cell) !== null && !/^(?:[4-9]\d{3}|\d{5})(?:\.\d+)?$/.test(cell.replace(/,/g, '')),
+    isTypical: (cell, isNamed) =>
+      parseMoney(takeLowerBound(cell)) !== null &&
+      (isNamed || !/^(?:[4-9],?\d{3}|\d{2},?\d{3})(?:\.\d+)?元?$/.test(cell)),
     units: SALE_PRICE_UNITS,
   }),
   defineMoneyField({

@@ -22,7 +22,7 @@ const COMMUNITY_SUFFIX_PATTERN =
   /(?:[园苑城府里村湾庭期院居庄邸寓厦坊郡墅都阁轩岸界际境舍座弄]|小区|社区|[东南西北一二三四五六A-Z]区|公馆|广场|中心|人家|世家|[一壹]号)(?:[(（].*[)）])?$/;
 const ADVERTISEMENT_PATTERN =
   /[，,。！!+|\s]|[\d一二两三四五][室房居厅]|精装|地铁|拎包|急[售租]|出[售租]|[整合]租/;
-const STREET_PATTERN = /(?:[路街道巷]|\d号|[交路]口|附近|\d米)$/;
+const CHAIN_START_PATTERN = /(?:^|\s)([\u4e00-\u9fff]{2}[区县]?)-[\u4e00-\u9fff]/;
 const LOCATION_SEPARATOR_PATTERN = /[\s\-–—/|>,，[\]]+/;
 const LEASE_TITLE_PATTERN = /^[整合]租\s*[·•・]\s*(.+?)\s*(?:\d{1,2}(?:居室?|室|房)|未知室|开间)/;
 const SALE_TITLE_PATTERN = /^(\S+)\s+\d{1,2}室\d厅/;
@@ -55,37 +55,44 @@ export function isCommunityName(text: string): boolean {
   );
 }
 
+/** The catalog lacks abolished districts such as 江干, but sites put the district first in a chain. */
+function findDistrictIndex(text: string, parts: string[]): number {
+  const index = parts.findIndex(isDistrictName);
+  return index === -1 ? parts.indexOf(CHAIN_START_PATTERN.exec(text)?.[1] ?? '') : index;
+}
+
 /**
- * Splits a location such as `朝阳-管庄-朗廷`, `余杭-乔司`, `金城华庭 - 螺岭` or
- * `东原启城 洪山-白沙洲-烽胜路` around its district.
+ * Splits a location such as `朝阳-管庄-朗廷`, `金城华庭 - 螺岭` or `东原启城 洪山-白沙洲-烽胜路` around its
+ * district. The one name in `余杭-乔司` can be a street or a community, so it is offered as both.
  */
 export function parseLocation(text: string): UntypedFields | null {
   const allParts = text.split(LOCATION_SEPARATOR_PATTERN).filter(part => part !== '');
   const city =
     allParts.length > 1 && !isDistrictName(allParts[0]) ? findCityByName(allParts[0]) : undefined;
   const parts = city ? allParts.slice(1) : allParts;
-  const districtIndex = parts.findIndex(isDistrictName);
+  const districtIndex = findDistrictIndex(text, parts);
   if (districtIndex === -1) {
     const [communityName, street, ...otherParts] = text.split(/\s+-\s+/);
     return street && otherParts.length === 0 ? { communityName, street } : null;
   }
-  const before = parts.slice(0, districtIndex).join(' ');
-  const after = parts.slice(districtIndex + 1);
-  const lastPart = after[after.length - 1] ?? '';
-  const endsWithCommunity =
-    before === '' &&
-    (after.length > 1
-      ? !STREET_PATTERN.test(lastPart)
-      : lastPart.length > 3 && isCommunityName(lastPart));
+  const leadingName = parts.slice(0, districtIndex).join(' ');
+  const [street, ...trailingParts] = parts.slice(districtIndex + 1);
   return omitBlanks({
     cityCode: city?.code,
     district: parts[districtIndex],
-    communityName: endsWithCommunity
-      ? after.slice(after.length > 1 ? 1 : 0).join('-')
-      : before || null,
-    street:
-      (endsWithCommunity ? after.slice(0, after.length > 1 ? 1 : 0) : after).join(' ') || null,
+    communityName: leadingName || trailingParts.join('-') || street,
+    street: leadingName && street ? [street, ...trailingParts].join(' ') : street,
   });
+}
+
+/** Splits a location that has no separator, such as `怀柔雁栖京加线`. 朝阳路 is a road, not in 朝阳. */
+export function parseJoinedLocation(text: string): UntypedFields | null {
+  const length = [4, 3, 2].find(
+    prefixLength => findCitiesByDistrict(text.slice(0, prefixLength)).length > 0,
+  );
+  const street = text.slice(length).trim();
+  if (length === undefined || /^(?:[东南西北中大]?[路街道门]|.?$)/.test(street)) return null;
+  return { district: text.slice(0, length), street };
 }
 
 /** Reads a title that a site generated, such as `整租·美立方 1室1厅 西`. A seller's slogan gives null. */

@@ -26,9 +26,14 @@ export interface CsvField {
   hint?: RegExp;
   /** Whether only this field would have `cell`, whatever the header. */
   isSignature?: (cell: string) => boolean;
-  /** Whether `cell` is typical of the field. The default is that `read` succeeds. */
-  isTypical?: (cell: string) => boolean;
+  /**
+   * Whether `cell` is typical of the field. The default is that `read` succeeds. `isNamed` says that
+   * the header is one of `names`, which makes an unusual cell credible.
+   */
+  isTypical?: (cell: string, isNamed: boolean) => boolean;
 
+  /** Matches cells that are neither a value nor a mistake, such as a basement's floor level. */
+  noValuePattern?: RegExp;
   units?: UnitRule;
   /** Returns the values in a cell, or null if it is unreadable. `scale` applies to a bare number. */
   read: (cell: string, scale: number) => UntypedFields | null;

@@ -28,9 +28,9 @@ const MAX_BRAND_LENGTH = 14;
 const MIN_USED_MILEAGE_KM = 100;
 const ELECTRIFIED_PATTERN = /新能源|[混电擎]|增程|ev|dm|hybrid|e-tron/i;
 
-/** Uses the catalog's spelling for a variant of it, such as 吉利汽车, so that filters see one brand. */
+/** Uses the catalog's spelling for a variant of it, such as 吉利汽车 or 奥迪A6L, so that filters see one brand. */
 function normalizeBrand(brand: string): string {
-  const catalogName = findCarBrand(brand)?.name;
+  const catalogName = findCarBrand(brand)?.name ?? findCarSeries(brand)?.brand;
   return catalogName && foldCarName(brand).includes(foldCarName(catalogName)) ? catalogName : brand;
 }
 

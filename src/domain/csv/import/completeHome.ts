@@ -21,11 +21,12 @@ function findPlatform(url: string): string | undefined {
 
 /** Spells a home's values as the editor does, so that filters and community matching see one value. */
 export function completeHome(cells: HomeCells): HomeCells {
-  const { district, metroLine, platform, sourceUrl } = cells;
+  const { communityName, district, street, metroLine, platform, sourceUrl } = cells;
   const city = getCityByCode(cells.cityCode);
   return {
     ...cells,
     district: (city && district && findDistrict(city, district)) || district,
+    street: street === communityName ? undefined : street,
     metroLine: metroLine?.replace(/^(\d+)(?:\.0)?$/, '$1号线'),
     platform: platform ?? findPlatform(sourceUrl ?? ''),
   };

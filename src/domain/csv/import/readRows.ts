@@ -17,7 +17,7 @@ export type RowOutcome = { line: number } & (
 );
 
 /** If one of these is unreadable, the car's price would be wrong, not merely incomplete. */
-const PRICE_KEYS = ['guidePrice', 'salePrice', 'discount'];
+const PRICE_KEYS = ['salePrice', 'discount'];
 
 function createCellsReader(table: CsvTable, { mode, columns }: ImportSettings) {
   const mappedColumns = columns.flatMap(({ fieldKey, unit }, columnIndex) => {
@@ -33,9 +33,13 @@ function createCellsReader(table: CsvTable, { mode, columns }: ImportSettings) {
         ]
       : [];
   });
-  // A column for one field is read after a column for several, and so overrides it.
-  const orderedColumns = sortBy(mappedColumns, ({ field }) => field.owns.length === 1);
-  const ownedKeys = new Set(mappedColumns.flatMap(({ field }) => field.owns));
+  // The first column to give a value that no column owns wins, and a location is the least certain.
+  const orderedColumns = sortBy(mappedColumns, ({ field }) => field.key === 'location');
+  const hasValues = (columnIndex: number) =>
+    table.rows.some(({ cells }) => !isBlank(cells[columnIndex] ?? ''));
+  const ownedKeys = new Set(
+    mappedColumns.flatMap(({ field, columnIndex }) => (hasValues(columnIndex) ? field.owns : [])),
+  );
 
   function readCells(cells: string[]): { values: UntypedFields; problems: RowProblem[] } {
     const values: Record<string, unknown> = {};

@@ -10,13 +10,18 @@ export interface ColumnSample {
   filledFraction: number;
 }
 
-export function sampleColumn({ rows }: CsvTable, columnIndex: number): ColumnSample {
-  const sampleSize = Math.min(SAMPLE_SIZE, rows.length);
-  const cells = Array.from(
+export function sampleEvenly<Item>(items: readonly Item[]): Item[] {
+  const sampleSize = Math.min(SAMPLE_SIZE, items.length);
+  return Array.from(
     { length: sampleSize },
-    (_, index) => rows[Math.floor((index * rows.length) / sampleSize)],
-  )
+    (_, index) => items[Math.floor((index * items.length) / sampleSize)],
+  );
+}
+
+export function sampleColumn({ rows }: CsvTable, columnIndex: number): ColumnSample {
+  const sampledRows = sampleEvenly(rows);
+  const cells = sampledRows
     .map(row => cleanCell(row.cells[columnIndex] ?? ''))
     .filter(cell => cell !== null);
-  return { cells, filledFraction: cells.length / sampleSize };
+  return { cells, filledFraction: cells.length / sampledRows.length };
 }

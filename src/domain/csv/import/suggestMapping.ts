@@ -20,13 +20,14 @@ interface Column extends ColumnSample {
 /** What speaks for a pairing of column and field. Stronger evidence always wins. */
 const EVIDENCE = { nameAndValues: 40, hintAndValues: 30, valuesAlone: 20, nameAlone: 10 };
 const MIN_FIT = { name: 0.3, hint: 0.5, signature: 0.4 };
+const MIN_CONTRADICTING_COUNT = 5;
 
 /** Headers of numbers that resemble a field and are not it, such as a unit price or a down payment. */
 const DECOY_HEADER_PATTERN =
   /单价|均价|每平|[元万]\/(?:平|m2)|首付(?!比例)(?!.*%)|月供|物业|落地|[质保]保|保修|unit.?price|price.?per|per.?price|avg|average|mean|^上牌(?!费)/;
-/** A slogan or a description can resemble anything, so only a combined field or the name reads it. */
+/** A description can resemble anything, so its values alone map it to no field. */
 const PROSE_HEADER_PATTERN = /描述|介绍|卖点|desc|intro/;
-const PRICE_HEADER_PATTERN = /价|租金|金额|pri|money|cost|amount/;
+const PRICE_HEADER_PATTERN = /价|租金|金额|pri|money|cost|amount|^total(?!.*(?:count|num|view))/;
 const TITLE_HEADER_PATTERN =
   /^(?:名称|名字|标题|房源|房屋|位置|地址|name|title|location|position|address|property)$/;
 
@@ -34,17 +35,20 @@ function measureFit(cells: string[], isMatch: (cell: string) => boolean): number
   return cells.length === 0 ? 0 : cells.filter(isMatch).length / cells.length;
 }
 
-function measureTypicalFit(column: Column, field: CsvField): number {
+function measureTypicalFit(column: Column, field: CsvField, isNamed: boolean): number {
   return measureFit(column.cells, cell => {
     const text = removeCellLabel(cell, field);
-    return field.isTypical?.(text) ?? field.read(text, 1) !== null;
+    return (
+      field.noValuePattern?.test(text) ||
+      (field.isTypical?.(text, isNamed) ?? field.read(text, 1) !== null)
+    );
   });
 }
 
 function findEvidence(column: Column, field: CsvField): { strength: number; fit: number } | null {
   const isNamed = column.headerForms.some(form => getFieldNames(field).includes(form));
-  const isHinted = column.headerForms.some(form => field.hint?.test(form));
-  const fit = isNamed || isHinted ? measureTypicalFit(column, field) : 0;
+  const isHinted = [column.header, ...column.headerForms].some(form => field.hint?.test(form));
+  const fit = isNamed || isHinted ? measureTypicalFit(column, field, isNamed) : 0;
   if (isNamed && fit >= MIN_FIT.name) return { strength: EVIDENCE.nameAndValues, fit };
   if (isHinted && fit >= MIN_FIT.hint) return { strength: EVIDENCE.hintAndValues, fit };
   const signatureFit =
@@ -53,7 +57,9 @@ function findEvidence(column: Column, field: CsvField): { strength: number; fit:
       : 0;
   if (signatureFit >= MIN_FIT.signature)
     return { strength: EVIDENCE.valuesAlone, fit: signatureFit };
-  return isNamed ? { strength: EVIDENCE.nameAlone, fit } : null;
+  // A few bad values are mistakes to report. Many, and no good one, mean that the header misleads.
+  const isMisnamed = column.cells.length >= MIN_CONTRADICTING_COUNT && fit === 0;
+  return isNamed && !isMisnamed ? { strength: EVIDENCE.nameAlone, fit } : null;
 }
 
 /** Among equal evidence, the better fit wins, then the better name, then the fuller column. */
@@ -102,7 +108,7 @@ function assignPriceFallback(
       fieldKeys[index] === null &&
       hasPriceLook &&
       !DECOY_HEADER_PATTERN.test(column.header) &&
-      measureTypicalFit(column, field) >= MIN_FIT.hint
+      measureTypicalFit(column, field, false) >= MIN_FIT.hint
     );
   });
   if (candidates.length === 1) fieldKeys[columns.indexOf(candidates[0])] = field.key;
@@ -119,7 +125,7 @@ function assignNameFallback(columns: Column[], fieldKeys: (string | null)[], mod
   if (columns.some(providesName)) return;
   const columnIndex = columns.findIndex(
     (column, index) =>
-      [null, 'street'].includes(fieldKeys[index]) &&
+      [null, 'title', 'street'].includes(fieldKeys[index]) &&
       column.headerForms.some(form => TITLE_HEADER_PATTERN.test(form)) &&
       measureFit(column.cells, isShortText) >= MIN_FIT.hint,
   );

@@ -7,11 +7,15 @@ import type { Mode } from '../../../../common/records/enums';
 import { findField } from '../fields/modeFields';
 import { findHeaderUnit } from '../fields/units';
 import type { CsvTable } from '../table/readTable';
+import { isBlank } from '../table/splitRecords';
 import { isOwnExport } from './ownExport';
 import { findBareNumber } from './readCell';
-import { sampleColumn } from './sampleColumn';
+import { sampleColumn, sampleEvenly } from './sampleColumn';
 import { suggestMapping } from './suggestMapping';
 import type { ColumnSetting, ImportSettings } from './types';
+
+/** A cell with one of these has a unit, is a placeholder or is zero, so it needs no parsing. */
+const UNIT_WORD_PATTERN = /[万元月里米%无知]|^[0.\s-]*$/;
 
 /** Takes the unit of bare numbers from the header, or else from their size. */
 function suggestColumn(
@@ -20,16 +24,20 @@ function suggestColumn(
   columnIndex: number,
   fieldKey: string | null,
 ): ColumnSetting {
-  const units = findField(mode, fieldKey)?.units;
-  if (!units) return { fieldKey, unit: null };
-  // Every row counts, because a sample could miss the few numbers that have no unit.
-  const bareNumbers = table.rows
-    .map(({ cells }) => findBareNumber(cells[columnIndex] ?? ''))
-    .filter(number => number !== null);
+  const field = findField(mode, fieldKey);
+  if (!field?.units) return { fieldKey, unit: null };
+  const { units } = field;
+  // Filtering comes before sampling, which could otherwise miss the few numbers without a unit.
+  const candidates = table.rows
+    .map(({ cells }) => cells[columnIndex] ?? '')
+    .filter(cell => !isBlank(cell) && !UNIT_WORD_PATTERN.test(cell));
+  const bareNumbers = sortBy(
+    sampleEvenly(candidates).flatMap(cell => findBareNumber(cell, field) ?? []),
+  );
   if (bareNumbers.length === 0) return { fieldKey, unit: null };
-  const positiveNumbers = sortBy(bareNumbers.filter(number => number > 0));
-  const median = positiveNumbers[Math.floor(positiveNumbers.length / 2)];
-  const unitBySize = median !== undefined && units.isOther(median) ? units.other : units.stored;
+  const unitBySize = units.isOther(bareNumbers[Math.floor(bareNumbers.length / 2)])
+    ? units.other
+    : units.stored;
   return { fieldKey, unit: findHeaderUnit(table.headers[columnIndex], units) ?? unitBySize };
 }
 
