@@ -7,7 +7,6 @@ import { extractLoan } from './loan';
 import { extractModel } from './model';
 import { extractCarPrices } from './prices';
 import { extractPerformance, extractPowerType, extractUsage } from './specs';
-import { extractTrim } from './trim';
 
 const CAR_TRADE_TERM = regex`裸车|落地|指导价|购置税|上牌|4s店|提车|车型|表显|车况|msrp|mileage`;
 const OFFER_KEYS: ImportKey[] = ['salePrice', 'guidePrice', 'discount'];
@@ -30,16 +29,11 @@ function isCarListing(text: string, findings: Findings): boolean {
 
 export function extractCar(text: string): Findings {
   const model = extractModel(text);
-  const { brand, series, modelYear } = model;
-  const { trim } = extractTrim(text, model);
   // The figures in a name, such as 坦克300 or 530Li, are neither prices nor distances.
-  const textWithoutName = maskSpans(text, [series, trim]);
+  const textWithoutName = maskSpans(text, [model.series, model.trim]);
   const usage = extractUsage(textWithoutName);
   const findings = {
-    brand,
-    series,
-    modelYear,
-    trim,
+    ...model,
     ...usage,
     ...extractCarPrices(textWithoutName, usage.isUsed !== undefined),
     ...extractPowerType(text),

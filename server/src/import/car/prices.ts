@@ -1,4 +1,3 @@
-import { scaleNumber } from '../../../../common/parsers/number';
 import type { Findings } from '../fields';
 import { createAmountFinder, selectAmounts, type Amount } from '../text/amounts';
 import {
@@ -15,6 +14,9 @@ const CAR_PRICE_RANGE = { min: 8_000, max: 20_000_000 };
 const DISCOUNT_RANGE = { min: 500, max: 1_000_000 };
 const INSURANCE_RANGE = { min: 1_500, max: 80_000 };
 const PLATE_FEE_RANGE = { min: 50, max: 20_000 };
+/** No new car sells for less than this share of its guide price. */
+const MIN_NEW_CAR_SHARE = 1 / 3;
+const MIN_HAGGLED_SHARE = 0.6;
 
 const LABELS = createWordTable({
   guide:
@@ -23,20 +25,21 @@ const LABELS = createWordTable({
     现价 现售 现在 现 现报价 最终裸车 优惠后 优惠完 优惠之后 优惠下来 做到 谈到 给到 砍到 降到 降至 成交价 成交 开票价 开票 发票价
     our_price now after_discount
   `,
-  sale: `
-    裸车 裸车价 净车价 车价 车款 售价 报价 车主报价 一口价 卖价 标价 要价 特价 秒杀价 活动价 会员价 购入价 转让价 卖 售 出
+  bare: '裸车 裸车价 净车价 净车',
+  asking: `
+    本店价 店内价 终端价 参考价 车价 车款 售价 报价 车主报价 一口价 卖价 标价 要价 特价 秒杀价 活动价 会员价 购入价 转让价 卖 售 出
     price asking sale_price selling_for offer offered
   `,
   unspecified: '价格 总价',
   original: '原价 新车价',
   discount: '优惠 现金优惠 直降 立减 让利 让 减 少 便宜 降 降了 降幅 折扣 discount off',
-  insurance: '保险 保费 全险 车险 首保险 insurance',
-  plateFee: '上牌 上牌费 上户 牌照 牌照费 挂牌费 代上牌 registration plate plates',
+  insurance: '保险 保险花了 保费 全险 车险 首保险 insurance',
+  plateFee: '上牌 上牌费 上牌花了 上户 牌照 牌照费 挂牌费 代上牌 registration plate plates',
   other: `
     落地 落地价 上路 到手 包牌 全款 合计 总计 总共 一共 共计 总花费 办完 下来 购置税 购车税 税 稅 税费 车船税 交强险 商业险 商业保险 三者 车损
     首付 首期 月供 贷 贷款 尾款 利息 息 分期 手续费 服务费 金融 出库 杂费 装潢 装饰 精品 加装 选装 保养 延保 双保 套餐 礼包 油卡 车衣 贴膜 膜
     定金 订金 意向金 押金 补贴 补 国补 省补 厂补 置换 置换优惠 置换价 报废 返 送 价值 抵 预算 工资 花 花了 油费 已降 已降价 省 比新车 比新车便宜 含税价
-    续保 第二年保险 车商 收车 只给 估价 当年 当时买 买的时候 拍牌 牌价
+    续保 至少 多少 不少 最少 第二年保险 车商 收车 只给 估价 当年 当时买 买的时候 拍牌 牌价
     on-road on_the_road drive-away tax deposit down down_payment monthly loan subsidy trade-in total new
   `,
 });
@@ -47,7 +50,8 @@ type CarAmount = Amount<ReturnType<typeof LABELS.getValue>>;
 const LISTED_ITEM = regex`${anyOf('税 保险 装潢 装饰 精品 杂费 上牌 服务费 出库 裸车')}费?[+加和与、及]?$`;
 const ADDED_ITEM = regex`^(?:费|价)?[+加和与、及]?${anyOf('购置税 税 保险 装潢 装饰 精品 杂费 上牌 服务费 出库')}`;
 const CONDITIONAL_LEAD_IN = regex`${anyOf('置换 报废 保险 贷款 金融 增购 老客户 大客户 比')}[^，,。\s\d]{0,6}$`;
-const RATE_SUFFIX = regex`^ ?(?:/|per |a )(?:月|mo)`;
+/** A monthly amount, or a price class such as 20万的车. */
+const NOT_A_PRICE_SUFFIX = regex`^ ?(?:/|per |a )(?:月|mo)|^多?(?:的车(?!价)|级|以[内下上]|价位)`;
 const FREE_PLATE = regex`(?:上牌|上户)费?[ :]{0,2}(?:免费|免了|全免|赠送|0(?![\d.]))|(?:免费?|包|送)上牌|free registration`;
 const PLATE_SERVICE = regex`(?<=(?:牌照|上牌)[^。\n\d]{0,12}代办[^。\n\d]{0,8})\d{3,4}(?![\d年])`;
 
@@ -59,46 +63,71 @@ function isSingleItem(text: string, { role, labelStart, start }: CarAmount): boo
   return !hasMatch(before, LISTED_ITEM) && !hasMatch(text.slice(labelStart + 2, start), ADDED_ITEM);
 }
 
-function findSalePrice(amounts: CarAmount[], isUsed: boolean): Finding<number> | undefined {
-  const amountsWithUnit = amounts.filter(amount => amount.hasUnit);
+/** A price that was haggled down replaces the quoted one, unless it is some other, unrelated figure. */
+function applyHaggling(
+  quote: Finding<number> | undefined,
+  finals: Finding<number>[],
+): Finding<number> | undefined {
+  const isPlausible = ({ value }: Finding<number>): boolean =>
+    !quote || (value <= quote.value && value >= quote.value * MIN_HAGGLED_SHARE);
+  return finals.findLast(isPlausible) ?? quote;
+}
+
+function findSalePrice(
+  amounts: CarAmount[],
+  isUsed: boolean,
+  guidePrice = 0,
+): Finding<number> | undefined {
+  // `优惠7万，砍到7.6` haggles over the discount.
+  const min = Math.max(CAR_PRICE_RANGE.min, isUsed ? 0 : guidePrice * MIN_NEW_CAR_SHARE);
+  const range = { ...CAR_PRICE_RANGE, min };
+  const quote =
+    selectAmounts(amounts, 'bare', range).at(0) ??
+    selectAmounts(amounts, 'asking', range).at(0) ??
+    selectAmounts(amounts, 'unspecified', range).at(0);
+  // A used car's advertisement has one price, and often no label for it.
+  const unlabelled = isUsed ? amounts.filter(amount => amount.hasUnit) : [];
   return (
-    selectAmounts(amounts, 'final', CAR_PRICE_RANGE).at(-1) ??
-    selectAmounts(amounts, 'sale', CAR_PRICE_RANGE).at(0) ??
-    selectAmounts(amounts, 'unspecified', CAR_PRICE_RANGE).at(0) ??
-    // A used car's advertisement has one price, and often no label for it.
-    (isUsed ? selectAmounts(amountsWithUnit, undefined, CAR_PRICE_RANGE).at(0) : undefined)
+    applyHaggling(quote, selectAmounts(amounts, 'final', range)) ??
+    selectAmounts(unlabelled, undefined, range).at(0)
   );
+}
+
+function findPlateFee(text: string, amounts: CarAmount[]): Finding<number> | undefined {
+  return (
+    selectAmounts(amounts, 'plateFee', PLATE_FEE_RANGE).at(0) ??
+    findFirst(text, [FREE_PLATE], () => 0) ??
+    findFirst(text, [PLATE_SERVICE], Number)
+  );
+}
+
+/** With both prices the discount is their difference, whatever figure the text gives for it. */
+function findDiscount(
+  stated: Finding<number> | undefined,
+  guidePrice?: Finding<number>,
+  salePrice?: Finding<number>,
+): Finding<number> | undefined {
+  const difference = guidePrice && salePrice ? guidePrice.value - salePrice.value : 0;
+  return difference > 0 && difference !== stated?.value ? withValue(salePrice, difference) : stated;
 }
 
 export function extractCarPrices(text: string, isUsed: boolean): Findings {
   const amounts = findAmounts(text).filter(
-    amount => isSingleItem(text, amount) && !hasMatch(getTextAfter(text, amount, 8), RATE_SUFFIX),
+    amount =>
+      isSingleItem(text, amount) && !hasMatch(getTextAfter(text, amount, 8), NOT_A_PRICE_SUFFIX),
   );
+  // A used car's 原价 includes tax, its 降价 is a cut of the asking price, and its 上牌 is a date.
+  const newCarAmounts = isUsed ? [] : amounts;
   const guidePrice =
     selectAmounts(amounts, 'guide', CAR_PRICE_RANGE).at(0) ??
-    (isUsed ? undefined : selectAmounts(amounts, 'original', CAR_PRICE_RANGE).at(0));
-  // `优惠7万，砍到7.6` haggles over the discount, and no new car sells for a third of its guide price.
-  const minSalePrice = isUsed ? 0 : (guidePrice?.value ?? 0) / 3;
-  const saleAmounts = amounts.filter(
-    ({ value }) => value >= minSalePrice || scaleNumber(value, 10_000) >= minSalePrice,
-  );
-  const salePrice = findSalePrice(saleAmounts, isUsed);
-  const priceDifference = guidePrice && salePrice && guidePrice.value - salePrice.value;
-  const statedDiscount = isUsed
-    ? undefined
-    : selectAmounts(amounts, 'discount', DISCOUNT_RANGE).at(0);
+    selectAmounts(newCarAmounts, 'original', CAR_PRICE_RANGE).at(0);
+  const salePrice = findSalePrice(amounts, isUsed, guidePrice?.value);
+  const statedDiscount = selectAmounts(newCarAmounts, 'discount', DISCOUNT_RANGE).at(0);
   return {
     guidePrice,
     salePrice,
-    discount:
-      priceDifference && priceDifference > 0 && priceDifference !== statedDiscount?.value
-        ? withValue(salePrice, priceDifference)
-        : statedDiscount,
+    discount: findDiscount(statedDiscount, guidePrice, salePrice),
     insurance: selectAmounts(amounts, 'insurance', INSURANCE_RANGE).at(0),
-    plateFee: isUsed
-      ? undefined
-      : (selectAmounts(amounts, 'plateFee', PLATE_FEE_RANGE).at(0) ??
-        findFirst(text, [FREE_PLATE], () => 0) ??
-        findFirst(text, [PLATE_SERVICE], Number)),
+    plateFee: isUsed ? undefined : findPlateFee(text, amounts),
   };
 }

@@ -61,7 +61,7 @@ const ACCELERATION = '(?:零百|百公里加速|0 ?[-~到–] ?100|0 to 100|破�
 const ACCELERATION_PATTERNS = [
   regex`${ACCELERATION}${IN_CLAUSE}{0,10}?${columnUnit('[s秒]')}(${NUMBER})`,
   regex`${ACCELERATION}[^，,。\n\d]{0,14}(${NUMBER} ?(?:秒\d?|s\b|sec))`,
-  regex`(${NUMBER} ?(?:秒\d?|s))(?:级|内|就能|即可)?的?${ACCELERATION}`,
+  regex`(${NUMBER} ?(?:秒\d?|s|seconds?))(?:级|内|就能|即可| | from | for )?的?${ACCELERATION}`,
   regex`(?:零百|百公里加速)(?:加速)?[ :]{0,2}(\d{1,2}\.\d{1,2})`,
 ];
 

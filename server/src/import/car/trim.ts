@@ -1,66 +1,87 @@
-import type { Findings } from '../fields';
-import { findAll, hasMatch, keepToken, type Finding } from '../text/findings';
+import { findAll, findFirst, hasMatch, keepToken, type Finding, type Span } from '../text/findings';
 import { trimNameEnd } from '../text/names';
-import { anyOf, labelOf, regex } from '../text/patterns';
-import type { CarModel } from './model';
+import { anyOf, HAN, labelOf, regex } from '../text/patterns';
+import type { SeriesMention } from './series';
 
 const MAX_TRIM_LENGTH = 60;
+/** The most characters, such as a brand, between a model year and the series that follows it. */
+const MAX_YEAR_GAP = 8;
 
 const TRIM_WORD = anyOf(`
-  自动 手动 无级 双离合 两驱 四驱 后驱 前驱 全驱 三厢 两厢 双擎 混动 纯电 增程 长续航 标准续航 超长续航 高性能 双电机 单电机 智驾 激光雷达
-  运动 豪华 尊贵 尊享 尊荣 旗舰 精英 舒适 时尚 领先 卓越 进取 风尚 臻选 智享 悦享 经典 冠军 荣耀 皓夜 曜夜 行政 顶配 高配 中配 低配 次顶配
-  艾维亚 套装 国v 国vi 国六 国五
+  自动 手动 无级 双离合 两驱 四驱 后驱 前驱 全驱 三厢 两厢 双擎 混动 纯电 增程 长续航 标准续航 超长续航
+  高性能 双电机 单电机 智驾 激光雷达 运动 豪华 尊贵 尊享 尊荣 旗舰 精英 舒适 时尚 领先 卓越 进取 风尚
+  臻选 智享 悦享 经典 冠军 荣耀 皓夜 曜夜 行政 顶配 高配 中配 低配 次顶配 艾维亚 套装 国v 国vi (进口)
 `);
-const TRIM_ENDING = '(?:版|型|套装|(?<![\\d年改新全贷付])款)';
+const CODE = String.raw`[a-z\d][a-z\d.+:\-/·]{0,15}(?:座|度|英寸)?`;
+const EDITION = String.raw`[\u4e00-\u9fff][\u4e00-\u9fffa-z·+]{0,15}?(?:版|型|套装|(?<![年改新全贷付])款)|第.代`;
 /** A trim is a run of codes (`2.0T`, `xDrive30i`), trim words, and words that end in 版 or 型. */
-const TRIM_PART = String.raw`(?:[a-z\d][a-z\d.+:\-/·]{0,15}(?:座|度|英寸)?|[\u4e00-\u9fff·]{1,9}?${TRIM_ENDING}|${TRIM_WORD}|\(进口\))`;
-const TRIM = regex`^(?:${TRIM_PART} ?){1,10}`;
-const LEAD_IN = regex`^(?:[ 的]|(?:20)?\d{2} ?年?款|第.次改款|改款[二三]?|新能源|(?:dm-?[ip]|em-[ip]|phev|ev)(?![a-z])){0,8}`;
+const TRIM = regex`^(?:(?:${CODE}|${EDITION}|${TRIM_WORD}) ?){1,10}`;
+/** A listing site's title, `雅阁 2025款 运动系列 豪华版`, holds nothing else. */
+const TITLE_YEAR = regex` \d{4}款 [^\n，,。:!?|]{2,44}(?:\n|$)`;
+const REST_OF_LINE = regex`^[^\n]{2,44}`;
+const POWER_SUFFIX = anyOf('新能源 dm-i dmi dm-p em-i em-p phev ev');
+const LEAD_IN = regex`^(?:[ 的]|(?:20)?\d{2} ?年?款|第.次改款|改款[二三]?|${POWER_SUFFIX}){0,8}`;
 
 const NEXT_FIELD = anyOf(`
-  指导价 裸车 落地 优惠 售价 报价 价格 现车 颜色 上牌 行驶 里程 厂商 官方 今天 车型 这 那 的 了 是 我 买 提 订 怎么 多少 全款 贷款 首付
-  msrp price for at with in is from quote registered petrol electric black white grey gray silver blue red
+  指导价 裸车 落地 优惠 售价 报价 价格 现车 颜色 上牌 行驶 里程 厂商 官方 今天 车型 这 那 的 了 是 我
+  买 提 订 怎么 多少 全款 贷款 首付 msrp price for at with in is from quote registered petrol
+  electric black white grey gray silver blue red
 `);
-const FIGURE_OF_OTHER_FIELD = String.raw`(?<![a-z\d.])(?:\d{1,4}(?:\.\d{1,2})? ?(?:万|元|年|公里|月|w(?![a-z]))|\d{4}[-/.]\d|\d{5}|\d{1,3},\d{3})`;
-const TRIM_END = regex`${NEXT_FIELD}|${FIGURE_OF_OTHER_FIELD}|\.(?: |$)`;
-const POWER_TYPE_ONLY = regex`^(?:纯电|增程|混动|\d{1,2}|[\d.]{4,})$| (?:增程|纯电|混动)$`;
+const NEXT_FIGURE = String.raw`(?<![a-z\d.])(?:[\d.]{1,7} ?(?:万(?!辆|纪念)|[元年月款]|公里|w(?![a-z]))|\d{4}[-/.]\d|\d{5}|\d{1,3},\d{3})`;
+const TRIM_END = regex`${NEXT_FIELD}|${NEXT_FIGURE}|\.(?: |$)| ${HAN}{1,3}色| (?:增程式|纯电动)`;
+const TRAILING_POWER_TYPE = regex`(?:^| )(?:增程|纯电|混动) ?$`;
+const BARE_FIGURE = regex`^(?:\d{0,2}|[\d.]{4,9})$`;
 const TRIM_LABEL = regex`${labelOf('配置 版本 车款 款型 型号 trim variant')}(?<=[\s:])`;
+const CONTINUED_NAME = regex`^(?:[a-z\d]| ?\d{3})`;
 
-function readTrim(text: string, start: number, seriesName = ''): Finding<string> | undefined {
-  const skipLeadIn = (index: number): number =>
-    index + (findAll(text.slice(index, index + 24), LEAD_IN, keepToken).at(0)?.end ?? 0);
-  let trimStart = skipLeadIn(start);
-  // `2025款S60智远版` repeats the series. `GLC 300 L` repeats it too, but as part of the trim.
-  if (
-    seriesName &&
-    text.startsWith(seriesName, trimStart) &&
-    !/^ ?\d{3}/.test(text.slice(trimStart + seriesName.length, trimStart + seriesName.length + 4))
-  ) {
-    trimStart = skipLeadIn(trimStart + seriesName.length);
-  }
-  const tail = text.slice(trimStart, trimStart + MAX_TRIM_LENGTH);
-  const { value } = trimNameEnd({ value: tail, start: 0, end: tail.length }, TRIM_END);
-  const trim = findAll(value, TRIM, token => token.replace(POWER_TYPE_ONLY, '').trimEnd()).at(
-    0,
-  )?.value;
-  if (!trim || trim.length < 2 || hasMatch(trim, POWER_TYPE_ONLY)) return undefined;
-  return { value: trim, start: trimStart, end: trimStart + trim.length };
+function skipLeadIn(text: string, start: number): number {
+  const [leadIn] = findAll(text.slice(start, start + MAX_TRIM_LENGTH), LEAD_IN, keepToken);
+  return start + leadIn.end;
+}
+
+/** `2025款S60智远版` repeats the series. `GLC 300 L` repeats it too, but as part of the trim. */
+function skipRepeatedSeries(text: string, start: number, seriesName: string): number {
+  const end = start + seriesName.length;
+  const isRepeated =
+    text.startsWith(seriesName, start) && !hasMatch(text.slice(end, end + 4), CONTINUED_NAME);
+  return isRepeated ? skipLeadIn(text, end) : start;
+}
+
+function readTrim(
+  text: string,
+  index: number,
+  seriesName: string,
+  pattern: RegExp,
+): Finding<string> | undefined {
+  const start = skipRepeatedSeries(text, skipLeadIn(text, index), seriesName);
+  const tail = {
+    value: text.slice(start, start + MAX_TRIM_LENGTH),
+    start,
+    end: start + MAX_TRIM_LENGTH,
+  };
+  const run = findFirst(trimNameEnd(tail, TRIM_END).value, [pattern], keepToken);
+  const trim = run && trimNameEnd({ ...run, start }, TRAILING_POWER_TYPE);
+  return trim && trim.value.length > 1 && !hasMatch(trim.value, BARE_FIGURE) ? trim : undefined;
 }
 
 /** The rest of the model's name, after the series and the model year. */
-export function extractTrim(text: string, { trimStarts, series }: CarModel): Findings {
-  const labelEnds = findAll(text, TRIM_LABEL, keepToken)
-    .slice(0, 1)
-    .map(label => label.end);
-  const starts = [...trimStarts, ...labelEnds].map(start =>
-    // In `2024款 比亚迪汉 荣耀版` the year comes first, and the trim follows the series.
-    series &&
-    series.start >= start &&
-    series.start - start <= 8 &&
-    text.slice(series.start, series.end) === series.value &&
-    !trimStarts.includes(series.start)
-      ? series.end
-      : start,
-  );
-  return { trim: starts.map(start => readTrim(text, start, series?.value)).find(Boolean) };
+export function findTrim(
+  text: string,
+  series: SeriesMention | undefined,
+  modelYear: Span | undefined,
+): Finding<string> | undefined {
+  const seriesName = series?.name.value ?? '';
+  const title = findFirst(text, [TITLE_YEAR], keepToken);
+  const titleTrim =
+    title &&
+    title.start + 1 === modelYear?.start &&
+    readTrim(text, modelYear.end, seriesName, REST_OF_LINE);
+  if (titleTrim) return titleTrim;
+  const yearGap = series && modelYear ? series.start - modelYear.end : -1;
+  const isYearBeforeSeries = yearGap >= 0 && yearGap <= MAX_YEAR_GAP;
+  const label = findFirst(text, [TRIM_LABEL], keepToken);
+  return [series?.trimStart, isYearBeforeSeries ? undefined : modelYear?.end, label?.end]
+    .filter(start => start !== undefined)
+    .map(start => readTrim(text, start, seriesName, TRIM))
+    .find(Boolean);
 }

@@ -1,7 +1,15 @@
 import type { Findings } from '../fields';
 import { findAll, findFirst, hasMatch, keepToken, MASK, type Finding } from '../text/findings';
 import { ENGLISH_NAME, trimNameStart } from '../text/names';
-import { anyOf, caseSensitiveRegex, HAN, labelOf, regex, TOKEN_END } from '../text/patterns';
+import {
+  anyOf,
+  caseSensitiveRegex,
+  HAN,
+  labelOf,
+  regex,
+  TOKEN_END,
+  TOKEN_START,
+} from '../text/patterns';
 import { PROSE_CHARACTER, PROSE_WORD } from './nameVocabulary';
 
 const NAME_BOUNDARY = regex`${PROSE_WORD}|${PROSE_CHARACTER}`;
@@ -9,7 +17,7 @@ const MIN_NAME_LENGTH = 3;
 
 const ROAD = `${HAN}{2,7}?(?:大道|大街|路|街(?![道坊区]))`;
 const HOUSE_NUMBER = String.raw`[甲乙]?\d{1,5}[号弄](?![院线楼])`;
-const LABELLED_SUBDISTRICT = regex`(?<=${labelOf('所属街道 所在街道 街道')}(?<=[\s:]))(?!暂无)${HAN}{2,8}${TOKEN_END}`;
+const LABELLED_SUBDISTRICT = regex`(?<=${TOKEN_START}${labelOf('所属街道 所在街道 街道')}(?<=[\s:]))(?!暂无)${HAN}{2,8}${TOKEN_END}`;
 const STREET_PATTERNS = [
   regex`${ROAD}${HOUSE_NUMBER}`,
   // The text has its district masked, so this finds the road that follows the district.

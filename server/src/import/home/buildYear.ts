@@ -19,7 +19,7 @@ const OTHER_DATE_LABEL = anyOf('挂牌 交易 发布 维护 入住 装修 购入
 const YEAR_PATTERNS = [
   regex`${YEAR_LABEL}(${FULL_YEAR})年?`,
   regex`(${YEAR}) ?年?[底初]?${BUILT}[成造的]?`,
-  regex`(?<![满住了用龄])(${YEAR})年的?${BUILDING}(?![本产龄贷租东主])子?`,
+  regex`(?<![满住了用龄])(${YEAR})年的?${BUILDING}(?![本产贷租东主]|(?<=[^\d]\d\d年的?[房楼])龄)子?`,
   regex`(?:小区|房子|楼)是?(${YEAR})年的`,
   regex`(?<!${OTHER_DATE_LABEL}[\s:]{0,2})${TOKEN_START}(${FULL_YEAR})年${TOKEN_END}(?! ?\d{1,2} ?月)`,
 ];

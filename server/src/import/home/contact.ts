@@ -33,7 +33,7 @@ const PLATFORMS = createWordTable({
 const PLATFORM = regex`(?<!出入|进出|收放|比|非|不是|备注)${PLATFORMS.source}(?!装修|风格|精装|同款)`;
 
 const LISTING_NUMBER_LABEL = labelOf(
-  '编号 房源号 房源编码 房源id 房源码 listing_no. listing_no listing_id ref ref.',
+  '编号 房源号 房源编码 房屋编码 房源id 房源码 listing_no. listing_no listing_id ref ref.',
 );
 const LISTING_NUMBER = regex`(?<!经纪人|备案|证书|执照|机构|信息卡|核验|合同|订单)${LISTING_NUMBER_LABEL}#?((?=[a-z_-]{0,12}\d)[a-z\d][a-z\d_-]{3,31})`;
 

@@ -5,17 +5,19 @@ import { regex } from '../text/patterns';
 import { extractSchool, extractStreet } from './address';
 import { extractArea } from './area';
 import { extractBuildYear } from './buildYear';
-import { findCommunityInProse, findStatedCommunity } from './community';
+import { findCity } from './city';
+import { findCommunityInProse } from './communityInProse';
 import { extractContact } from './contact';
+import { findDistrictName } from './district';
 import { extractDecoration, extractElevator, extractOwnership } from './features';
 import { extractFloor } from './floor';
 import { extractLayout } from './layout';
 import { extractMetro } from './metro';
 import { extractOrientation } from './orientation';
-import { extractRegion } from './region';
 import { extractRent } from './rent';
 import { extractPaymentTerms, extractRentalType } from './rentalTerms';
 import { extractSalePrice } from './salePrice';
+import { findStatedCommunity } from './statedCommunity';
 
 /** Fields that only a home has. A meeting notice also has a floor, an amount and a phone number. */
 // prettier-ignore
@@ -29,7 +31,7 @@ const SUPPORTING_KEYS: ImportKey[] = [
   'totalFloors',
   'hasElevator',
 ];
-const OFFER = regex`出[售租]|急[售卖]|[转招直]租|房源|房东|业主|二手房|总价|月租|租金|for (?:sale|rent)`;
+const OFFER = regex`出[售租]|急[售卖]|[转招直]租|房源|房东|业主|二手房|总价|月租|租金|看房|拎包|for (?:sale|rent)`;
 /** Requests and renovation quotes describe a home, but offer none. */
 const NOT_AN_OFFER = regex`^[^]{0,12}求[租购]|(?:半包|全包|装修)(?:报价|预算|套餐)`;
 
@@ -43,11 +45,16 @@ function isHomeListing(text: string, findings: Findings): boolean {
   );
 }
 
+function extractLease(text: string): Findings {
+  const paymentTerms = extractPaymentTerms(text);
+  // The 押 of 押一付三 must not label the rent next to it as a deposit.
+  const rent = extractRent(maskSpans(text, [paymentTerms.depositMonths]));
+  return { ...rent, ...paymentTerms, ...extractRentalType(text) };
+}
+
 function extractDetails(text: string, mode: HomeMode): Findings {
   const terms =
-    mode === 'buy'
-      ? { ...extractSalePrice(text), ...extractOwnership(text) }
-      : { ...extractRent(text), ...extractRentalType(text), ...extractPaymentTerms(text) };
+    mode === 'buy' ? { ...extractSalePrice(text), ...extractOwnership(text) } : extractLease(text);
   const isSharedRoom = terms.rentalType?.value === 'shared';
   return {
     ...terms,
@@ -65,8 +72,10 @@ function extractDetails(text: string, mode: HomeMode): Findings {
 /** Names run together in Chinese, so each is masked once found and the next starts where it ends. */
 function extractPlaces(text: string, details: Findings): Findings {
   const statedCommunity = findStatedCommunity(text);
-  const region = extractRegion(maskSpans(text, [statedCommunity]));
-  const textWithoutRegion = maskSpans(text, Object.values(region));
+  const textWithoutCommunity = maskSpans(text, [statedCommunity]);
+  const cityName = findCity(textWithoutCommunity);
+  const district = findDistrictName(textWithoutCommunity, cityName);
+  const textWithoutRegion = maskSpans(text, [cityName, district]);
   const metro = extractMetro(textWithoutRegion);
   const { schoolDistrict } = extractSchool(text);
   const textWithoutLandmarks = maskSpans(textWithoutRegion, [metro.metroStation, schoolDistrict]);
@@ -80,7 +89,7 @@ function extractPlaces(text: string, details: Findings): Findings {
     ]) ??
     // Older buildings have no name, and sites list them under their street address.
     (street && /\d[号弄]$/.test(street.value) ? street : undefined);
-  return { ...region, ...metro, schoolDistrict, street, communityName };
+  return { cityName, district, ...metro, schoolDistrict, street, communityName };
 }
 
 export function extractHome(text: string, mode: HomeMode): Findings {

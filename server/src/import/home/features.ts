@@ -18,7 +18,7 @@ const DECORATION_PATTERNS = [
   regex`(luxury) (?:decor|renovat|fit-?out|finish)`,
 ];
 
-const ELEVATOR_ANSWER = regex`(?<![有无带没])${labelOf('电梯 elevator lift')}(?<=[\s:])(有|无|没有|是|否|yes|no)${TOKEN_END}`;
+const ELEVATOR_ANSWER = regex`(?<![有带没]|(?<!有)无)${labelOf('电梯 elevator lift')}(?<=[\s:])(有|无|没有|是|否|yes|no)${TOKEN_END}`;
 const NO_ELEVATOR = anyOf(`
   无电梯 没电梯 没有电梯 不带电梯 非电梯 步梯 楼梯房 步行梯 爬楼梯 no_elevator no_lift walk-up without_elevator without_lift
   without_an_elevator without_a_lift

@@ -1,7 +1,7 @@
 import { parseFloorLevel } from '../../../../common/parsers/floor';
 import { parseNumber } from '../../../../common/parsers/number';
 import type { Findings } from '../fields';
-import { findFirst, hasMatch, withValue, type Finding } from '../text/findings';
+import { findAll, findFirst, hasMatch, maskSpans, withValue, type Finding } from '../text/findings';
 import { anyOf, COUNT, labelOf, RANGE_START, regex } from '../text/patterns';
 
 const UNIT = '(?:层|楼|f(?![a-z]))';
@@ -34,7 +34,7 @@ const TOTAL_PATTERNS = [
 
 // 一层两户 is the flats on each floor, 上下两层 a duplex, and 一楼是商铺 another floor.
 const NOT_BEFORE_FLOOR = `(?<![共总负下上唯统每送高]|总高|[-~]|${RANGE_START}|[a-z])`;
-const NOT_AFTER_FLOOR = `(?![盘下上道梯]|${COUNT}[户梯]|[是有为]|以[上下]|复式|别墅|loft)`;
+const NOT_AFTER_FLOOR = `(?![盘下上道梯]|${COUNT}[户梯]|[是为]|以[上下]|复式|别墅|loft)`;
 const FLOOR_PATTERNS = [
   regex`(?<!总|[低中高])${FLOOR_LABEL}第?(${COUNT})(?: ?${UNIT}|(?![ ]?[室房居平㎡年万梯/]))`,
   regex`${NOT_BEFORE_FLOOR}第?((?!两)${COUNT}) ?${UNIT}${NOT_AFTER_FLOOR}`,
@@ -65,12 +65,8 @@ export function extractFloor(text: string): Findings {
     const [floor, total] = pair.value;
     return { floorLevel, floor: withValue(pair, floor), totalFloors: withValue(pair, total) };
   }
-  const totalFloors = findFirst(text, TOTAL_PATTERNS, parseNumber);
-  const floor = findFirst(text, FLOOR_PATTERNS, (token, { index }) =>
-    totalFloors && index >= totalFloors.start && index < totalFloors.end
-      ? null
-      : parseNumber(token),
-  );
+  const totals = TOTAL_PATTERNS.flatMap(pattern => findAll(text, pattern, parseNumber));
+  const floor = findFirst(maskSpans(text, totals), FLOOR_PATTERNS, parseNumber);
   const isTopFloor = floor && hasMatch(text.slice(floor.end, floor.end + 4), TOP_FLOOR);
-  return { floorLevel, floor, totalFloors: totalFloors ?? (isTopFloor ? floor : undefined) };
+  return { floorLevel, floor, totalFloors: totals.at(0) ?? (isTopFloor ? floor : undefined) };
 }

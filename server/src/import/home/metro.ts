@@ -32,7 +32,8 @@ const DISTANCE = String.raw`${NUMBER}多? ?(?:米|公里|千米|km|m(?![a-z²2])
 const STATION_END_PATTERNS = [
   regex`(?<=${labelOf('地铁站 最近地铁 地铁')}(?<=[\s:]))(?<!${HAN}{3}地铁站? )${NAME}?(?=站|地铁站)`,
   regex`${AFTER_LINE}${NAME}?(?=地铁|${NOT_A_STATION}站(?!点|地))`,
-  regex`${NAME}?(?= ?地铁[站口])`,
+  regex`${NAME}?(?=地铁[站口])`,
+  regex`(?<!${HAN})${HAN}{2,4}(?= 地铁[站口])`,
   regex`${AFTER_LINE}${NAME}?(?=${DISTANCE})`,
   regex`(?<=地铁|[距离近到])${NAME}?(?=${NOT_A_STATION}站(?!点|地))`,
   regex`${NAME}?(?=${NOT_A_STATION}站(?!点|地))`,
@@ -49,7 +50,7 @@ const ENGLISH_STATION_PATTERNS = [
   caseSensitiveRegex`(?<=(?:Metro|Subway|[Ss]tation): )(?!Line)${ENGLISH_NAME}`,
 ];
 
-const STATION_BOUNDARY = regex`${PROSE_WORD}|${LINE}|小区|[到至靠临离]|(?<=..)站`;
+const STATION_BOUNDARY = regex`${PROSE_WORD}|${LINE}|小区|双线|[东南西北]段|[到至靠临离]|(?<=..)站`;
 const GENERIC_NAME = regex`^(?:[一二两三四五六七八九十几双多]{1,2}条?|.?[东南西北]?[段侧边]|家门|正?对|换乘|起始|始发|终点|首发|未来|规划|在建|最|零|过去|出来|交汇|出口|口)$|[我你他她们这那很也就没不无找看租售卖买出坐乘个走]`;
 
 const METRO = `(?:地铁|号线|轻轨|${NOT_A_STATION}站)`;

@@ -17,11 +17,11 @@ export const PROSE_WORD = anyOf(`
 
 /** What is left of prose after its words are removed has one of these. Names almost never do. */
 export const PROSE_CHARACTER =
-  '[我你他她您们这那哪吗呢吧啊呀哦很太挺也就还没不无请找看租售卖买装价费付押住搬给把被让想要说问到去来从个些每共约仅需含包件卧厅卫室房层]';
+  '[我你他她您们这那哪吗呢吧啊呀哦很挺也就还没不无请找看租售卖买装价费付押住搬给把被让要说问到去从个每共约仅需含包件厅卫室房层]';
 
 /** How the names of residential communities end. */
 export const COMMUNITY_SUFFIX = anyOf(`
-  花园 家园 嘉园 佳园 小区 社区 公寓 大厦 新村 新城 山庄 别墅 公馆 华庭 豪庭 名邸 府邸 官邸 名居 雅居 人家 世家 名门 华府 学府 首府 半岛
+  花园 家园 嘉园 佳园 小区 社区 公寓 大厦 新村 新邨 新城 山庄 别墅 公馆 华庭 豪庭 名邸 府邸 官邸 名居 雅居 人家 世家 名门 华府 学府 首府 半岛
   东里 西里 南里 北里 中里 街坊 新寓 新居 大院 宿舍 家属院 胡同 苑 园 府 庭 邸 轩 阁 墅 郡 院 寓 筑 庐 坊
 `);
 
@@ -32,7 +32,7 @@ export const WEAK_COMMUNITY_SUFFIX = anyOf(`
 
 /** A part of a community: 二期, 南区, A区, 七组团, 6号院. It belongs to the name. */
 export const COMMUNITY_PART =
-  '(?:第?[一二三四五六七八九十\\d]{1,2}(?:期|区|街区|组团|号院|村)|[东南西北中a-h][区苑园院])';
+  '(?:第?[一二三四五六七八九十\\d]{1,2}(?:期|区|街区|组团|号院|村)|[东南西北中a-h][区苑园院]|\\(.期\\))';
 
 export const DEVELOPER = anyOf(`
   万科 保利 恒大 碧桂园 融创 中海 华润 龙湖 绿地 绿城 金地 招商 世茂 旭辉 金茂 远洋 富力 雅居乐 金科 蓝光 阳光城 正荣 融信 中粮 首开 首创
@@ -44,3 +44,8 @@ export const LANDMARK = anyOf(`
   公园 幼儿园 科技园 软件园 产业园 工业园 创业园 创意园 动物园 植物园 校园 乐园 医院 学院 法院 影院 剧院 研究院 设计院 保健院 政府 大悦城
   万象城 大学城 商城 古玩城 购物中心 商业中心 市中心 中心城 万达广场 公里 城区 市区 园区 校区 片区 开发区 新区 景区 商务区
 `);
+
+export const NAME_CHARACTER = '[\\u4e00-\\u9fffa-z0-9·+]';
+
+/** Follows a community's name, and is no part of it. */
+export const BUILDING_NUMBER = String.raw`\d{1,3}(?:号楼|栋|幢|单元)`;

@@ -21,7 +21,7 @@ const LABELS = createWordTable({
     现 现价 现在 现租 现转 降到 降至 降为 给你 算你 给到 谈到 特价 优惠价 转租价 促销价 折后 now reduced_to
   `,
   asking: `
-    租金 租_金 月租 月租金 房租 价格 价钱 报价 挂 租 年租 年租金 每月 一个月 月付 季付 主卧 次卧 单间 仅需 只要 只需
+    租金 租_金 月租 月租金 房租 价格 价钱 报价 挂 只租 要租 年租 年租金 主卧 次卧 单间 仅需 只要 只需
     rent price asking
   `,
   original: '原价 原 原来 原先 原本 原租金 之前 签的 合同价 签约价 从 was down_from originally',
@@ -63,7 +63,8 @@ function convertToMonthlyRent(text: string, amount: Omit<Rent, 'hasPeriod'>): Re
 
 /** Rents are round figures, which tells them from years, door numbers and codes. */
 function isBareRent({ role, value, hasUnit }: Rent): boolean {
-  const isRound = value % 10 === 0 && (value % 50 === 0 || value < 1_950 || value > 2_040);
+  const isYear = value > 1_950 && value < 2_040 && value % 100 !== 0 && value !== 1_999;
+  const isRound = !isYear && (value % 10 === 0 || [88, 98, 99].includes(value % 100));
   return !role && value >= MIN_BARE_RENT && value <= MAX_BARE_RENT && (hasUnit || isRound);
 }
 

@@ -41,6 +41,8 @@ const FLAT_DESCRIPTION = regex`[室房].厅[^]{0,60}[，,。\n][^]{0,60}${BEDROO
 
 const MONTH_COUNT = `(?:${COUNT}|半|零)`;
 const COMBINED_TERMS = regex`押 ?${MONTH_COUNT}[ ,，]?付 ?${COUNT}|(?<!首)付 ?${COUNT} ?押 ?${MONTH_COUNT}`;
+/** Guangdong puts the counts first: 两押一付, 两按一租. */
+const REVERSED_TERMS = regex`(${COUNT})[押按](${COUNT})[付租]`;
 const DEPOSIT_PATTERNS = [
   regex`押金?[ :是为]{0,2}(${MONTH_COUNT})个?月`,
   regex`(${MONTH_COUNT})个?月的?(?:房租|租金)?(?:作为?)?押金`,
@@ -54,7 +56,7 @@ const PAYMENT_PERIOD_PATTERNS = [
   regex`(?:pay|paid|payable)(?: rent)? (?:every )?(${COUNT}|${ENGLISH_COUNT}) months`,
 ];
 const PAYMENT_CYCLE_PATTERNS = [
-  regex`(?<!不可|不能|不接受|不支持|\d|个)(?:半年|季度?|年|月)一?付(?![\d款])`,
+  regex`(?<!不可|不能|不接受|不支持|\d|个)(?:半年|季度?|年|月)[一起]?[付交](?![通付易房]|[\d款])`,
   regex`(?<!不可|不能|不接受|不支持|个)(?:半年|季度?|年|月)一?付`,
   regex`按(?:半年|季度?|年|月)(?:支?付|交)`,
   regex`(?:pay|paid|payable|payments?)(?: rent)?:? (?:monthly|quarterly|yearly|annually)|(?:monthly|quarterly) payments?`,
@@ -65,7 +67,7 @@ function parseMonthCount(token: string): number | null {
 }
 
 function parsePaymentCycle(token: string): number | undefined {
-  return parsePaymentTerms(token.replace(/一?支?[付交]/, '付'))?.paymentMonths;
+  return parsePaymentTerms(token.replace(/[一起支]?[付交]/, '付'))?.paymentMonths;
 }
 
 export function extractRentalType(text: string): Findings {
@@ -76,7 +78,11 @@ export function extractRentalType(text: string): Findings {
 }
 
 export function extractPaymentTerms(text: string): Findings {
-  const terms = findFirst(text, [COMBINED_TERMS], parsePaymentTerms);
+  const terms =
+    findFirst(text, [COMBINED_TERMS], parsePaymentTerms) ??
+    findFirst(text, [REVERSED_TERMS], (_token, [, deposit, payment]) =>
+      parsePaymentTerms(`押${deposit}付${payment}`),
+    );
   return {
     depositMonths:
       withValue(terms, terms?.value.depositMonths) ??

@@ -19,7 +19,7 @@ const findAmounts = createAmountFinder(
     original: `
       原价 原 原来 原先 原本 原报价 原挂 原来挂 原挂牌价 原售价 原总价 之前 之前挂 之前报价 之前卖 从 was down_from reduced_from originally
     `,
-    tax: '税费 税 契税 税金 总税费 taxes tax',
+    tax: '税费 税 契税 契税加个税 契税个税 税金 总税费 taxes tax',
     other: `
       单价 均价 每平 每平米 每平方 每平方售价 一平 首付 首期 净首付 月供 贷款 贷 按揭 抵押 欠款 公积金 评估 评估价 指导价 参考价 市场价 市价
       成交 成交价 卖了 卖到 卖过 买的 买入 买入价 购入 购入价 原值 网签 降 降价 直降 降了 便宜 低于 优惠 让 亏 少 省 涨 差价 预算 定金 意向金
@@ -29,7 +29,7 @@ const findAmounts = createAmountFinder(
   }),
 );
 
-const RATE_SUFFIX = regex`^ ?(?:/ ?(?!套)|[每一]个?[平方月年]|(?:per|a) (?:sq|m))`;
+const RATE_SUFFIX = regex`^(?: ?/ ?(?!套)|[每一]个?[平方月年]| (?:per|a) (?:sq|m))`;
 
 /** The total price of a home for sale, its price before a cut, and the taxes. */
 export function extractSalePrice(text: string): Findings {

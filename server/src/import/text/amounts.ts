@@ -27,7 +27,7 @@ const NON_MONEY_UNIT = anyOf(`
 const MONTH_OF_DATE = String.raw`(?<=(?<!\d)\d{1,2})月`;
 const CURRENCY_SUFFIX = anyOf('元 块钱 块 rmb cny yuan');
 const NOT_BEFORE_UNIT = String.raw`(?![多来]? ?${NON_MONEY_UNIT}(?![付租])|${MONTH_OF_DATE}|[a-z]|房\d)`;
-const MAGNITUDE = `(?:[万千亿]|[wk](?![a-z]))`;
+const MAGNITUDE = `(?:[百千]万|[万千亿]|[wk](?![a-z]))`;
 // The digits that speech puts after a magnitude: the 7 of 33万7, the 9千9 of 20万9千9.
 const REMAINDER = String.raw`(?<!\.\d{1,4} ?${MAGNITUDE})(?:\d{1,4}|${HAN_DIGIT})(?:千\d?${HAN_DIGIT}?)?(?!\.?\d|[万w房口])`;
 const MILLION = anyOf('million mil');
@@ -44,7 +44,7 @@ const RANGE_AFTER = regex`^(?:(?:-| ?[~–—至到] ?)¥?\d|起(?!租))`;
 const LABEL_WINDOW_LENGTH = 36;
 const FILLER = anyOf(`
   约 大约 大概 是 为 有 在 仅 仅需 仅售 只要 只需 才 要 需 共 合计 了 的 费 费用 价 价格 格 钱 金额 总额 另 另加 另算 另计
-  预计 预估 差不多 左右 款 啊 就 也 还 每月 一个月 月 元 万 万元
+  预计 预估 差不多 左右 款 啊 就 也 还 每月 一个月 月 标 又 给 元 万 万元
 `);
 const PARENTHESIS = regex`\([^()]{0,12}\)`;
 const TIGHT_GAP = regex`^(?:${FILLER}|[\s:=≈→~"】\]]){0,8}$`;

@@ -70,3 +70,7 @@ export function convertEnglishCount(token: string): string {
     word => `${ENGLISH_COUNTS.indexOf(word.toLowerCase()) + 1}`,
   );
 }
+
+export function startsWithHan(text: string): boolean {
+  return /^[\u4e00-\u9fff]/.test(text);
+}
