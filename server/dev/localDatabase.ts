@@ -9,6 +9,12 @@ const SETUP_INSTRUCTIONS = `Start PostgreSQL and let your user create databases,
   Debian, Ubuntu:  sudo service postgresql start && sudo -u postgres createuser --createdb "$USER"
   Homebrew:        brew services start postgresql`;
 
+export function throwSetupError(error: NodeJS.ErrnoException): never {
+  throw new Error(
+    `Cannot set up the database: ${error.message || error.code}\n${SETUP_INSTRUCTIONS}`,
+  );
+}
+
 /** The database to connect to in order to create others: `DATABASE_URL`, or the local server's. */
 function getMaintenanceUrl(): string {
   if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
@@ -24,10 +30,7 @@ export async function createLocalDatabase(name: string): Promise<string> {
     if (rows.length > 0) return;
     // template0 and UTF8, because the cluster's default encoding may not hold Chinese.
     await sql`create database ${sql.id(name)} template template0 encoding 'UTF8'`.execute(database);
-  }).catch(error => {
-    const reason = error.message || error.code;
-    throw new Error(`Cannot create the database ${name}: ${reason}\n${SETUP_INSTRUCTIONS}`);
-  });
+  }).catch(throwSetupError);
   return getMaintenanceUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 

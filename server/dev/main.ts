@@ -17,7 +17,7 @@ import { loadDevConfig } from './devConfig';
 import { createDevRoutes } from './devRoutes';
 import { FakeMailer } from './FakeMailer';
 import { FAKE_MAP_SERVICES } from './fakeMapServices';
-import { createLocalDatabase } from './localDatabase';
+import { createLocalDatabase, throwSetupError } from './localDatabase';
 import { createTemporaryStorage, type ServerStorage } from './temporaryStorage';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
@@ -42,7 +42,7 @@ function createDevApp(config: ServerConfig, dependencies: ServerDependencies): E
 }
 
 async function runServer(config: ServerConfig, database: Database): Promise<void> {
-  await migrateDatabase(database);
+  await migrateDatabase(database).catch(throwSetupError);
   const dependencies: ServerDependencies = {
     database,
     logger: createLogger(config.logLevel),
