@@ -1,14 +1,15 @@
 import sortBy from 'lodash/sortBy';
 
-import { getNameSearchKey, parseSearchQuery, type SearchKey, type SearchQuery } from './searchKey';
+import { FORM_SEPARATOR, getNameSearchKey, type SearchKey } from './searchKey';
+import { parseSearchQuery, type SearchQuery } from './searchQuery';
 
 const MatchRank = { exact: 0, prefix: 1, partial: 2, none: 3 } as const;
 
 function getMatchRank(key: SearchKey, query: SearchQuery): number {
   if (!query.isMatch(key)) return MatchRank.none;
-  const forms = [key.text, key.pinyin, key.initials];
-  if (forms.includes(query.text)) return MatchRank.exact;
-  return forms.some(form => form.startsWith(query.text)) ? MatchRank.prefix : MatchRank.partial;
+  const formStart = FORM_SEPARATOR + query.text;
+  if (key.forms.includes(formStart + FORM_SEPARATOR)) return MatchRank.exact;
+  return key.forms.includes(formStart) ? MatchRank.prefix : MatchRank.partial;
 }
 
 /**

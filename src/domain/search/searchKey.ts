@@ -1,44 +1,38 @@
 import { normalizeText } from '../../../common/normalizeText';
 import { toSyllables, type TextKind } from './toSyllables';
 
-/** The forms in which one or more texts can be typed. A line break separates the texts. */
 export interface SearchKey {
-  text: string;
-  initials: string;
-  pinyin: string;
-  /** As long as `pinyin`, with `SYLLABLE_START` at the index of each syllable's first letter. */
-  syllableMarks: string;
+  /** Each way to type a text, on a line of its own: the folded text, its initials and its pinyin. */
+  forms: string;
+  /** As long as `forms`, with `SYLLABLE_REST` under each pinyin letter that does not start a syllable. */
+  marks: string;
 }
 
-export interface SearchQuery {
-  /** The normalised query. It is empty for a blank one. */
-  text: string;
-  isMatch(key: SearchKey): boolean;
-}
-
-const SYLLABLE_START = '^';
+export const FORM_SEPARATOR = '\n';
 const HAN_CHARACTER = /[\u3400-\u9fff]/;
-const HAN_THEN_LETTERS = /^([\u3400-\u9fff]+)([a-z]+)$/;
+
+const SYLLABLE_REST = '-';
 // Pinyin keyboards separate syllables with apostrophes, and titles join their parts with a dot.
-const SEPARATORS = /['’·•-]/g;
+const IGNORED_PUNCTUATION = /['’·•-]/g;
 
 const keysByName = new Map<string, SearchKey>();
 
 export function foldSearchText(text: string): string {
-  return normalizeText(text).replace(SEPARATORS, '');
+  return normalizeText(text).replace(IGNORED_PUNCTUATION, '');
+}
+
+export function getInitials(syllables: readonly string[]): string {
+  return syllables.map(syllable => syllable[0]).join('');
 }
 
 export function buildSearchKey(source: string, kind: TextKind): SearchKey {
   const text = foldSearchText(source);
-  const key = { text, initials: '', pinyin: '', syllableMarks: '' };
-  if (!HAN_CHARACTER.test(text)) return key;
-
-  const syllables = toSyllables(text, kind);
+  const syllables = HAN_CHARACTER.test(text) ? toSyllables(text, kind) : [];
+  const plainForms = ['', text, getInitials(syllables), ''].join(FORM_SEPARATOR);
+  const pinyinMarks = syllables.map(syllable => ' '.padEnd(syllable.length, SYLLABLE_REST));
   return {
-    text,
-    initials: syllables.map(syllable => syllable[0]).join(''),
-    pinyin: syllables.join(''),
-    syllableMarks: syllables.map(syllable => SYLLABLE_START.padEnd(syllable.length)).join(''),
+    forms: plainForms + syllables.join('') + FORM_SEPARATOR,
+    marks: `${' '.repeat(plainForms.length)}${pinyinMarks.join('')} `,
   };
 }
 
@@ -54,40 +48,12 @@ export function getNameSearchKey(name: string, kind: 'name' | 'person' = 'name')
 }
 
 export function joinSearchKeys(keys: readonly SearchKey[]): SearchKey {
-  return {
-    text: keys.map(key => key.text).join('\n'),
-    initials: keys.map(key => key.initials).join('\n'),
-    pinyin: keys.map(key => key.pinyin).join('\n'),
-    syllableMarks: keys.map(key => key.syllableMarks).join('\n'),
-  };
+  return { forms: keys.map(key => key.forms).join(''), marks: keys.map(key => key.marks).join('') };
 }
 
-/** `an` finds 安 and not 万: pinyin matches only from the start of a syllable. */
-function includesPinyin(key: SearchKey, letters: string): boolean {
-  let index = key.pinyin.indexOf(letters);
-  while (index !== -1 && key.syllableMarks[index] !== SYLLABLE_START) {
-    index = key.pinyin.indexOf(letters, index + 1);
-  }
-  return index !== -1;
-}
-
-function createMatcher(text: string): SearchQuery['isMatch'] {
-  if (!HAN_CHARACTER.test(text)) {
-    return key =>
-      key.text.includes(text) || key.initials.includes(text) || includesPinyin(key, text);
-  }
-
-  // While a pinyin keyboard is composing, the field holds characters and then letters: 万科cheng.
-  const [, characters, letters] = HAN_THEN_LETTERS.exec(text) ?? [];
-  if (characters === undefined) return key => key.text.includes(text);
-  const { pinyin, initials } = buildSearchKey(characters, 'name');
-  return key =>
-    key.text.includes(text) ||
-    (key.text.includes(characters) &&
-      (includesPinyin(key, pinyin + letters) || key.initials.includes(initials + letters)));
-}
-
-export function parseSearchQuery(query: string): SearchQuery {
-  const text = foldSearchText(query);
-  return { text, isMatch: createMatcher(text) };
+/** Like `indexOf`, but pinyin matches only from the start of a syllable: `an` finds 安 and not 万. */
+export function findInSearchKey({ forms, marks }: SearchKey, text: string, fromIndex = 0): number {
+  let index = forms.indexOf(text, fromIndex);
+  while (index !== -1 && marks[index] === SYLLABLE_REST) index = forms.indexOf(text, index + 1);
+  return index;
 }

@@ -4,11 +4,20 @@ import {
   buildSearchKey,
   getNameSearchKey,
   joinSearchKeys,
-  parseSearchQuery,
+  findInSearchKey,
   type SearchKey,
 } from './searchKey';
+import { parseSearchQuery } from './searchQuery';
+
+/** The keys of a list as one, because scanning one string is much faster than visiting thousands. */
+interface ListKey {
+  key: SearchKey;
+  /** The index in `key` at which each listing's part ends. */
+  endIndexes: number[];
+}
 
 const keysByListing = new WeakMap<Listing, SearchKey>();
+const keysByList = new WeakMap<readonly Listing[], ListKey>();
 
 function getHomeKeys({ community, fields }: HomeListing): SearchKey[] {
   return [
@@ -41,14 +50,49 @@ export function getListingSearchKey(listing: Listing): SearchKey {
   return key;
 }
 
+function getListKey(listings: readonly Listing[]): ListKey {
+  let listKey = keysByList.get(listings);
+  if (listKey === undefined) {
+    const keys = listings.map(getListingSearchKey);
+    let endIndex = 0;
+    listKey = {
+      key: joinSearchKeys(keys),
+      endIndexes: keys.map(key => (endIndex += key.forms.length)),
+    };
+    keysByList.set(listings, listKey);
+  }
+  return listKey;
+}
+
+function findListingsContaining<Item extends Listing>(
+  listings: readonly Item[],
+  text: string,
+): Item[] {
+  const { key, endIndexes } = getListKey(listings);
+  const matches: Item[] = [];
+  let listingIndex = 0;
+  let matchIndex = findInSearchKey(key, text);
+  while (matchIndex !== -1) {
+    while (endIndexes[listingIndex] <= matchIndex) listingIndex += 1;
+    matches.push(listings[listingIndex]);
+    matchIndex = findInSearchKey(key, text, endIndexes[listingIndex]);
+  }
+  return matches;
+}
+
 /**
  * The listings whose community, listing number, agent, brand, series, dealer or notes match
- * `query`, in their given order. A blank query returns `listings` itself.
+ * `query`, in their given order. A blank query returns `listings` itself. Pass the same array
+ * for each keystroke: its key is cached.
  */
 export function searchListings<Item extends Listing>(
   listings: readonly Item[],
   query: string,
 ): readonly Item[] {
-  const { text, isMatch } = parseSearchQuery(query);
-  return text === '' ? listings : listings.filter(listing => isMatch(getListingSearchKey(listing)));
+  const { text, requiredText, isMatch } = parseSearchQuery(query);
+  if (text === '') return listings;
+  const candidates = findListingsContaining(listings, requiredText);
+  return requiredText === text
+    ? candidates
+    : candidates.filter(listing => isMatch(getListingSearchKey(listing)));
 }

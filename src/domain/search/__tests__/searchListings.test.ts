@@ -76,3 +76,15 @@ test('finds any name by itself', () => {
     { seed: 1 },
   );
 });
+
+test('finds in a list exactly the listings that it finds alone', () => {
+  const name = fc.string({ unit: fc.constantFrom('万', '科', '安', 'a', '1'), maxLength: 4 });
+  const query = fc.constantFrom('万', '科安', 'an', 'wk', 'a1', '万k');
+  fc.assert(
+    fc.property(fc.array(name), query, (names, text) => {
+      const homes = names.map(communityName => createHome(communityName));
+      expect(searchListings(homes, text)).toEqual(homes.filter(listing => isFound(listing, text)));
+    }),
+    { seed: 1 },
+  );
+});
