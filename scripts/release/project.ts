@@ -1,0 +1,27 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+export const PLATFORMS = ['ios', 'android'] as const;
+export type PhonePlatform = (typeof PLATFORMS)[number];
+
+export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+
+const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+
+/** Returns the command's standard output. Throws with its standard error if it fails. */
+export function runCommand(command: string, args: string[]): string {
+  return execFileSync(command, args, {
+    cwd: PROJECT_DIRECTORY,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    maxBuffer: MAX_OUTPUT_BYTES,
+  });
+}
+
+export function runReactNative(args: string[]): string {
+  return runCommand(path.join(PROJECT_DIRECTORY, 'node_modules/.bin/react-native'), args);
+}
+
+export function assertNone(offenders: readonly string[], description: string): void {
+  if (offenders.length > 0) throw new Error(`${description}: ${offenders.join(', ')}`);
+}
