@@ -1,4 +1,4 @@
-import type { PlaceCategory } from '../places/types';
+import type { PlaceCategory } from '../../../common/places';
 
 export type OsmTags = Readonly<Record<string, string | undefined>>;
 

@@ -1,6 +1,7 @@
 import { calculateDistanceM } from '../../../common/distance';
+import type { PlaceCategory } from '../../../common/places';
 import type { GeoPoint } from '../../../common/records/types';
-import type { ImportedPlace, PlaceCategory } from '../places/types';
+import type { ImportedPlace } from '../places/types';
 import { classifyPlace, type OsmTags } from './classifyPlace';
 
 type Position = [lng: number, lat: number];

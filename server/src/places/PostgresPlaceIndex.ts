@@ -1,19 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
 import { getMetresPerLongitudeDegree, METRES_PER_LATITUDE_DEGREE } from '../../../common/distance';
 import { normalizeText } from '../../../common/normalizeText';
+import { PLACE_CATEGORIES, type PlaceCategory } from '../../../common/places';
 import type { GeoPoint } from '../../../common/records/types';
 import type { Database } from '../db/database';
 import { requireCurrentImportId } from '../mapImport/mapImports';
 import { MAX_STATION_DISTANCE_M, pickNearestStation } from './nearestStation';
 import { listQueryGrams, NAME_DELIMITER } from './searchText';
-import {
-  PLACE_CATEGORIES,
-  SEARCH_RADIUS_M,
-  type MetroStation,
-  type Place,
-  type PlaceCategory,
-  type PlaceIndex,
-} from './types';
+import { SEARCH_RADIUS_M, type MetroStation, type Place, type PlaceIndex } from './types';
 
 const MAX_RESULT_COUNT = 20;
 

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { normalizeText } from '../../../common/normalizeText';
-import { PLACE_CATEGORIES } from './types';
-
-const MAX_QUERY_LENGTH = 100;
-const MAX_LANDMARK_RADIUS_M = 50_000;
+import {
+  MAX_LANDMARK_RADIUS_M,
+  MAX_PLACE_QUERY_LENGTH,
+  PLACE_CATEGORIES,
+} from '../../../common/places';
 
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);
@@ -30,7 +31,7 @@ export const searchQuerySchema = pointQuerySchema
   .extend({
     q: z
       .string()
-      .max(MAX_QUERY_LENGTH)
+      .max(MAX_PLACE_QUERY_LENGTH)
       .refine(text => normalizeText(text) !== '', 'must not be blank')
       .refine(text => !text.includes('\0'), 'must not contain U+0000'),
   })

@@ -1,23 +1,7 @@
+import type { PlaceCategory } from '../../../common/places';
 import type { GeoPoint } from '../../../common/records/types';
 
 export const SEARCH_RADIUS_M = 100_000;
-
-/** From the most to the least useful as a landmark. */
-export const PLACE_CATEGORIES = [
-  'metro',
-  'railway',
-  'area',
-  'mall',
-  'park',
-  'hospital',
-  'residential',
-  'school',
-  'office',
-  'other',
-  'street',
-] as const;
-
-export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
 
 export interface Place extends GeoPoint {
   name: string;

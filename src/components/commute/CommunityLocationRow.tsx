@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CommunityValues } from '../../../common/records/types';
+import {
+  formatCoordinates,
+  getLocationFields,
+  type LocationFields,
+} from '../../domain/commute/places';
+import { getCommunityPoint } from '../../domain/commute/routePairs';
+import { Row } from '../ui/Row';
+import { LocationPicker } from './LocationPicker';
+
+interface Props {
+  community: CommunityValues;
+  onChange: (fields: LocationFields) => void;
+}
+
+/** A form row that sets or clears a community's location without saving it. */
+export function CommunityLocationRow({ community, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const point = getCommunityPoint(community);
+  const applyFields = (fields: LocationFields) => {
+    setIsPickerOpen(false);
+    onChange(fields);
+  };
+
+  return (
+    <>
+      <Row
+        label={t('commute.editor.location')}
+        value={point ? formatCoordinates(point) : t('commute.setLocation')}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <LocationPicker
+          title={community.name || t('commute.setLocation')}
+          community={community}
+          initialLocation={point && { point }}
+          onPick={location => applyFields(getLocationFields(location, community))}
+          onClear={point ? () => applyFields({ lat: null, lng: null }) : undefined}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

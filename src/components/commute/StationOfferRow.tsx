@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PLACE_CATEGORY_ICONS } from '../../constants/commuteIcons';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { StationOffer } from '../../hooks/useStationOffer';
+import { formatDistance } from '../../i18n/formatDistance';
+import { CheckMark } from '../ui/CheckMark';
+import { Row } from '../ui/Row';
+
+interface Props {
+  offer: StationOffer;
+}
+
+export function StationOfferRow({
+  offer: { station, replacedName, isAccepted, toggle },
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const distance = formatDistance(useFormatters(), station.distanceM);
+  return (
+    <Row
+      role="checkbox"
+      icon={PLACE_CATEGORY_ICONS.metro}
+      label={t('commute.picker.nearestStation', { name: station.name })}
+      description={
+        replacedName
+          ? t('commute.picker.stationReplacement', { distance, name: replacedName })
+          : t('commute.picker.stationDistance', { distance })
+      }
+      isChecked={isAccepted}
+      trailing={<CheckMark isChecked={isAccepted} />}
+      onPress={toggle}
+    />
+  );
+}

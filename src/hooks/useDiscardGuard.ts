@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+interface DiscardGuard {
+  /** True while the user is being asked whether to discard the changes. */
+  isAsking: boolean;
+  discardChanges: () => void;
+  keepEditing: () => void;
+  /** Leaves without the question, after a save or a deletion. */
+  closeScreen: () => void;
+}
+
+/** Holds back every way of leaving the screen, swipes and Android's back button included. */
+export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const isClosing = useRef(false);
+
+  usePreventRemove(hasChanges, ({ data }) =>
+    isClosing.current ? navigation.dispatch(data.action) : setHeldAction(data.action),
+  );
+
+  return {
+    isAsking: heldAction !== null,
+    discardChanges: () => {
+      setHeldAction(null);
+      if (heldAction) navigation.dispatch(heldAction);
+    },
+    keepEditing: () => setHeldAction(null),
+    closeScreen: () => {
+      isClosing.current = true;
+      navigation.goBack();
+    },
+  };
+}

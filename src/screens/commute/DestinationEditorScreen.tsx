@@ -1,0 +1,93 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import isEmpty from 'lodash/isEmpty';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+
+import { DestinationFields } from '../../components/commute/DestinationFields';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { showToast } from '../../components/ui/ToastHost';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAsyncAction, useErrorToast } from '../../hooks/useAsyncAction';
+import { useDestinationForm } from '../../hooks/useDestinationForm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { deleteDestination, saveDestination } from '../../store/commute/commuteThunks';
+import { selectDestinations } from '../../store/records/recordSelectors';
+import type { RootScreenProps } from '../../types/navigation';
+
+export function DestinationEditorScreen({
+  route,
+}: RootScreenProps<'DestinationEditor'>): ReactElement {
+  const { destinationId, mode } = route.params ?? {};
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showError = useErrorToast();
+  const { runAction, isRunning } = useAsyncAction();
+  const destination = useAppSelector(state =>
+    selectDestinations(state).find(({ id }) => id === destinationId),
+  );
+  const form = useDestinationForm(destination?.fields);
+  const guard = useDiscardGuard(!isEmpty(form.changedFields));
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  const handleSave = () => {
+    setHasSubmitted(true);
+    if (form.issues.length > 0) return;
+    runAction(async () => {
+      await dispatch(saveDestination(destinationId ?? createUuid(), form.changedFields));
+      guard.closeScreen();
+    });
+  };
+  const handleDelete = ({ id, fields }: NonNullable<typeof destination>) =>
+    runAction(async () => {
+      const undoDeletion = await dispatch(deleteDestination(id));
+      const action = { label: t('common.undo'), onPress: () => undoDeletion().catch(showError) };
+      showToast({ message: t('commute.destinations.deleted', { name: fields.name }), action });
+      guard.closeScreen();
+    });
+
+  return (
+    <Screen
+      mode={mode}
+      title={t(destinationId ? 'commute.editor.editTitle' : 'commute.destinations.add')}
+      exitKind="close"
+      backdrop="form"
+      actions={
+        destination && (
+          <IconButton
+            label={t('commute.editor.delete')}
+            icon={Trash2}
+            onPress={() => handleDelete(destination)}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={isRunning}
+          onPress={handleSave}
+          style={styles.saveButton}
+        />
+      }
+    >
+      <DestinationFields form={form} showsErrors={hasSubmitted} suggestsNames={!destinationId} />
+      <ConfirmSheet
+        isVisible={guard.isAsking}
+        title={t('commute.editor.discardTitle')}
+        confirmLabel={t('commute.editor.discard')}
+        cancelLabel={t('commute.editor.keepEditing')}
+        isDestructive
+        onConfirm={guard.discardChanges}
+        onCancel={guard.keepEditing}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  saveButton: { flex: 1 },
+});
