@@ -41,8 +41,9 @@ function readManifest(directory: string): PackageManifest {
 function describePackage(name: string): Licence {
   const directory = path.join('node_modules', name);
   const { version, license = UNDECLARED_LICENCES[name], author } = readManifest(directory);
-  if (license === undefined)
+  if (license === undefined) {
     throw new Error(`${name} declares no licence; add it to UNDECLARED_LICENCES`);
+  }
 
   const texts = readdirSync(path.join(PROJECT_DIRECTORY, directory), { withFileTypes: true })
     .filter(entry => entry.isFile() && LICENCE_FILE_NAME.test(entry.name))

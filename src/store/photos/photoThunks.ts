@@ -99,9 +99,9 @@ export function saveWithCopiedPhotos(
       for (const [sourceId, copyId] of copyIdsBySourceId) {
         const originals = [];
         for (const photo of selectListingPhotos(state, sourceId)) {
-          if (await hasPhotoFile(photoFiles, photo))
+          if (await hasPhotoFile(photoFiles, photo)) {
             originals.push({ ...photo, uri: getPhotoUri(photoFiles, photo) });
-          else missingCount += 1;
+          } else missingCount += 1;
         }
         const photos = await storePhotoFiles(photoFiles, originals);
         copiedPhotos.push(...photos);

@@ -42,8 +42,9 @@ export function NativeMapView({
   }, [isLoaded]);
 
   useEffect(() => {
-    if (isLoaded)
+    if (isLoaded) {
       mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
+    }
   }, [isLoaded, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   function handlePress(event: { nativeEvent: { coordinate: LatLng } }): void {
