@@ -34,11 +34,11 @@ export interface GeoPoint {
   lng: number;
 }
 
-export interface LifecycleFields {
+export type LifecycleFields = {
   createdAt: Timestamp;
   deletedAt?: Timestamp | null;
   purgedAt?: Timestamp | null;
-}
+};
 
 export interface ExtraCost {
   label: string;

@@ -3,16 +3,18 @@ import { getAdapter } from 'axios';
 import type { GeoPoint } from '../../common/records/types';
 import type { DeviceAdapters } from '../../src/device/types';
 import type { RecordEdit } from '../../src/domain/records/types';
+import type { ApiSchemas } from '../../src/services/api/types';
+import { createActivationCodeBilling } from '../../src/services/billing/activationCodeBilling';
 import type { DeviceSettings } from '../../src/store/settings/settingsSlice';
 import { saveSettings } from '../../src/store/settings/settingsThunks';
 import { createFakeAdapters, FAKE_POSITION } from '../fakes/createFakeAdapters';
 import { openNotebook } from '../openNotebook';
 import { SAMPLE_CITY_CODE, SAMPLE_RECORDS } from '../sampleData/sampleRecords';
+import { storeSession } from '../storeSession';
 import { BrowserPhotoFiles } from './BrowserPhotoFiles';
 import { browserDocumentPicker, browserSharing, pickBrowserPhotos } from './browserFiles';
 import { BrowserStorage, browserTokenStorage } from './BrowserStorage';
 import { browserViews } from './browserViews';
-import { createPreviewBilling } from './createPreviewBilling';
 
 export type Permission = 'location' | 'photos';
 
@@ -49,7 +51,7 @@ export class PreviewController {
       clipboard: { getText: () => navigator.clipboard.readText() },
       locale: { getLanguageTags: () => [...navigator.languages] },
       api: { ...this.fakes.api, baseUrl: apiUrl },
-      createBilling: createPreviewBilling,
+      createBilling: createActivationCodeBilling,
       views: browserViews,
     };
   }
@@ -78,6 +80,11 @@ export class PreviewController {
   async seed(edits: readonly RecordEdit[], settings: Partial<DeviceSettings> = {}): Promise<void> {
     const store = await openNotebook(this.adapters, edits);
     await store.dispatch(saveSettings(settings));
+    this.restartApp();
+  }
+
+  async startSession(result: ApiSchemas['SignInResult']): Promise<void> {
+    await storeSession(this.adapters, result);
     this.restartApp();
   }
 

@@ -66,6 +66,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* An inactive tab only sits behind the active one. */
+      #app [style*='z-index: -1'] {
+        visibility: hidden;
+      }
       #panel {
         display: none;
       }

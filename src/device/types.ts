@@ -45,7 +45,7 @@ export interface PickedPhoto {
 }
 
 export type PhotoPickResult =
-  | { status: 'picked'; photos: PickedPhoto[] }
+  | { status: 'picked'; photos: PickedPhoto[]; unsupportedCount?: number }
   | { status: 'cancelled' | 'denied' | 'unavailable' | 'unsupportedFormat' };
 
 export interface PhotoPicker {

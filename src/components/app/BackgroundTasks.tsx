@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAccountMonitor } from '../../hooks/useAccountMonitor';
 import { useDevice } from '../../hooks/useDevice';
+import { useExpiredRecordPurge } from '../../hooks/useExpiredRecordPurge';
 import { useRouteComputation } from '../../hooks/useRouteComputation';
 import { useSyncScheduler } from '../../hooks/useSyncScheduler';
 import { connectivityChanged } from '../../store/connectivitySlice';
@@ -18,5 +19,6 @@ export function BackgroundTasks(): null {
   useAccountMonitor();
   useSyncScheduler();
   useRouteComputation();
+  useExpiredRecordPurge();
   return null;
 }

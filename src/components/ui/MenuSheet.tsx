@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { colors } from '../../constants/theme';
@@ -23,10 +23,12 @@ interface Props {
   title?: string;
   items: readonly MenuItem[];
   onClose: () => void;
+  /** Shown above the items. */
+  children?: ReactNode;
 }
 
 /** A list of actions or choices. It closes itself, then runs the pressed item. Keep it mounted. */
-export function MenuSheet({ isVisible, title, items, onClose }: Props): ReactElement {
+export function MenuSheet({ isVisible, title, items, onClose, children }: Props): ReactElement {
   const pressedItem = useRef<MenuItem | null>(null);
 
   const runPressedItem = () => {
@@ -42,6 +44,7 @@ export function MenuSheet({ isVisible, title, items, onClose }: Props): ReactEle
 
   return (
     <BottomSheet isVisible={isVisible} title={title} onClose={onClose} onDismiss={runPressedItem}>
+      {children}
       <Panel>
         {items.map(item => (
           <Row

@@ -25,6 +25,7 @@ export const common = {
   loadFailed: 'Could not open your notebook',
   crashTitle: 'This screen stopped working',
   crashMessage: 'Your records are safe. Try again, or export a copy first.',
+  exportMode: 'Export {{mode}} as CSV',
   settings: 'Settings',
   score: 'Score',
   scoreValue: 'Score {{score}}',

@@ -25,6 +25,7 @@ export const common = {
   loadFailed: '没能打开你的记录',
   crashTitle: '页面出错了',
   crashMessage: '你的记录都还在。可以重试，也可以先导出一份备份。',
+  exportMode: '导出{{mode}}记录',
   settings: '设置',
   score: '评分',
   scoreValue: '评分 {{score}}',

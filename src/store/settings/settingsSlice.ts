@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Mode } from '../../../common/records/enums';
 import type { AccentName } from '../../constants/theme';
+import type { GroupBy } from '../../domain/listings/grouping';
 import type { Language } from '../../types/language';
 import type { RootState } from '../types';
 
@@ -14,7 +15,7 @@ export interface DeviceSettings {
   cityCode: string | null;
   isCityDetected: boolean;
   listStyle: ListStyle;
-  groupBy: 'none' | 'series' | 'brand' | 'brandAndSeries';
+  groupBy: GroupBy;
   accentColours: Record<Mode, AccentName>;
 }
 

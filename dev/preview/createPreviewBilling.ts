@@ -1,1 +1,0 @@
-export { createFakeBilling as createPreviewBilling } from '../FakeBilling';

@@ -1,0 +1,20 @@
+import { v4 as createUuid } from 'uuid';
+
+import { getCopyableFields } from '../../domain/listings/copyableFields';
+import type { RecordEdit, WorkspaceRecords } from '../../domain/records/types';
+import { saveWithCopiedPhotos } from '../photos/photoThunks';
+import type { AppThunk } from '../types';
+
+/** Resolves to the ids of the copies. Each copy has its own photo files. */
+export function duplicateCars(carIds: readonly string[]): AppThunk<Promise<string[]>> {
+  return async dispatch => {
+    const copyIdsBySourceId = new Map(carIds.map(carId => [carId, createUuid()]));
+    const createCopies = (records: WorkspaceRecords) =>
+      [...copyIdsBySourceId].flatMap(([sourceId, id]): RecordEdit[] => {
+        const source = records.car.get(sourceId);
+        return source ? [{ type: 'car', id, fields: getCopyableFields(source) }] : [];
+      });
+    await dispatch(saveWithCopiedPhotos(createCopies, copyIdsBySourceId));
+    return [...copyIdsBySourceId.values()];
+  };
+}
