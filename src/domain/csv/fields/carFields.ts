@@ -90,7 +90,8 @@ export const CAR_NAME_FIELDS: readonly CsvField[] = [
   defineCombinedField(
     {
       key: 'carName',
-      label: createLabel('完整车名（车系 年款 配置）', 'Full name (series, year, trim)'),
+      label: createLabel('完整车名', 'Full car name'),
+      example: '凯美瑞 2026款 2.0HE 精英版',
       hint: NAME_HEADER_PATTERN,
       isTypical: cell => MODEL_YEAR_PATTERN.test(cell),
       isSignature: cell => cell.length > 6 && cell.length < 100 && MODEL_YEAR_PATTERN.test(cell),

@@ -6,6 +6,7 @@ import {
 import { parseYear } from '../../../../common/parsers/date';
 import { parseDistance, parseRating } from '../../../../common/parsers/measures';
 import { parseNumber } from '../../../../common/parsers/number';
+import type { Language } from '../../../types/language';
 import { escapeText, unescapeText } from '../cellText';
 import {
   defineCombinedField,
@@ -21,7 +22,7 @@ import {
   parseJoinedLocation,
   parseLocation,
 } from './homeText';
-import { createLabel, type CsvField, type CsvLanguage } from './types';
+import { createLabel, type CsvField } from './types';
 
 const WGS_84 = createLabel('WGS-84', 'WGS-84');
 const PLACE_HEADER_PATTERN = /区|地[址段点]|位置|area|region|zone|city|dis|addr|loc|pos|place|qu$/;
@@ -38,7 +39,7 @@ function parseCity(cell: string): string | null {
 }
 
 /** Writes the code where the name would be read back as another city, as with the two Suzhous. */
-function formatCity(code: string, language: CsvLanguage): string {
+function formatCity(code: string, language: Language): string {
   const city = getCityByCode(code);
   const names = language === 'zh' ? [city?.shortName, city?.name] : [city?.englishName, city?.name];
   return names.find(name => name !== undefined && parseCity(name) === code) ?? escapeText(code);
@@ -153,7 +154,8 @@ export const COMMUNITY_FIELDS: readonly CsvField[] = [
   defineCombinedField(
     {
       key: 'location',
-      label: createLabel('位置（区域-商圈-小区）', 'Location (district-area-community)'),
+      label: createLabel('区域与小区', 'District and community'),
+      example: '朝阳-管庄-朗廷',
       hint: /^(?!.*[小社]区$).*(?:区|地[址段点]|位置|area|region|zone|dis|addr|loc|pos|place)/,
       isTypical: cell => !isDistrictName(cell) && parseAnyLocation(cell) !== null,
       isSignature: cell =>

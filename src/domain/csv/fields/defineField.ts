@@ -2,8 +2,9 @@ import { parseDate } from '../../../../common/parsers/date';
 import { parseMoney } from '../../../../common/parsers/money';
 import { parseQuantity, takeLowerBound } from '../../../../common/parsers/quantity';
 import { parseBoolean } from '../../../../common/parsers/words';
+import type { Language } from '../../../types/language';
 import { escapeText, unescapeText } from '../cellText';
-import { createLabel, type CsvField, type CsvLanguage, type Label } from './types';
+import { createLabel, type CsvField, type Label } from './types';
 
 type Definition = Omit<CsvField, 'read' | 'owns' | 'format'>;
 type Parser<Value> = (text: string, scale: number) => Value | null;
@@ -21,7 +22,7 @@ export const YUAN = createLabel('元', 'CNY');
 export function defineStoredField<Value>(
   definition: Definition,
   parse: Parser<Value>,
-  format: (value: Value, language: CsvLanguage) => string,
+  format: (value: Value, language: Language) => string,
 ): CsvField {
   const read: CsvField['read'] = (cell, scale) => {
     const value = parse(cell, scale);
@@ -33,7 +34,7 @@ export function defineStoredField<Value>(
 export function defineParsedField<Value>(
   definition: Definition,
   parse: Parser<Value>,
-  format: (value: Value, language: CsvLanguage) => string,
+  format: (value: Value, language: Language) => string,
 ): CsvField {
   return defineStoredField(
     definition,

@@ -1,6 +1,7 @@
 import { parseMoney } from '../../../../common/parsers/money';
 import type { ExtraCost } from '../../../../common/records/types';
-import { createLabel, type CsvLanguage } from './types';
+import type { Language } from '../../../types/language';
+import { createLabel } from './types';
 
 const MONTHLY_SUFFIX = createLabel('/月', '/month');
 const MONTHLY_SUFFIX_PATTERN = /\s*\/\s*(?:月|month)$/i;
@@ -8,7 +9,7 @@ const SPECIAL_CHARACTER_PATTERN = /[":：;；]|^\s|\s$/;
 const COST_PATTERN = /^\s*(?:"((?:[^"]|"")*)"|([^":：;；]+))[:：]([^;；]{1,50})(?:[;；]|$)/;
 
 /** Writes `装潢: 3000; 停车: 400/月`. A label with a separator in it is quoted as in CSV. */
-export function formatExtraCosts(costs: ExtraCost[], language: CsvLanguage): string {
+export function formatExtraCosts(costs: ExtraCost[], language: Language): string {
   return costs
     .map(({ label, amount, period }) => {
       const labelText = SPECIAL_CHARACTER_PATTERN.test(label)

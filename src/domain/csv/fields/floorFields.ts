@@ -55,7 +55,8 @@ export const FLOOR_FIELDS: readonly CsvField[] = [
   defineCombinedField(
     {
       key: 'floorDescription',
-      label: createLabel('楼层描述（中楼层/共6层）', 'Floor text (level and total)'),
+      label: createLabel('楼层描述', 'Level and total floors'),
+      example: '中楼层(共6层)',
       hint: FLOOR_HEADER_PATTERN,
       isTypical: hasLevelAndTotal,
       isSignature: cell => /^[低中高]楼?层/.test(cell) && hasLevelAndTotal(cell),

@@ -62,6 +62,7 @@ export const SIZE_FIELDS: readonly CsvField[] = [
     {
       key: 'layout',
       label: createLabel('户型', 'Layout'),
+      example: '3室2厅1卫',
       names: '房型 格局 厅室 huxing floorplan',
       hint: /户型|房型|类型|type|room|model|layout/,
       isTypical: cell => cell.length < 25 && !/平|㎡/.test(cell) && parseLayout(cell) !== null,
@@ -147,7 +148,8 @@ export const DESCRIPTION_FIELDS: readonly CsvField[] = [
   defineCombinedField(
     {
       key: 'details',
-      label: createLabel('房源概况（户型 | 面积 | 朝向）', 'Summary (layout | area | facing)'),
+      label: createLabel('房源概况', 'Summary line'),
+      example: '3室2厅 | 89平米 | 南 | 精装',
       isSignature: cell =>
         cell.length < 150 &&
         /\d室|\d房间/.test(cell) &&
@@ -160,7 +162,8 @@ export const DESCRIPTION_FIELDS: readonly CsvField[] = [
   defineCombinedField(
     {
       key: 'title',
-      label: createLabel('标题（整租·小区 户型）', 'Title (lease, community, layout)'),
+      label: createLabel('房源标题', 'Listing title'),
+      example: '整租·美立方 1室1厅 西',
       isTypical: isSiteTitle,
       isSignature: isSiteTitle,
       owns: [],

@@ -121,7 +121,8 @@ export const RENT_TERM_FIELDS: readonly CsvField[] = [
   defineCombinedField(
     {
       key: 'paymentTerms',
-      label: createLabel('付款方式（押一付三）', 'Payment terms'),
+      label: createLabel('付款方式', 'Payment terms'),
+      example: '押一付三',
       modes: ['rent'],
       hint: /付|押|pay|deposit/,
       isSignature: cell => /^(?:押.付.|付.押.)$/.test(cell),

@@ -40,7 +40,7 @@ export const LISTING_FIELDS: readonly CsvField[] = [
   ),
   defineDateField({
     key: 'viewingDate',
-    label: createLabel('实看日期', 'Viewing date'),
+    label: createLabel('看房看车日期', 'Viewing date'),
     names: '看房日期 看车日期 试驾日期 约看日期 viewed',
     hint: /^(?:看房|看车|试驾)时间$/,
   }),
@@ -53,7 +53,7 @@ export const LISTING_FIELDS: readonly CsvField[] = [
     parseRating,
   ),
   defineStoredField(
-    { key: 'extraCosts', label: createLabel('附加费用', 'Extra costs'), hint: /^其[他它]费用$/ },
+    { key: 'extraCosts', label: createLabel('其他费用', 'Extra costs') },
     cell => parseExtraCosts(unescapeText(cell) ?? cell),
     (costs, language) => escapeText(formatExtraCosts(costs, language)),
   ),

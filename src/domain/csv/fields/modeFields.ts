@@ -1,4 +1,5 @@
 import type { Mode } from '../../../../common/records/enums';
+import type { Language } from '../../../types/language';
 import { CAR_NAME_FIELDS, CAR_SPECIFICATION_FIELDS } from './carFields';
 import { CAR_COST_FIELDS, CAR_PRICE_FIELDS } from './carPriceFields';
 import { COMMUNITY_FIELDS, COMMUNITY_NAME_FIELD } from './communityFields';
@@ -11,7 +12,7 @@ import {
   SALE_TERM_FIELDS,
 } from './homePriceFields';
 import { LISTING_FIELDS } from './listingFields';
-import { createLabel, type CsvField, type CsvLanguage } from './types';
+import { createLabel, type CsvField } from './types';
 
 /** The header of an export's last column, which names the mode and marks the file as our own. */
 export const MODE_HEADER = createLabel('住行记分类', 'Zhuxing mode');
@@ -53,7 +54,7 @@ export function isUsualInMode(field: CsvField, mode: Mode): boolean {
   return field.modes?.includes(mode) ?? true;
 }
 
-export function getExportHeader({ label, exportUnit }: CsvField, language: CsvLanguage): string {
+export function getExportHeader({ label, exportUnit }: CsvField, language: Language): string {
   if (!exportUnit) return label[language];
   return `${label[language]}${language === 'en' ? ' ' : ''}(${exportUnit[language]})`;
 }

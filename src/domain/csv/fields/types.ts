@@ -1,9 +1,9 @@
 import type { Mode } from '../../../../common/records/enums';
 import type { UntypedFields } from '../../../../common/records/types';
+import type { Language } from '../../../types/language';
 import type { UnitRule } from './units';
 
-export type CsvLanguage = 'zh' | 'en';
-export type Label = Record<CsvLanguage, string>;
+export type Label = Record<Language, string>;
 
 export function createLabel(zh: string, en: string): Label {
   return { zh, en };
@@ -15,6 +15,8 @@ export interface CsvField {
   key: string;
   /** The export header without its unit. Released files contain it, so it must stay recognised. */
   label: Label;
+  /** A cell of a field whose label does not explain it. */
+  example?: string;
   exportUnit?: Label;
   /** The modes whose files normally have the field. Without it, every mode that lists the field. */
   modes?: readonly Mode[];
@@ -39,5 +41,5 @@ export interface CsvField {
   read: (cell: string, scale: number) => UntypedFields | null;
   /** The stored fields that the column is the authority for. Its other values only fill gaps. */
   owns: readonly string[];
-  format?: (value: never, language: CsvLanguage) => string;
+  format?: (value: never, language: Language) => string;
 }

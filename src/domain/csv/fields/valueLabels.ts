@@ -23,8 +23,8 @@ export const MODE_LABELS: Record<Mode, Label> = {
 export const STATUS_LABELS: Record<ListingStatus, Label> = {
   toView: createLabel('待看', 'To view'),
   viewed: createLabel('已看', 'Viewed'),
-  shortlisted: createLabel('入围', 'Shortlisted'),
-  rejected: createLabel('排除', 'Rejected'),
+  shortlisted: createLabel('候选', 'Shortlisted'),
+  rejected: createLabel('已排除', 'Rejected'),
 };
 
 export const FLOOR_LEVEL_LABELS: Record<FloorLevel, Label> = {
@@ -74,7 +74,7 @@ export const POWER_TYPE_LABELS: Record<PowerType, Label> = {
 };
 
 export const BODY_TYPE_LABELS: Record<BodyType, Label> = {
-  sedan: createLabel('三厢车', 'Sedan'),
+  sedan: createLabel('轿车', 'Sedan'),
   suv: createLabel('SUV', 'SUV'),
   mpv: createLabel('MPV', 'MPV'),
   hatchback: createLabel('两厢车', 'Hatchback'),
@@ -85,6 +85,6 @@ export const BODY_TYPE_LABELS: Record<BodyType, Label> = {
 };
 
 export const LOAN_RATE_TYPE_LABELS: Record<LoanRateType, Label> = {
-  amortised: createLabel('等额本息', 'Amortised'),
-  flat: createLabel('固定费率', 'Flat'),
+  amortised: createLabel('年利率', 'Amortised'),
+  flat: createLabel('年费率', 'Flat'),
 };

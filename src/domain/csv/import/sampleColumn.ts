@@ -2,6 +2,8 @@ import { cleanCell } from '../cellText';
 import type { CsvTable } from '../table/readTable';
 
 const SAMPLE_SIZE = 60;
+const EXAMPLE_COUNT = 3;
+const EXAMPLE_LENGTH = 60;
 
 export interface ColumnSample {
   /** Cleaned cells that have a value, from rows spread over the table. */
@@ -24,4 +26,13 @@ export function sampleColumn({ rows }: CsvTable, columnIndex: number): ColumnSam
     .map(row => cleanCell(row.cells[columnIndex] ?? ''))
     .filter(cell => cell !== null);
   return { cells, filledFraction: cells.length / sampledRows.length };
+}
+
+/** The first few different values of a column, each on one line and shortened, to show to the user. */
+export function getExampleCells({ rows }: CsvTable, columnIndex: number): string[] {
+  const cells = rows.slice(0, SAMPLE_SIZE).map(row => (row.cells[columnIndex] ?? '').trim());
+  return [...new Set(cells)]
+    .filter(cell => cell !== '')
+    .slice(0, EXAMPLE_COUNT)
+    .map(cell => cell.slice(0, EXAMPLE_LENGTH).replace(/\s+/g, ' '));
 }

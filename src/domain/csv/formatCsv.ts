@@ -2,9 +2,10 @@ import Papa from 'papaparse';
 
 import type { Mode } from '../../../common/records/enums';
 import type { UntypedFields } from '../../../common/records/types';
+import type { Language } from '../../types/language';
 import type { Listing } from '../listings/types';
 import { getExportHeader, isUsualInMode, MODE_FIELDS, MODE_HEADER } from './fields/modeFields';
-import { createLabel, type CsvLanguage } from './fields/types';
+import { createLabel } from './fields/types';
 import { MODE_LABELS } from './fields/valueLabels';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -22,11 +23,16 @@ function getValues(listing: Listing): UntypedFields {
     : { ...listing.community, communityName: listing.community.name, ...listing.fields };
 }
 
-/** Writes listings of one mode, in the order given. The BOM makes Excel read the file as UTF-8. */
-export function exportCsv(
+/** The BOM makes Excel read the file as UTF-8. */
+function writeCsv(rows: unknown[][]): string {
+  return `${BYTE_ORDER_MARK}${Papa.unparse(rows)}\r\n`;
+}
+
+/** Writes listings of one mode, in the order given. */
+export function formatListingsAsCsv(
   scoredListings: readonly ScoredListing[],
   mode: Mode,
-  language: CsvLanguage,
+  language: Language,
 ): string {
   const valueRows = scoredListings.map(({ listing }) => getValues(listing));
   const fields = MODE_FIELDS[mode].filter(
@@ -46,5 +52,13 @@ export function exportCsv(
     scoredListings[index].score,
     MODE_LABELS[mode][language],
   ]);
-  return `${BYTE_ORDER_MARK}${Papa.unparse([headers, ...rows])}\r\n`;
+  return writeCsv([headers, ...rows]);
+}
+
+/** A header row to fill in. It lacks the mode column, so it is imported like any other file. */
+export function createCsvTemplate(mode: Mode, language: Language): string {
+  const fields = MODE_FIELDS[mode].filter(
+    field => field.format && isUsualInMode(field, mode) && !field.isOwnExportOnly,
+  );
+  return writeCsv([fields.map(field => getExportHeader(field, language))]);
 }
