@@ -4,6 +4,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { DeviceAdapters } from '../device/types';
 import { createApiClient, type SessionHooks } from '../services/api/client';
 import { RecordStorage } from '../services/storage/RecordStorage';
+import { SyncQueue } from '../services/sync/SyncQueue';
 
 /** What every thunk receives as its third argument. */
 export interface StoreServices {
@@ -12,8 +13,7 @@ export interface StoreServices {
   recordStorage: RecordStorage;
   /** Runs read-modify-write tasks on storage one at a time. A task must not enqueue another. */
   enqueueWrite: LimitFunction;
-  /** Runs sync runs, and workspace changes that must not overlap one, one at a time. */
-  enqueueSync: LimitFunction;
+  syncQueue: SyncQueue;
   /** The device's clock, in milliseconds since the epoch. */
   getTime: () => number;
 }
@@ -28,7 +28,7 @@ export function createStoreServices(
     apiClient: createApiClient(adapters.api, sessionHooks),
     recordStorage: new RecordStorage(adapters.storage),
     enqueueWrite: pLimit(1),
-    enqueueSync: pLimit(1),
+    syncQueue: new SyncQueue(),
     getTime,
   };
 }

@@ -1,7 +1,7 @@
+import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import isNil from 'lodash/isNil';
 import omitBy from 'lodash/omitBy';
-import union from 'lodash/union';
 
 import { FIELD_GROUPS } from '../../../common/records/fieldRules';
 import { attachFieldTimes, getFieldTimes } from '../../../common/records/merge';
@@ -13,6 +13,7 @@ import {
   type FieldIssue,
 } from '../../../common/records/validateFields';
 import { AppError } from '../AppError';
+import { readConfirmedFields } from './confirmedFields';
 import type { RecordEdit, StoredRecord, WorkspaceRecords } from './types';
 
 function assertNoIssues({ type, id }: RecordEdit, issues: FieldIssue[]): void {
@@ -24,12 +25,12 @@ function assertNoIssues({ type, id }: RecordEdit, issues: FieldIssue[]): void {
   }
 }
 
-function getFieldGroup(type: RecordType, field: string): readonly string[] {
+export function getFieldGroup(type: RecordType, field: string): readonly string[] {
   return FIELD_GROUPS[type]?.find(group => group.includes(field)) ?? [field];
 }
 
 /** An edit must beat the value that it replaces, even if that came from a device with a fast clock. */
-function getEditTime(now: Timestamp, previousTimes: (Timestamp | undefined)[]): Timestamp {
+export function getEditTime(now: Timestamp, previousTimes: (Timestamp | undefined)[]): Timestamp {
   const minimumTimes = previousTimes.map(time => (time === undefined ? 0 : Date.parse(time) + 1));
   return new Date(Math.max(Date.parse(now), ...minimumTimes)).toISOString();
 }
@@ -75,11 +76,19 @@ function updateRecord(record: StoredRecord, edit: RecordEdit, now: Timestamp): S
     }
   }
   assertNoIssues(edit, validateFields(edit.type, changedFields));
+  const newPendingFields = difference(Object.keys(changedFields), record.pendingFields);
   return {
     ...record,
     ...attachFieldTimes(currentFields, fieldTimes),
     fields: { ...record.fields, ...changedFields },
-    pendingFields: union(record.pendingFields, Object.keys(changedFields)),
+    pendingFields: [...record.pendingFields, ...newPendingFields],
+    confirmedFields: {
+      ...record.confirmedFields,
+      ...readConfirmedFields(record, newPendingFields),
+    },
+    hasPendingRestore:
+      'deletedAt' in changedFields ? changedFields.deletedAt === null : record.hasPendingRestore,
+    refusal: undefined,
   };
 }
 

@@ -1,9 +1,25 @@
 import type { TimestampedFields } from '../../../common/records/merge';
-import type { RecordFields, RecordType } from '../../../common/records/types';
+import type { RecordFields, RecordType, Timestamp } from '../../../common/records/types';
+import type { FieldIssue } from '../../../common/records/validateFields';
+import type { ChangeError } from '../../../common/sync/types';
 
 export interface RecordKey {
   type: RecordType;
   id: string;
+}
+
+export interface ConfirmedField {
+  value: unknown;
+  updatedAt: Timestamp;
+}
+
+export type PhotoRefusalCode =
+  'invalidImage' | 'payloadTooLarge' | 'mediaLimitReached' | 'photoFileMissing';
+
+/** Why a record's pending fields cannot be sent. */
+export interface Refusal {
+  code: ChangeError['code'] | PhotoRefusalCode;
+  issues?: FieldIssue[];
 }
 
 /**
@@ -19,6 +35,12 @@ export interface StoredRecord<Type extends RecordType = RecordType> extends Omit
   fields: RecordFields<Type>;
   /** Fields that the server has not confirmed. The sync queue is every record that has one. */
   pendingFields: readonly string[];
+  /** The server's version of each pending field that it is known to have. */
+  confirmedFields?: Readonly<Record<string, ConfirmedField>>;
+  /** The user restored the record, and the server has not confirmed that. */
+  hasPendingRestore?: boolean;
+  /** Keeps the record out of the queue until it is edited, retried or discarded. */
+  refusal?: Refusal;
 }
 
 export type WorkspaceRecords = {

@@ -1,5 +1,6 @@
 import { RECORD_TYPES, type RecordType } from '../../../common/records/types';
-import type { RecordUpdate, StoredRecord, WorkspaceRecords } from './types';
+import { getParentId } from '../../../common/sync/tombstones';
+import type { RecordKey, RecordUpdate, StoredRecord, WorkspaceRecords } from './types';
 
 export const EMPTY_RECORDS = Object.fromEntries(
   RECORD_TYPES.map(type => [type, new Map()]),
@@ -26,4 +27,23 @@ export function applyRecordUpdate(
   stored.forEach(record => getCopy(record.type).set(record.id, record));
   removed.forEach(({ type, id }) => getCopy(type).delete(id));
   return { ...records, ...copies } as WorkspaceRecords;
+}
+
+/** The photos of the listings, and the commutes of the destinations, among `parents`. */
+export function findChildRecords(
+  records: WorkspaceRecords,
+  parents: readonly RecordKey[],
+): StoredRecord[] {
+  const parentIds = new Set<string | undefined>(parents.map(({ id }) => id));
+  return [...records.photo.values(), ...records.commute.values()].filter(child =>
+    parentIds.has(getParentId(child)),
+  );
+}
+
+export function isEmptyWorkspace(records: WorkspaceRecords): boolean {
+  return RECORD_TYPES.every(type => records[type].size === 0);
+}
+
+export function countListings(records: WorkspaceRecords): number {
+  return getActiveRecords(records.home).length + getActiveRecords(records.car).length;
 }

@@ -1,78 +1,84 @@
-import pick from 'lodash/pick';
-
-import { attachFieldTimes, getFieldTimes } from '../../../common/records/merge';
-import type { Timestamp } from '../../../common/records/types';
+import { PURGEABLE_TYPES } from '../../../common/sync/tombstones';
+import { AppError } from '../../domain/AppError';
 import {
   findListingRecords,
   getDaysUntilPurge,
   isRestorable,
 } from '../../domain/listings/deletion';
-import type { RecordUpdate, StoredRecord, WorkspaceRecords } from '../../domain/records/types';
-import { removePhotoFiles } from '../../services/photos/photoStorage';
+import { purgeRecord } from '../../domain/records/purgeRecord';
+import type { StoredRecord, WorkspaceRecords } from '../../domain/records/types';
+import { findChildRecords } from '../../domain/records/workspaceRecords';
+import { removeRecordFiles } from '../../services/storage/removeRecordFiles';
+import { resetCursor } from '../../services/sync/checkpoint';
+import { selectRecords } from '../records/recordSelectors';
 import { getTimestamp, updateRecords } from '../records/recordThunks';
+import { selectIsSyncEnabled } from '../sync/syncSelectors';
 import type { AppThunk } from '../types';
-import { selectActiveWorkspace, type LocalWorkspace } from '../workspaces/workspacesSlice';
+import {
+  selectActiveWorkspace,
+  selectActiveWorkspaceId,
+  selectWorkspace,
+} from '../workspaces/workspacesSlice';
 
-function createTombstone(record: StoredRecord, purgedAt: Timestamp): StoredRecord {
-  const fields = { ...pick(record.fields, ['createdAt', 'deletedAt']), purgedAt };
-  const fieldTimes = { ...getFieldTimes({ ...record, fields }), purgedAt };
-  return {
-    ...record,
-    ...attachFieldTimes(fields, fieldTimes),
-    pendingFields: ['purgedAt'],
-  } as StoredRecord;
-}
-
-/** Erases records with their photos. A workspace on the server keeps tombstones, which sync sends. */
-function purgeRecords(
-  workspace: LocalWorkspace,
+/** Erases records with their photos and commutes. A tombstone makes sync erase them everywhere. */
+function eraseRecords(
+  workspaceId: string,
   findTargets: (records: WorkspaceRecords) => StoredRecord[],
+  { leavesTombstones }: { leavesTombstones: boolean },
 ): AppThunk {
   return async (dispatch, _getState, { adapters }) => {
-    let photos: StoredRecord<'photo'>[] = [];
-    const computeUpdate = (records: WorkspaceRecords): RecordUpdate => {
-      const targets = findTargets(records);
-      const targetIds = new Set(targets.map(({ id }) => id));
-      photos = [...records.photo.values()].filter(photo => targetIds.has(photo.fields.listingId));
-      if (workspace.accountId === null) return { removed: [...photos, ...targets] };
-      const purgedAt = dispatch(getTimestamp());
-      return { stored: targets.map(target => createTombstone(target, purgedAt)), removed: photos };
-    };
-    await dispatch(updateRecords(workspace.id, computeUpdate));
-    await removePhotoFiles(
-      adapters.photoFiles,
-      photos.map(({ id, fields }) => ({ id, mimeType: fields.mimeType })),
-    );
-  };
-}
-
-/** "Delete now". A listing that has been restored meanwhile is left alone. */
-export function purgeListings(listingIds: readonly string[]): AppThunk {
-  return async (dispatch, getState) => {
-    const workspace = selectActiveWorkspace(getState());
-    if (!workspace) return;
+    let erasedRecords: StoredRecord[] = [];
     await dispatch(
-      purgeRecords(workspace, records =>
-        findListingRecords(records, listingIds).filter(isRestorable),
-      ),
+      updateRecords(workspaceId, records => {
+        const targets = findTargets(records);
+        const children = findChildRecords(records, targets);
+        erasedRecords = [...children, ...targets];
+        if (!leavesTombstones) return { removed: erasedRecords };
+        const purgedAt = dispatch(getTimestamp());
+        return { stored: targets.map(target => purgeRecord(target, purgedAt)), removed: children };
+      }),
+    );
+    await removeRecordFiles(adapters.photoFiles, erasedRecords);
+  };
+}
+
+/** "Delete now", by default in the active workspace. A listing that has been restored meanwhile is left alone. */
+export function purgeListings(listingIds: readonly string[], workspaceId?: string): AppThunk {
+  return async (dispatch, getState) => {
+    const id = workspaceId ?? selectActiveWorkspaceId(getState());
+    const workspace = selectWorkspace(getState(), id);
+    if (!workspace || workspace.isReadOnly) {
+      throw new AppError('readOnlyWorkspace', `Workspace ${id} is read-only or removed`);
+    }
+    const findTargets = (records: WorkspaceRecords) =>
+      findListingRecords(records, listingIds).filter(isRestorable);
+    await dispatch(
+      eraseRecords(id, findTargets, { leavesTombstones: workspace.accountId !== null }),
     );
   };
 }
 
-/** Purges what was deleted 30 days ago, in a workspace that no server purges. */
+/** Purges what was deleted 30 days ago from the active workspace, unless sync brings the server's purge. */
 export function purgeExpiredRecords(): AppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { adapters, syncQueue }) => {
     const workspace = selectActiveWorkspace(getState());
-    if (workspace?.accountId !== null) return;
+    if (!workspace || selectIsSyncEnabled(getState())) return;
+    const isOnServer = workspace.accountId !== null;
     const now = dispatch(getTimestamp());
-    const isExpired = ({ fields }: StoredRecord) =>
-      fields.deletedAt != null && getDaysUntilPurge(fields.deletedAt, now) <= 0;
-    await dispatch(
-      purgeRecords(workspace, records =>
-        [...records.home.values(), ...records.car.values(), ...records.photo.values()].filter(
-          isExpired,
-        ),
-      ),
-    );
+    const isExpired = ({ fields, pendingFields }: StoredRecord) =>
+      fields.deletedAt != null &&
+      fields.purgedAt == null &&
+      getDaysUntilPurge(fields.deletedAt, now) <= 0 &&
+      // A deletion that the server has not heard of must still reach it.
+      !(isOnServer && pendingFields.length > 0);
+    const findTargets = (records: WorkspaceRecords) =>
+      PURGEABLE_TYPES.flatMap(type => [...records[type].values()]).filter(isExpired);
+    if (findTargets(selectRecords(getState())).length === 0) return;
+
+    await syncQueue.interrupt(async () => {
+      // A member may have restored a record. It then returns, with its photos, when sync resumes.
+      if (isOnServer) await resetCursor(adapters.storage, workspace.id);
+      await dispatch(eraseRecords(workspace.id, findTargets, { leavesTombstones: false }));
+    });
   };
 }

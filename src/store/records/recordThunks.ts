@@ -24,8 +24,8 @@ interface SaveOptions {
   onProgress?: (fraction: number) => void;
 }
 
-/** Must run inside the write queue. */
-function readRecords(workspaceId: string): AppThunk<Promise<WorkspaceRecords>> {
+/** Must run inside the write queue. Elsewhere, use `loadRecords`. */
+export function readRecords(workspaceId: string): AppThunk<Promise<WorkspaceRecords>> {
   return async (dispatch, getState, { recordStorage }) => {
     if (!getState().records[workspaceId]) {
       dispatch(recordsLoaded({ workspaceId, ...(await recordStorage.loadWorkspace(workspaceId)) }));
@@ -46,12 +46,12 @@ export function loadRecords(workspaceId: string): AppThunk<Promise<WorkspaceReco
  */
 export function updateRecords(
   workspaceId: string,
-  computeUpdate: (records: WorkspaceRecords) => RecordUpdate,
+  computeUpdate: (records: WorkspaceRecords) => RecordUpdate | Promise<RecordUpdate>,
   onProgress?: SaveOptions['onProgress'],
 ): AppThunk {
   return (dispatch, _getState, { enqueueWrite, recordStorage }) =>
     enqueueWrite(async () => {
-      const update = computeUpdate(await dispatch(readRecords(workspaceId)));
+      const update = await computeUpdate(await dispatch(readRecords(workspaceId)));
       const stored: StoredRecord[] = [];
       const removed: RecordKey[] = [];
       try {
@@ -87,10 +87,11 @@ export function saveRecords(
 ): AppThunk {
   return async (dispatch, getState) => {
     const workspaceId = options.workspaceId ?? getState().workspaces.activeWorkspaceId;
-    if (selectWorkspace(getState(), workspaceId)?.isReadOnly) {
-      throw new AppError('readOnlyWorkspace', `Workspace ${workspaceId} is read-only`);
-    }
     const computeUpdate = (records: WorkspaceRecords): RecordUpdate => {
+      const workspace = selectWorkspace(getState(), workspaceId);
+      if (!workspace || workspace.isReadOnly) {
+        throw new AppError('readOnlyWorkspace', `Workspace ${workspaceId} is read-only or removed`);
+      }
       const stored = applyEdits(
         records,
         typeof edits === 'function' ? edits(records) : edits,

@@ -18,6 +18,7 @@ export const recordsLoaded = createAction<{ workspaceId: string } & LoadedRecord
 export const recordsUpdated = createAction<{ workspaceId: string } & RecordUpdate>(
   'records/updated',
 );
+export const recordsUnloaded = createAction<{ workspaceId: string }>('records/unloaded');
 
 /** A plain reducer: Immer, which createSlice uses, would walk and freeze every record. */
 export function recordsReducer(state: RecordsState = {}, action: UnknownAction): RecordsState {
@@ -36,5 +37,6 @@ export function recordsReducer(state: RecordsState = {}, action: UnknownAction):
     const records = applyRecordUpdate(workspace.records, action.payload);
     return { ...state, [workspaceId]: { ...workspace, records } };
   }
+  if (recordsUnloaded.match(action)) return { ...state, [action.payload.workspaceId]: undefined };
   return state;
 }

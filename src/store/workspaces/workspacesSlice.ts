@@ -1,20 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { LocalWorkspace, WorkspaceRegistry } from '../../domain/workspaces/types';
 import type { RootState } from '../types';
-
-export interface LocalWorkspace {
-  id: string;
-  /** Null until the user names it. */
-  name: string | null;
-  /** Null while the workspace exists only on this phone. */
-  accountId: string | null;
-  isReadOnly: boolean;
-}
-
-export interface WorkspaceRegistry {
-  activeWorkspaceId: string;
-  workspaces: LocalWorkspace[];
-}
 
 const initialState: WorkspaceRegistry = { activeWorkspaceId: '', workspaces: [] };
 
@@ -35,4 +22,12 @@ export function selectWorkspace(state: RootState, workspaceId: string): LocalWor
 
 export function selectActiveWorkspace(state: RootState): LocalWorkspace | undefined {
   return selectWorkspace(state, state.workspaces.activeWorkspaceId);
+}
+
+export function selectWorkspaces(state: RootState): readonly LocalWorkspace[] {
+  return state.workspaces.workspaces;
+}
+
+export function selectActiveWorkspaceId(state: RootState): string {
+  return state.workspaces.activeWorkspaceId;
 }

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useWorkspaceName } from '../../hooks/useWorkspaceName';
+import { joinParts } from '../../i18n/formatters';
+import { selectActiveWorkspace } from '../../store/workspaces/workspacesSlice';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+import { FirstSyncCard } from './FirstSyncCard';
+import { useSyncSummary } from './useSyncSummary';
+
+const LINE_HEIGHT = 28;
+
+/** Which workspace is open and how its sync stands. A local notebook shows at most the first-sync question. */
+export function SyncStatusLine(): ReactElement {
+  const navigation = useNavigation();
+  const name = useWorkspaceName()(useAppSelector(selectActiveWorkspace));
+  const { status, icon: Icon, color = colors.secondaryText, title, detail } = useSyncSummary();
+  if (status === 'local') return <FirstSyncCard />;
+
+  const statusText = joinParts([title, detail]);
+  return (
+    <Touchable
+      label={`${statusText}, ${name}`}
+      hitSlop={(MIN_TOUCH_SIZE - LINE_HEIGHT) / 2}
+      onPress={() => navigation.navigate('SyncStatus')}
+      style={styles.line}
+    >
+      <Icon size={15} color={color} />
+      <AppText
+        variant="small"
+        color={status === 'refused' ? color : colors.secondaryText}
+        style={styles.status}
+      >
+        {statusText}
+      </AppText>
+      <AppText variant="small" color={colors.secondaryText} numberOfLines={1} style={styles.name}>
+        {name}
+      </AppText>
+      <ChevronRight size={14} color={colors.placeholderText} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: LINE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tightGap,
+    paddingHorizontal: 4,
+  },
+  status: { flexShrink: 1 },
+  name: { flex: 1, minWidth: 48, textAlign: 'right' },
+});
