@@ -15,7 +15,7 @@ const OTHER_PART = anyOf(
 const NOT_ANOTHER_PART = `(?!色?的? ?${OTHER_PART})`;
 const NOT_INTERIOR = `(?<!${OTHER_PART}(?:颜色|配色)?[是为选的了 :]{0,3}${HAN}{0,2})`;
 
-const LABELLED_COLOUR = regex`(?<=${NOT_INTERIOR}${labelOf('颜色 外观色 车色 车漆 外观 外色')})${HAN}{0,4}?${COLOUR}(?:/${COLOUR})?色?(?=${TOKEN_END}|[外内车配]|.内)`;
+const LABELLED_COLOUR = regex`(?<=${NOT_INTERIOR}${labelOf('颜色 外观/内饰 外观/内饰颜色 外观色 车色 车漆 外观 外色')})${HAN}{0,4}?${COLOUR}(?:/${COLOUR})?色?(?=${TOKEN_END}|[外车配]|[^色]内)${NOT_ANOTHER_PART}`;
 const PLAIN_COLOUR = regex`${NOT_INTERIOR}[深浅]?${COLOUR}色${NOT_ANOTHER_PART}`;
 const PAINT_NAME = regex`${NOT_INTERIOR}${HAN}{2,8}${PAINT_ENDING}(?=${TOKEN_END}|外观|车漆|车身|现车|配)${NOT_ANOTHER_PART}`;
 const COLOUR_PAIR = regex`${PAINT_ENDING}(?=外.{1,2}内)|(?<=外)${PAINT_ENDING}(?=内)`;

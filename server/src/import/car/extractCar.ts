@@ -35,7 +35,7 @@ export function extractCar(text: string): Findings {
   const findings = {
     ...model,
     ...usage,
-    ...extractCarPrices(textWithoutName, usage.isUsed !== undefined),
+    ...extractCarPrices(maskSpans(textWithoutName, [usage.mileageKm]), usage.isUsed !== undefined),
     ...extractPowerType(text),
     ...extractPerformance(textWithoutName),
     ...extractColour(textWithoutName),

@@ -17,7 +17,8 @@ const NOT_ANOTHER_TERM = '(?![后内]|质保|保修|延保|保养|或|车龄|提
 const TERM_PATTERNS = [
   regex`(${COUNT} ?期)(?![间限房])`,
   regex`${LOAN}(?:(?!利息|满|还)${IN_CLAUSE}){0,12}?(${YEARS}|${COUNT} ?个月)${NOT_ANOTHER_TERM}(?!的?总?利息)`,
-  regex`(?<![前满])(${YEARS}|${COUNT} ?个月)期?的?(?:[免无]息|[0零]息|[0零]利率|低息|贷款|分期|月供|按揭|期限|利率|费率)`,
+  regex`(?<![前满])(${YEARS}|${COUNT} ?个月)期?的?(?:[免无]息|[0零]息|[0零]利率|低息|贷款|分期|月供|按揭|期限)`,
+  regex`(?<![前满])(${YEARS})期?[，, ]?(?:年化|年?利率|年?费率|月供)`,
   regex`${LOAN}[^，,。\n]{0,12}[，, ](?:分|贷|做)?(${YEARS})(?=[，,。 ]|$|还清|期)`,
   regex`期数[ :]{0,2}(\d{2})(?!\d)`,
   regex`(?:over|for|term:?) (\d{1,2}[ -](?:months?|years?))(?! or| warranty)`,

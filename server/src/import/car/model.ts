@@ -2,7 +2,7 @@ import { findCarBrandMentions } from '../../../../common/catalogs/carMentions';
 import { findCarBrand } from '../../../../common/catalogs/carSeries';
 import { parseYear } from '../../../../common/parsers/date';
 import type { Findings } from '../fields';
-import { findFirst, hasMatch, type Finding, type Span } from '../text/findings';
+import { findAll, findFirst, hasMatch, type Finding, type Span } from '../text/findings';
 import { HAN, labelOf, regex } from '../text/patterns';
 import { findSeries, isMainCar, type SeriesMention } from './series';
 import { findTrim } from './trim';
@@ -15,13 +15,14 @@ const MODEL_YEAR_PATTERNS = [
   regex`(?<!registration |reg\. )${labelOf('年款 车型年份 model_year year')}${FULL_YEAR}`,
   regex`${FULL_YEAR} model\b(?! [3sxy]\b)`,
 ];
-const YEAR_BEFORE_NAME = regex`(?<!(?:in|since|registered) )\b20\d{2}(?= $)`;
+const ENGLISH_YEAR = regex`(?<!(?:in|since|registered) )\b20\d{2}(?=[ ,](?![\d年]|yuan|rmb|km))`;
 const CHINESE_TEXT = regex`${HAN}`;
 
 /** A brand in Latin letters stays as written. Any other gets the catalog's name in the text's language. */
 function readBrand(text: string, span: Span, catalogName: string): Finding<string> {
   const written = text.slice(span.start, span.end).trim();
-  if (!hasMatch(written, CHINESE_TEXT) && findCarBrand(written)) return { ...span, value: written };
+  if (!hasMatch(written, CHINESE_TEXT) && findCarBrand(written) && !text.includes(catalogName))
+    return { ...span, value: written };
   const englishName = hasMatch(text, CHINESE_TEXT)
     ? undefined
     : findCarBrand(catalogName)?.englishName;
@@ -42,11 +43,15 @@ function findBrand(text: string, series: SeriesMention | undefined): Finding<str
   return series?.brand ? readBrand(text, series.name, series.brand) : undefined;
 }
 
-function findModelYear(text: string, name: Span | undefined): Finding<number> | undefined {
+function findModelYear(text: string, brand?: Span, series?: Span): Finding<number> | undefined {
   const parseModelYear = (year: string): number | null => parseYear(`${year}款`);
+  const nameStart = Math.min(brand?.start ?? Infinity, series?.start ?? Infinity);
+  // English has no 款, and puts the year next to the name: 2024 BMW X3, BYD Seal 2025.
+  const isNextToName = (year: Span): boolean =>
+    year.end + 1 === nameStart || year.start - 1 === series?.end;
   return (
     findFirst(text, MODEL_YEAR_PATTERNS, parseModelYear) ??
-    (name && findFirst(text.slice(0, name.start), [YEAR_BEFORE_NAME], parseModelYear))
+    findAll(text, ENGLISH_YEAR, parseModelYear).find(isNextToName)
   );
 }
 
@@ -54,6 +59,6 @@ function findModelYear(text: string, name: Span | undefined): Finding<number> | 
 export function extractModel(text: string): Findings {
   const series = findSeries(text);
   const brand = findBrand(text, series);
-  const modelYear = findModelYear(text, brand ?? series);
+  const modelYear = findModelYear(text, brand, series);
   return { brand, series: series?.name, modelYear, trim: findTrim(text, series, modelYear) };
 }

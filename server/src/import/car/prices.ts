@@ -20,9 +20,9 @@ const MIN_HAGGLED_SHARE = 0.6;
 
 const LABELS = createWordTable({
   guide:
-    '指导价 指导 厂商指导价 官方指导价 官方价 官价 官方售价 建议零售价 厂价 官网价 msrp list_price guide_price sticker_price rrp',
+    '指导价 指导 厂商指导价 官方指导价 官方价 官价 官方售价 零售价 listed_at 厂价 官网价 msrp list_price guide_price sticker_price rrp',
   final: `
-    现价 现售 现在 现 现报价 最终裸车 优惠后 优惠完 优惠之后 优惠下来 做到 谈到 给到 砍到 降到 降至 成交价 成交 开票价 开票 发票价
+    现价 现售 现在 现 现报价 最终裸车 优惠后 优惠完 优惠之后 优惠下来 等于 做到 谈到 给到 砍到 降到 降至 成交价 成交 开票价 开票 发票价
     our_price now after_discount
   `,
   bare: '裸车 裸车价 净车价 净车',
@@ -32,9 +32,10 @@ const LABELS = createWordTable({
   `,
   unspecified: '价格 总价',
   original: '原价 新车价',
-  discount: '优惠 现金优惠 直降 立减 让利 让 减 少 便宜 降 降了 降幅 折扣 discount off',
+  discount: '优惠 现金优惠 直降 下调 立减 让利 让 减 少 便宜 降 降了 降幅 折扣 discount off',
   insurance: '保险 保险花了 保费 全险 车险 首保险 insurance',
-  plateFee: '上牌 上牌费 上牌花了 上户 牌照 牌照费 挂牌费 代上牌 registration plate plates',
+  plateFee:
+    '上牌 上牌服务费 上牌费 上牌花了 上户 牌照 牌照费 挂牌费 代上牌 registration plate plates',
   other: `
     落地 落地价 上路 到手 包牌 全款 合计 总计 总共 一共 共计 总花费 办完 下来 购置税 购车税 税 稅 税费 车船税 交强险 商业险 商业保险 三者 车损
     首付 首期 月供 贷 贷款 尾款 利息 息 分期 手续费 服务费 金融 出库 杂费 装潢 装饰 精品 加装 选装 保养 延保 双保 套餐 礼包 油卡 车衣 贴膜 膜
@@ -48,12 +49,12 @@ type CarAmount = Amount<ReturnType<typeof LABELS.getValue>>;
 
 /** `税保险上牌3.8` and `装潢+上牌8000` give one figure for several items. */
 const LISTED_ITEM = regex`${anyOf('税 保险 装潢 装饰 精品 杂费 上牌 服务费 出库 裸车')}费?[+加和与、及]?$`;
-const ADDED_ITEM = regex`^(?:费|价)?[+加和与、及]?${anyOf('购置税 税 保险 装潢 装饰 精品 杂费 上牌 服务费 出库')}`;
-const CONDITIONAL_LEAD_IN = regex`${anyOf('置换 报废 保险 贷款 金融 增购 老客户 大客户 比')}[^，,。\s\d]{0,6}$`;
+const ADDED_ITEM = regex`^(?:费|价)?[+加和与、及]?${anyOf('购置税 税 保险 装潢 装饰 精品 杂费 上牌 出库')}|^费?[+加和与、及]服务费`;
+const CONDITIONAL_LEAD_IN = regex`${anyOf('置换 报废 保险 增购 老客户 大客户 比')}[^，,。\s\d]{0,6}$`;
 /** A monthly amount, or a price class such as 20万的车. */
 const NOT_A_PRICE_SUFFIX = regex`^ ?(?:/|per |a )(?:月|mo)|^多?(?:的车(?!价)|级|以[内下上]|价位)`;
-const FREE_PLATE = regex`(?:上牌|上户)费?[ :]{0,2}(?:免费|免了|全免|赠送|0(?![\d.]))|(?:免费?|包|送)上牌|free registration`;
-const PLATE_SERVICE = regex`(?<=(?:牌照|上牌)[^。\n\d]{0,12}代办[^。\n\d]{0,8})\d{3,4}(?![\d年])`;
+const FREE_PLATE = regex`(?:上牌|上户)费?[ :]{0,2}(?:免费|免了|全免|(?:我们|店里)?赠?送|0(?![\d.]))|(?:免费?|包|送)上牌|free registration`;
+const PLATE_SERVICE = regex`(?<=(?:牌照|上牌)[^。\n\d]{0,12}(?:代办|自己)[^。\n\d]{0,8})\d{3,4}(?![\d年])`;
 
 function isSingleItem(text: string, { role, labelStart, start }: CarAmount): boolean {
   if (labelStart === undefined) return true;
@@ -93,6 +94,15 @@ function findSalePrice(
   );
 }
 
+/** In `车价35万，优惠4万` the discount is still to come off, so the price is the guide price. */
+function findPriceBeforeDiscount(
+  amounts: CarAmount[],
+  discount: Finding<number> | undefined,
+): Finding<number> | undefined {
+  const previousAmount = discount && amounts.findLast(amount => amount.start < discount.start);
+  return selectAmounts(previousAmount ? [previousAmount] : [], 'asking', CAR_PRICE_RANGE).at(0);
+}
+
 function findPlateFee(text: string, amounts: CarAmount[]): Finding<number> | undefined {
   return (
     selectAmounts(amounts, 'plateFee', PLATE_FEE_RANGE).at(0) ??
@@ -118,11 +128,13 @@ export function extractCarPrices(text: string, isUsed: boolean): Findings {
   );
   // A used car's 原价 includes tax, its 降价 is a cut of the asking price, and its 上牌 is a date.
   const newCarAmounts = isUsed ? [] : amounts;
+  const statedDiscount = selectAmounts(newCarAmounts, 'discount', DISCOUNT_RANGE).at(0);
   const guidePrice =
     selectAmounts(amounts, 'guide', CAR_PRICE_RANGE).at(0) ??
-    selectAmounts(newCarAmounts, 'original', CAR_PRICE_RANGE).at(0);
-  const salePrice = findSalePrice(amounts, isUsed, guidePrice?.value);
-  const statedDiscount = selectAmounts(newCarAmounts, 'discount', DISCOUNT_RANGE).at(0);
+    selectAmounts(newCarAmounts, 'original', CAR_PRICE_RANGE).at(0) ??
+    findPriceBeforeDiscount(amounts, statedDiscount);
+  const otherAmounts = amounts.filter(amount => amount.start !== guidePrice?.start);
+  const salePrice = findSalePrice(otherAmounts, isUsed, guidePrice?.value);
   return {
     guidePrice,
     salePrice,

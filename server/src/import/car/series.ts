@@ -65,8 +65,8 @@ function createMention(text: string, { start, end }: Span, brand?: string): Seri
   const brandLength = written
     .split('')
     .findLastIndex((_, length) => findCarBrand(written.slice(0, length)));
-  // MG4 and DS7 would be a bare digit without their brand.
-  const value = /^[a-z]+\d$/i.test(written)
+  // MG4 and AION Y would be one character without their brand.
+  const value = /^[a-z]+\d$|^aion/i.test(written)
     ? written
     : written.slice(Math.max(brandLength, 0)).trimStart();
   const name = trimNameEnd({ value, start: end - value.length, end }, POWER_SUFFIX);

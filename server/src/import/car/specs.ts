@@ -29,7 +29,7 @@ const MILEAGE_LABEL = labelOf(
   '表显里程 行驶里程 里程数 公里数 表显 实表 已行驶 行驶 跑了 开了 才跑 只跑 才开 里程 mileage odometer',
 );
 const NOT_MILEAGE = anyOf(
-  '续航 质保 保修 延保 保养 首保 或 每 纯电 电池 满电 满油 一箱 cltc nedc wltc 能跑 可跑 range warranty',
+  '续航 综合 质保 保修 延保 保养 首保 或 每 纯电 电池 满电 满油 一箱 cltc nedc wltc 能跑 可跑 range warranty',
 );
 const NOT_AFTER_OTHER_DISTANCE = `(?<!${NOT_MILEAGE}[^，,。\\n\\d]{0,6}|\\d年内?/?|[两三四五六八]年内?/?|${RANGE_START})`;
 const NOT_BEFORE_OTHER_DISTANCE = `(?! ?(?:质保|保修|续航|保养|首保|一次|以内|内|免费|[\\u4e00-\\u9fff]{2,3}[版型款]|(?:of )?range|warranty|CLTC))`;
@@ -40,7 +40,7 @@ const MILEAGE_PATTERNS = [
 ];
 const MILEAGE_IN_TEN_THOUSANDS = regex`里程${columnUnit('万(?:公里|km)?')}(${NUMBER})`;
 
-const USED_CAR = regex`二手|过户|一手车|车况|表显|实表|无事故|原版原漆|自用|车主报价|比新车|新车价|新车含税|上牌(?:时间|日期)|首次上牌|[年月]份?上的?牌|年的车|\b(?:used|second-hand|pre-owned|one owner|registered)\b`;
+const USED_CAR = regex`二手|过户|一手车|车况|表显|实表|无事故|原版原漆|自用|车主报价|比新车|新车价|新车含税|上牌(?:时间|日期)|首次上牌|[年月]份?上的?牌|年的车|[不可小]刀|[卖出]一?[台辆]|\b(?:used|second-hand|pre-owned|one owner|registered)\b`;
 
 const POWER_LABEL = '(?:功率|马力)';
 const SYSTEM_POWER_LABEL = '(?:系统|综合|总)(?:最大)?功率';
@@ -68,7 +68,7 @@ const ACCELERATION_PATTERNS = [
 const NOT_COMBINED = `(?<!(?:综合|满油满电|总|实际|高速|冬天|冬季|表显|剩余)${HAN}{0,2}|(?:combined|total) )`;
 const RANGE_FIGURE = String.raw`(?<![\d.])(\d{2,4})(?![\d.])`;
 const RANGE_PATTERNS = [
-  regex`${NOT_COMBINED}续航(?:里程)?(?:${columnUnit('km')}|[\s:]{0,2}(?:cltc|nedc|wltc)? ?${ABOUT})${RANGE_FIGURE}(?: ?${KILOMETRES}|(?![万元款年]))`,
+  regex`${NOT_COMBINED}续航(?:里程)?(?:${columnUnit('km')}|[\s:]{0,2}(?:cltc|nedc|wltc)? ?${ABOUT})${RANGE_FIGURE}(?: ?${KILOMETRES}|(?! ?(?:[万元款年]|kw)))`,
   regex`${RANGE_FIGURE} ?${KILOMETRES}(?=的?(?:cltc|nedc|纯电)*续航| (?:of |cltc |electric )*range)`,
   regex`(?:cltc|nedc|${NOT_COMBINED}\brange)[a-z :()]{0,12}${RANGE_FIGURE} ?${KILOMETRES}`,
 ];

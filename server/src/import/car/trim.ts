@@ -20,7 +20,7 @@ const TRIM = regex`^(?:(?:${CODE}|${EDITION}|${TRIM_WORD}) ?){1,10}`;
 const TITLE_YEAR = regex` \d{4}款 [^\n，,。:!?|]{2,44}(?:\n|$)`;
 const REST_OF_LINE = regex`^[^\n]{2,44}`;
 const POWER_SUFFIX = anyOf('新能源 dm-i dmi dm-p em-i em-p phev ev');
-const LEAD_IN = regex`^(?:[ 的]|(?:20)?\d{2} ?年?款|第.次改款|改款[二三]?|${POWER_SUFFIX}){0,8}`;
+const LEAD_IN = regex`^(?:[ 的]|，(?=\d\.\d[a-z手自])|(?:20)?\d{2} ?年?款|20\d{2} |第.次改款|改款[二三]?|${POWER_SUFFIX}){0,8}`;
 
 const NEXT_FIELD = anyOf(`
   指导价 裸车 落地 优惠 售价 报价 价格 现车 颜色 上牌 行驶 里程 厂商 官方 今天 车型 这 那 的 了 是 我

@@ -15,7 +15,7 @@ import { PROSE_CHARACTER, PROSE_WORD } from './nameVocabulary';
 const NAME_BOUNDARY = regex`${PROSE_WORD}|${PROSE_CHARACTER}`;
 const MIN_NAME_LENGTH = 3;
 
-const ROAD = `${HAN}{2,7}?(?:大道|大街|路|街(?![道坊区]))`;
+const ROAD = `${HAN}{2,7}?(?:大道|大街|路|(?<!天)街(?![道坊区]))`;
 const HOUSE_NUMBER = String.raw`[甲乙]?\d{1,5}[号弄](?![院线楼])`;
 const LABELLED_SUBDISTRICT = regex`(?<=${TOKEN_START}${labelOf('所属街道 所在街道 街道')}(?<=[\s:]))(?!暂无)${HAN}{2,8}${TOKEN_END}`;
 const STREET_PATTERNS = [

@@ -4,8 +4,10 @@ import { findFirst } from '../text/findings';
 import { anyOf, labelOf, regex, TOKEN_END, TOKEN_START } from '../text/patterns';
 
 const FULL_YEAR = String.raw`(?<![\d.])(?:19|20)\d{2}(?!\d)`;
+const SPOKEN_DIGITS = '零一二三四五六七八九';
+const SPOKEN_YEAR = `(?:[零一九][${SPOKEN_DIGITS}]|二[零一二三四五六七])`;
 // Of two-digit figures, 30 to 79 are ages and leases: 70年的房 is a 70-year title.
-const YEAR = String.raw`(?:${FULL_YEAR}|(?<![\d.])[01289]\d(?=年))`;
+const YEAR = String.raw`(?:${FULL_YEAR}|(?<![\d.])[01289]\d(?=年)|${SPOKEN_YEAR}(?=年))`;
 const YEAR_LABEL = labelOf(`
   建筑年代 建造年代 建成年代 建筑年份 建造年份 建成年份 建筑时间 建造时间 建成时间 竣工时间 竣工日期 交房时间 交付时间
   建成于 建于 年代 年份 房龄 楼龄 建成 竣工 year_built built_in completed_in built completed
@@ -24,6 +26,11 @@ const YEAR_PATTERNS = [
   regex`(?<!${OTHER_DATE_LABEL}[\s:]{0,2})${TOKEN_START}(${FULL_YEAR})年${TOKEN_END}(?! ?\d{1,2} ?月)`,
 ];
 
+function parseBuildYear(year: string): number | null {
+  const digits = year.replace(/\D/g, digit => String(SPOKEN_DIGITS.indexOf(digit)));
+  return parseYear(`${digits}年建`);
+}
+
 export function extractBuildYear(text: string): Findings {
-  return { buildYear: findFirst(text, YEAR_PATTERNS, year => parseYear(`${year}年建`)) };
+  return { buildYear: findFirst(text, YEAR_PATTERNS, parseBuildYear) };
 }

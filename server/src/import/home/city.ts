@@ -37,12 +37,12 @@ export const REGION_LEAD_IN = anyOf(
 );
 
 const LANDMARK_ENDING = anyOf(`
-  地铁 公园 大学 医院 机场 火车站 客运站 大悦城 万达 科技园 北苑 黄庄 像素 实验 外国语 小学 中学 银行 户口
+  地铁 公园 大学 医院 机场 火车站 客运站 科技园 北苑 黄庄 像素 实验 外国语 小学 中学 银行 户口
 `);
 /** What makes a region's name the start of a road's or a landmark's: 南京西路, 朝阳公园. */
-export const LANDMARK_CONTINUATION = regex`^(?:[东南西北中]?(?:[路街站门桥]|大[道街])|${LANDMARK_ENDING}|[一二三四五六七八九十]{1,2}[中小])`;
+export const LANDMARK_CONTINUATION = regex`^(?:[东南西北中]?(?:[路街站门桥线]|大[道街])|${LANDMARK_ENDING}|[一二三四五六七八九十]{1,2}[中小])`;
 /** What makes it the start of a community's name: 上海花园, 滨江壹号. */
-export const COMMUNITY_CONTINUATION = regex`^.?(?:${COMMUNITY_SUFFIX}|${WEAK_COMMUNITY_SUFFIX}${TOKEN_END})`;
+export const COMMUNITY_CONTINUATION = regex`^(?![果梨]园|园区).?(?:${COMMUNITY_SUFFIX}|${WEAK_COMMUNITY_SUFFIX}${TOKEN_END})`;
 
 const NAME_START = `(?:(?<!${HAN})|(?<=${REGION_LEAD_IN}))`;
 const SITE_SECTION = anyOf('贝壳 链家 二手房 租房 安居客 58 的');

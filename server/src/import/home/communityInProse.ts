@@ -36,7 +36,7 @@ const NOT_NAME_PATTERNS = [
   regex`${BUILDING_NUMBER}|[大小]?${COUNT}(?:[室房居厅]|[家户]合)`,
   regex`(?<=${MASK})站`,
   regex`\d{3,}(?![\d号弄])(?<!100)`,
-  regex`${HAN}{2,4}街道`,
+  regex`${HAN}{2,4}街道|[东南西北]?[二三四五六内中外]环[内外边]?(?![\u4e00-\u9fff]?[苑园城湾])|第.套|胡同里`,
 ];
 const NAME_RUN = regex`${NAME_CHARACTER}{2,30}`;
 const NAME_WITH_SUFFIX = `^.{1,14}(?:${COMMUNITY_SUFFIX}(?:${COMMUNITY_PART}){0,3}|.${COMMUNITY_PART})`;
@@ -45,7 +45,7 @@ const PROSE_REMAINDER = regex`${PROSE_CHARACTER}`;
 const DEVELOPER_NAME = regex`^${DEVELOPER}.`;
 const DEVELOPER_ALONE = regex`^${DEVELOPER}$`;
 const WEAK_NAME = regex`.${WEAK_COMMUNITY_SUFFIX}$`;
-const NOT_A_COMMUNITY = regex`${LANDMARK}$|[路街线站]$|^.?(?:小区|社区|公寓|花园|别墅|大厦|广场)$|^${COMMUNITY_PART}$|^[^\u4e00-\u9fff]*$`;
+const NOT_A_COMMUNITY = regex`${LANDMARK}$|(?<!天)[路街线站]$|^.?(?:小区|社区|公寓|花园|别墅|大厦|广场)$|^${COMMUNITY_PART}$|^[^\u4e00-\u9fff]*$`;
 const PARTS = regex`^(?:${COMMUNITY_PART}){1,3}$`;
 
 // In each table the first pattern that matches gives the score.
@@ -60,27 +60,28 @@ const NEARBY = anyOf(
 const LEAD_IN = anyOf('出售 出租 急售 转租 整租 合租 推荐 在 的 一套 附近');
 /** `MASK` stands for the district, the station or the street. */
 const SCORES_OF_TEXT_BEFORE = [
-  [regex`(?:房子|房源|房|就|住|家)(?:在|位于)$|(?:看了|看的是?|去看|看中了?|小区是)$`, 3],
-  [regex`(?:🏠|🏡|🏘|📍) ?$`, 2],
+  [regex`(?:房子|房源|房|就|住|家)(?:在|位于)$|(?:看了|看的是?|去看|一趟|看中了?|小区是)$`, 2],
+  [regex`(?:🏠|🏡|🏘|📍|📌)[ ${MASK}]{0,10}$`, 2],
   [regex`(?:${MASK}(?:地铁)?[站口]?|${LEAD_IN})[\s，,:|\-】]{0,2}$`, 1],
   [regex`(?:${NEARBY}|近|、)$`, -3],
 ] as const;
 const SCORES_OF_TEXT_AFTER = [
-  [regex`^(?:那套|这套|的房子|的房|有套|有一套|小区|${BUILDING_NUMBER})`, 3],
+  [regex`^(?:那套|这套|的房子|的房|有套|有一套|小区|${BUILDING_NUMBER})`, 2],
   [
     regex`^[\s，,|/]{0,3}(?:${MASK}|${COUNT} ?(?:[室房居]|[家户]合)|套[一二三四]|[主次]卧|[开单]间|精装|[整合出]租|步行|[电步]梯|朝[南北])`,
     1,
   ],
-  [regex`^(?:旁|附近|对面|边上|商圈|板块|地铁|站|、)`, -3],
+  [regex`^(?:旁|附近|对面|边上|商圈|板块|地铁(?![步走\d一二三四五六七八九十])|站|、)`, -3],
 ] as const;
 const CELL = `${NAME_CHARACTER}{${MIN_NAME_LENGTH},${MAX_NAME_LENGTH}}`;
 const LINE_START = String.raw`(?:^|\n)`;
 /** Where the rows of listing sites put the name, with the score that the position gives. */
 const CELL_SCORES = [
-  [regex`(?<=${LINE_START})${CELL}(?= ?-? ?(?:${MASK}|${HAN}{2}新区 ))(?<![省市县]|街道)`, 4],
+  [regex`(?<=${LINE_START})${CELL}(?= ?-? ?(?:${MASK}|${HAN}{2}新区 ))(?<![省市县线]|街道)`, 4],
   [regex`(?<=${LINE_START}(?:${MASK}{2,5} )?[整合]租 )${CELL}(?=\n| ?\d室)`, 4],
   [regex`(?<=${LINE_START}${MASK}{2,5}[ -]${HAN}{2,7}[ -])${CELL}(?=\n| ?/)`, 4],
   [regex`(?<=${LINE_START}(?:${MASK}{2,5} )?)${CELL}(?= \d室\d厅)`, 1.5],
+  [regex`(?<=\t)${CELL}(?=\t(?:${COUNT}[室房居]|[主次]卧|[开单]间))`, 1.5],
 ] as const;
 const PROSE_PHRASE = regex`${PROSE_WORD}(?<![的了是在叫离距等及有近旁带送])|\d[室房居]`;
 const TOKEN_BOUNDARY = regex`^${TOKEN_END}`;
@@ -98,14 +99,18 @@ interface Candidate extends Finding<string> {
   positionScore?: number;
 }
 
+function trimProse(name: Finding<string>): Finding<string> {
+  return hasMatch(name.value, DEVELOPER_NAME) ? name : trimNameStart(name, PROSE_REMAINDER);
+}
+
 /** Cuts a run of characters down to the name with a community's suffix, if it holds one. */
 function trimRun(run: Finding<string>): Finding<string> {
   const [name] = findAll(run.value, NAME_IN_RUN, keepToken);
-  if (!name) return run;
+  if (!name) return hasMatch(run.value, WEAK_NAME) ? trimProse(run) : run;
   // 碧桂园凤凰城 and 清能学府里 go on after a suffix.
   const goesOn = hasMatch(run.value, WEAK_NAME) || hasMatch(name.value, DEVELOPER_ALONE);
   const finding = goesOn ? run : { value: name.value, start: run.start, end: run.start + name.end };
-  return hasMatch(run.value, DEVELOPER_NAME) ? finding : trimNameStart(finding, PROSE_REMAINDER);
+  return trimProse(finding);
 }
 
 function isPossibleName({ value }: Finding<string>): boolean {
@@ -125,7 +130,7 @@ function scoreName(text: string, name: Candidate, isRepeated: boolean): number {
   return (
     (name.positionScore ?? 0) +
     (findFirstCue(name.value, SPELLING_SCORES)?.value ?? 0) +
-    (findFirstCue(getTextBefore(text, name, 6), SCORES_OF_TEXT_BEFORE)?.value ?? 0) +
+    (findFirstCue(getTextBefore(text, name, 12), SCORES_OF_TEXT_BEFORE)?.value ?? 0) +
     (findFirstCue(getTextAfter(text, name, 8), SCORES_OF_TEXT_AFTER)?.value ?? 0) +
     minorEvidence.filter(Boolean).length * MINOR_EVIDENCE_SCORE
   );

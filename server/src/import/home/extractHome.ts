@@ -31,18 +31,17 @@ const SUPPORTING_KEYS: ImportKey[] = [
   'totalFloors',
   'hasElevator',
 ];
-const OFFER = regex`出[售租]|急[售卖]|[转招直]租|房源|房东|业主|二手房|总价|月租|租金|看房|拎包|for (?:sale|rent)`;
+const OFFER = regex`出[售租]|[要想]卖|售价|挂牌|急[售卖]|[转招直]租|房源|房东|二手房|总价|月租|租金|看房|拎包|for (?:sale|rent)`;
 /** Requests and renovation quotes describe a home, but offer none. */
-const NOT_AN_OFFER = regex`^[^]{0,12}求[租购]|(?:半包|全包|装修)(?:报价|预算|套餐)`;
+const NOT_AN_OFFER = regex`^[^]{0,12}求[租购]|装修(?:报价|预算|套餐)|半包|工期`;
 
 function isHomeListing(text: string, findings: Findings): boolean {
+  if (hasMatch(text, NOT_AN_OFFER)) return false;
   const countFound = (keys: ImportKey[]): number => keys.filter(key => findings[key]).length;
-  const homeEvidence = countFound(HOME_KEYS) + Number(hasMatch(text, OFFER));
-  return (
-    homeEvidence > 0 &&
-    homeEvidence + countFound(SUPPORTING_KEYS) >= 2 &&
-    !hasMatch(text, NOT_AN_OFFER)
-  );
+  const [homeCount, supportingCount] = [countFound(HOME_KEYS), countFound(SUPPORTING_KEYS)];
+  const isOffer = hasMatch(text, OFFER);
+  if (homeCount === 0) return isOffer && supportingCount >= 2;
+  return isOffer || homeCount + supportingCount >= 2;
 }
 
 function extractLease(text: string): Findings {

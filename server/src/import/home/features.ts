@@ -24,7 +24,7 @@ const NO_ELEVATOR = anyOf(`
   without_an_elevator without_a_lift
 `);
 const ELEVATOR_CUES = [
-  [regex`(?<!有)${NO_ELEVATOR}`, false],
+  [regex`(?<!有)${NO_ELEVATOR}|(?<=[楼层])楼梯`, false],
   // A bare label (配备电梯 暂无数据) and a planned elevator (可加装电梯) say nothing about today.
   [regex`(?<![装无]|是否.{0,2})[有带]?电梯房?(?![\s:]{0,2}(?:暂无|未知|-)|费|加装|规划)`, true],
   [regex`${anyOf('elevator lift')}`, true],

@@ -2,12 +2,20 @@ import { parseFloorLevel } from '../../../../common/parsers/floor';
 import { parseNumber } from '../../../../common/parsers/number';
 import type { Findings } from '../fields';
 import { findAll, findFirst, hasMatch, maskSpans, withValue, type Finding } from '../text/findings';
-import { anyOf, COUNT, labelOf, RANGE_START, regex } from '../text/patterns';
+import {
+  anyOf,
+  COUNT,
+  labelOf,
+  RANGE_START,
+  regex,
+  TOKEN_END,
+  TOKEN_START,
+} from '../text/patterns';
 
 const UNIT = '(?:层|楼|f(?![a-z]))';
 const ORDINAL = '(?:st|nd|rd|th)';
 const LEVEL = '(?:[低中高]楼?层|[底顶]层|[低中高]区|中间楼?层)';
-const FLOOR_LABEL = labelOf('所在楼层 楼层 楼_层 floor');
+const FLOOR_LABEL = labelOf('所在楼层 所在层 楼层 楼_层 floor');
 const TOTAL_LABEL = labelOf('总楼层 楼层总数 总层数 总层高 总高 楼高 总层 total_floors');
 
 /** The floor and the total are the two groups of each pattern. */
@@ -17,6 +25,7 @@ const FLOOR_PAIRS = [
   regex`${FLOOR_LABEL}(${COUNT}) ?(?:/|of|out of) ?(${COUNT})`,
   regex`(${COUNT})${ORDINAL}? floor (?:of|out of|in an?) (?:an? )?(${COUNT})`,
   regex`(${COUNT})${ORDINAL} of (${COUNT}) (?:floors|stor)`,
+  regex`(?<![\d/])(${COUNT})/(${COUNT})(?=[，, ][有无带没]?(?:电梯|楼梯|步梯))`,
   regex`(${COUNT}) ?${UNIT} ?\((${COUNT})${UNIT}?\)`,
 ];
 
@@ -48,6 +57,7 @@ const LEVEL_PATTERNS = [
   regex`${FLOOR_LABEL}(?<=[\s:])(${LEVEL}|[低中高](?=[\s/(]|$))`,
   regex`(?<![中非]|不是)([低中高]楼层|中间楼?层)`,
   regex`(?<![中小超非]|不是)([低中高]层)(?![次高]|电梯|住宅|建筑|小区|公寓|板楼|塔楼|洋房)`,
+  regex`${TOKEN_START}([低中高]区)${TOKEN_END}`,
   regex`\b((?:low|lower|mid|middle|high|upper))[ -]floor`,
 ];
 

@@ -6,11 +6,11 @@ import { convertEnglishCount, COUNT, ENGLISH_COUNT, labelOf, regex } from '../te
 
 // 满五房本, 唯一房产 and 可改5房 have a number before 房, but state no layout.
 const NOT_A_ROOM_COUNT = `(?<![满唯统第周期过]|[可能]改成?|[可能]做|\\d[-~])`;
-const ROOM_UNIT = `(?:居室|室|房(?![东主本产源租价屋子龄款贷])|居(?![民住家然])|卧室?)`;
-const OTHER_ROOM = `[ ,，]?(?:${COUNT}|[双单]) ?[大小]?(?:客?厅|厨房?|卫生间|卫|阳台)`;
+const ROOM_UNIT = `(?:个(?:房间|卧室)|居室|室|房(?![东主本产源租价屋子龄款贷])|居(?![民住家然])|卧室?)`;
+const OTHER_ROOM = `[ ,，]?(?:${COUNT}|[双单]) ?个?[大小]?(?:客?厅|厨房?|卫生间|卫|阳台)`;
 const CHINESE_LAYOUT = regex`${NOT_A_ROOM_COUNT}${COUNT} ?${ROOM_UNIT}间?(?:${OTHER_ROOM}){0,4}`;
 /** 两房朝南 counts the rooms that face south, and 2房间 the rooms on offer. */
-const PARTIAL_COUNT = regex`^(?:[两二2双][房卧]室?朝[南阳]|.{1,2}房间|[一1]卧|二房)`;
+const PARTIAL_COUNT = regex`^(?:[两二2双][房卧]室?朝[南阳]|.{1,2}个?房间|[一1]卧|二房)`;
 
 const ENGLISH_OTHER_ROOM = `(?:[ ,/&|-]|and){0,4}(?:\\d|${ENGLISH_COUNT})[ -]?(?:living(?: rooms?)?|bath(?:room)?s?|ba\\b)`;
 const ENGLISH_LAYOUT = regex`(?:${COUNT}|${ENGLISH_COUNT})[ -]?(?:bed(?:room)?s?|br)\b(?:${ENGLISH_OTHER_ROOM}){0,2}`;
@@ -26,7 +26,7 @@ const BATHROOM_COUNTS = [
 
 function convertCountWords(token: string): string {
   return convertEnglishCount(token)
-    .replace(/[大小]/g, '')
+    .replace(/[个大小]/g, '')
     .replace('双', '2')
     .replace('单', '1');
 }

@@ -68,11 +68,16 @@ function isBareRent({ role, value, hasUnit }: Rent): boolean {
   return !role && value >= MIN_BARE_RENT && value <= MAX_BARE_RENT && (hasUnit || isRound);
 }
 
+function isStatedRent(rent: Rent): boolean {
+  return (
+    rent.role === 'asking' || (!rent.role && (rent.hasPeriod || (rent.hasUnit && isBareRent(rent))))
+  );
+}
+
 function findRent(rents: Rent[]): Finding<number> | undefined {
   return (
     rents.findLast(rent => rent.role === 'current') ??
-    rents.find(rent => rent.hasPeriod && (rent.role === 'asking' || !rent.role)) ??
-    rents.find(rent => rent.role === 'asking') ??
+    rents.find(isStatedRent) ??
     rents.find(isBareRent)
   );
 }

@@ -15,7 +15,7 @@ import {
 
 const STATED_TYPE_PATTERNS = [
   regex`${labelOf('租赁方式 出租方式 租赁类型')}([整合]租)`,
-  regex`(?<![不可非拒绝能]|接受|适合)([整合]租)(?!房?也?可|勿扰)`,
+  regex`(?<![不可非拒绝能]|接受|适合)([整合]租)(?!房?也?可|勿扰|的话)`,
 ];
 const BEDROOM = '(?<!主)[主次]卧';
 const SHARING = anyOf(`
@@ -28,7 +28,7 @@ const RENTAL_TYPE_CUES = [
   ],
   [regex`(?<![无没有])${SHARING}`, 'shared'],
   [
-    regex`${BEDROOM}(?=${IN_CLAUSE}{0,6}[出转招直]租)|(?<=[出转招直]租${IN_CLAUSE}{0,8})${BEDROOM}`,
+    regex`${BEDROOM}(?=${IN_CLAUSE}{0,6}[出转招直]租)|(?<=(?:[出转招直只就]租|转)${IN_CLAUSE}{0,8})${BEDROOM}`,
     'shared',
   ],
   // In the south, 单间公寓 and 单间配套 are studios.
@@ -40,7 +40,7 @@ const BEDROOM_MENTION = regex`${BEDROOM}`;
 const FLAT_DESCRIPTION = regex`[室房].厅[^]{0,60}[，,。\n][^]{0,60}${BEDROOM}|客厅`;
 
 const MONTH_COUNT = `(?:${COUNT}|半|零)`;
-const COMBINED_TERMS = regex`押 ?${MONTH_COUNT}[ ,，]?付 ?${COUNT}|(?<!首)付 ?${COUNT} ?押 ?${MONTH_COUNT}`;
+const COMBINED_TERMS = regex`(?:押 ?${MONTH_COUNT}[ ,，]?付 ?${COUNT}|(?<!首)付 ?${COUNT} ?押 ?${MONTH_COUNT})(?!.{0,2}[吗?])`;
 /** Guangdong puts the counts first: 两押一付, 两按一租. */
 const REVERSED_TERMS = regex`(${COUNT})[押按](${COUNT})[付租]`;
 const DEPOSIT_PATTERNS = [
@@ -56,7 +56,7 @@ const PAYMENT_PERIOD_PATTERNS = [
   regex`(?:pay|paid|payable)(?: rent)? (?:every )?(${COUNT}|${ENGLISH_COUNT}) months`,
 ];
 const PAYMENT_CYCLE_PATTERNS = [
-  regex`(?<!不可|不能|不接受|不支持|\d|个)(?:半年|季度?|年|月)[一起]?[付交](?![通付易房]|[\d款])`,
+  regex`(?<!不可|不能|不接受|不支持|\d|个(?=月))(?:半年|季度?|年|月)[一起]?[付交](?![通付易房款\d])`,
   regex`(?<!不可|不能|不接受|不支持|个)(?:半年|季度?|年|月)一?付`,
   regex`按(?:半年|季度?|年|月)(?:支?付|交)`,
   regex`(?:pay|paid|payable|payments?)(?: rent)?:? (?:monthly|quarterly|yearly|annually)|(?:monthly|quarterly) payments?`,

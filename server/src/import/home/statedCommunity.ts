@@ -21,7 +21,7 @@ const NAME_PATTERNS = [
   regex`(?<=^|\n)${NAME}(?= ?\| ?(?:${LAYOUT}|${HAN}{2}别墅))`,
   // A page's title: 采光好_北京芍药居北里二手房
   regex`(?<=_${CITY})${NAME}(?=二手房|租房)`,
-  caseSensitiveRegex`(?<=(?:[Cc]ompound|[Cc]ommunity|[Cc]omplex|Building)(?: name)?(?::| is| called) )${ENGLISH_NAME}`,
+  caseSensitiveRegex`(?<=(?:[Cc]ompound|[Cc]ommunity|[Cc]omplex|Building|Property|Estate)(?: name)?(?::| is| called) )${ENGLISH_NAME}`,
 ];
 const NAME_END = regex`(?<=..)(?:${anyOf('地图 所在 户型 面积 总价 的')}|${COUNT}[室房居].?厅|${BUILDING_NUMBER})`;
 

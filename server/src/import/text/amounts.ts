@@ -30,13 +30,14 @@ const NOT_BEFORE_UNIT = String.raw`(?![多来]? ?${NON_MONEY_UNIT}(?![付租])|$
 const MAGNITUDE = `(?:[百千]万|[万千亿]|[wk](?![a-z]))`;
 // The digits that speech puts after a magnitude: the 7 of 33万7, the 9千9 of 20万9千9.
 const REMAINDER = String.raw`(?<!\.\d{1,4} ?${MAGNITUDE})(?:\d{1,4}|${HAN_DIGIT})(?:千\d?${HAN_DIGIT}?)?(?!\.?\d|[万w房口])`;
-const MILLION = anyOf('million mil');
+// A distance in metres has no decimals, so 4.28m is money.
+const MILLION = String.raw`(?:${anyOf('million mil')}|(?<=\.\d{1,3})m(?![a-z\d²]))`;
 const ARABIC_AMOUNT = String.raw`(?<![\d_@#]|\d[./:]|[a-z](?<!rmb|cny))${DIGITS}(?:多? ?${MAGNITUDE}(?:${REMAINDER})?| ?${MILLION})?`;
 const HAN_AMOUNT = `(?<!${HAN_NUMERAL}|[万几])${HAN_NUMERAL}{1,6}(?:点${HAN_DIGIT}{1,2})?(?:多?万(?:${HAN_NUMERAL}{1,4})?)?`;
 const AMOUNT_END = String.raw`(?!多? ?${MAGNITUDE}|${HAN_NUMERAL}(?<=${HAN_NUMERAL}{2})(?!口|个月|[室房居])|[/:]\d|几)`;
 const AMOUNT = regex`(?:(?:¥|rmb|cny) ?)?(${ARABIC_AMOUNT}|${HAN_AMOUNT})${AMOUNT_END}(?: ?多?${CURRENCY_SUFFIX}|${NOT_BEFORE_UNIT})`;
 
-const UNIT = regex`[万千亿wk元块¥]|rmb|cny|yuan|mil`;
+const UNIT = regex`[万千亿wk元块¥]|rmb|cny|yuan|m`;
 const SPOKEN_AMOUNT = regex`\d|${HAN_NUMERAL}[百千万]`;
 const RANGE_BEFORE = regex`\d[万wk元]?(?:-| ?[~–—至到] ?)$`;
 const RANGE_AFTER = regex`^(?:(?:-| ?[~–—至到] ?)¥?\d|起(?!租))`;
@@ -48,16 +49,18 @@ const FILLER = anyOf(`
 `);
 const PARENTHESIS = regex`\([^()]{0,12}\)`;
 const TIGHT_GAP = regex`^(?:${FILLER}|[\s:=≈→~"】\]]){0,8}$`;
-const CHINESE_GAP = regex`^[: ]{0,2}(?:${HAN}|\d{1,2}年){1,10}:?$`;
+const CHINESE_GAP = regex`^[: ]{0,2}(?:${HAN}|\d{1,2}年){1,10}(?::|[，, ](?:大概|大约|约|差不多))?$`;
 const ENGLISH_GAP = regex`^[a-z :]{1,22}$`;
 /** `无中介费 2200` and `带车位 350万` name something included, and the figure is the price. */
 const INCLUDED_PREFIX = regex`[无免包含带送低没]有?$`;
 const INCLUDED_LIST_PREFIX = regex`[无免包含带送没]${HAN}{0,8}$`;
-const TRAILING_GAP = '^(?:多|左右)?的?';
+const TRAILING_GAP = String.raw`^(?:多|左右)?(?:的?${HAN}{0,2}?|\(| (?=[a-z]))`;
+/** A label that is followed by a figure belongs to that figure. */
+const NOT_BEFORE_FIGURE = String.raw`(?!${HAN}{0,3}[ :]{0,2}[\d¥]|${HAN}{0,2}${HAN_NUMERAL}[千万百十])`;
 
 function parseAmount(token: string): number | null {
   if (!hasMatch(token, SPOKEN_AMOUNT)) return null;
-  const millionCount = /^(.+?) ?mil/i.exec(token)?.[1];
+  const millionCount = /^(.+?) ?m/i.exec(token)?.[1];
   const value = parseMoney(millionCount ?? token.replace('多', ''));
   return value !== null && millionCount ? scaleNumber(value, 1_000_000) : value;
 }
@@ -78,8 +81,7 @@ export function createAmountFinder<Role extends string>(
   labels: WordTable<Role>,
 ): (text: string) => Amount<Role>[] {
   const labelPattern = regex`${labels.source}`;
-  // A label that is followed by a figure belongs to that figure.
-  const trailingLabelPattern = regex`${TRAILING_GAP}${HAN}{0,2}?(${labels.source})(?!${HAN}{0,3}[ :]{0,2}[\d¥]|${HAN}{0,2}${HAN_NUMERAL}[千万百十])`;
+  const trailingLabelPattern = regex`(?:^多?的|${TRAILING_GAP}(?=${labels.source}${NOT_BEFORE_FIGURE}))(${labels.source})`;
 
   function findLabel(text: string, figure: Span, windowStart: number): Partial<Amount<Role>> {
     const before = text
