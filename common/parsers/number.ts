@@ -76,6 +76,6 @@ export function parseNumber(text: string): number | null {
   return keepFinite(/^[-−]/.test(foldedText) ? 0 - magnitude : magnitude);
 }
 
-function keepFinite(value: number): number | null {
+export function keepFinite(value: number): number | null {
   return Number.isFinite(value) ? value : null;
 }

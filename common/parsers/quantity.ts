@@ -1,4 +1,4 @@
-import { parseNumber, scaleNumber } from './number';
+import { keepFinite, parseNumber, scaleNumber } from './number';
 import { foldText } from './text';
 
 /** Unit suffixes in folded text, each with the factor that converts it to the stored unit. */
@@ -7,7 +7,7 @@ export type UnitTable = readonly (readonly [RegExp, number])[];
 const APPROXIMATION_PATTERN = /^(?:大?约|大概|~|≈|about|approx\.?) ?| ?(?:左右|起)$/g;
 const MAGNITUDE_PATTERN = /[千万亿wk]/;
 const RANGE_PATTERN =
-  /^(\D{0,4}?)(\d[\d,.]*) ?([^\d\s-]{0,4}?) ?[-–—~至到] ?¥?(\d[\d,.]*) ?([万wk]?)(.*)$/;
+  /^(\D{0,4}?)(\d[\d,.]*) ?([^\d\se-]{0,4}?) ?[-–—~至到] ?¥?(\d[\d,.]*) ?([万wk]?)(.*)$/;
 
 /**
  * Parses a number with an optional unit from `units`. `bareScale` applies only to a number that has
@@ -19,8 +19,8 @@ export function parseQuantity(text: string, units: UnitTable, bareScale = 1): nu
   const numberText = unit ? foldedText.replace(unit[0], '') : foldedText;
   const value = parseNumber(numberText);
   if (value === null) return null;
-  if (unit) return scaleNumber(value, unit[1]);
-  return MAGNITUDE_PATTERN.test(numberText) ? value : scaleNumber(value, bareScale);
+  const scale = unit?.[1] ?? (MAGNITUDE_PATTERN.test(numberText) ? 1 : bareScale);
+  return keepFinite(scaleNumber(value, scale));
 }
 
 /** Rewrites a range as its lower bound, with the unit: `22.68-23.73万` becomes `22.68万`. */

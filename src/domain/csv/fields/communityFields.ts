@@ -60,7 +60,7 @@ export const COMMUNITY_NAME_FIELD = defineTextField({
     '楼盘 所在小区 社区 公寓 项目 xiaoqu loupan complex compound estate residence resblock village residential',
   hint: /^(?!.*(?:[价介址型率]|链接|位置|url|link|id$|addr)).*(?:小区|楼盘|communit|xiaoqu)/,
   isTypical: cell => isSinglePlace(cell) && parseHomeTitle(cell) === null,
-  isSignature: isCommunityName,
+  isSignature: cell => isCommunityName(cell) && isSinglePlace(cell),
 });
 
 export const COMMUNITY_FIELDS: readonly CsvField[] = [

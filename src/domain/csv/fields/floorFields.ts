@@ -11,6 +11,7 @@ function hasLevelAndTotal(cell: string): boolean {
   return floorInfo?.floorLevel !== undefined && floorInfo.totalFloors !== undefined;
 }
 
+/** A column named 楼层 can hold any of these, so its values decide. */
 export const FLOOR_FIELDS: readonly CsvField[] = [
   {
     // The cell can also give the total, as in 6/18, so it is read like a combined field.
@@ -32,8 +33,8 @@ export const FLOOR_FIELDS: readonly CsvField[] = [
       key: 'totalFloors',
       label: createLabel('总楼层', 'Total floors'),
       names:
-        '楼层总数 总层数 总层高 总高 楼高 层数 楼层数 totalfloor floortotal floors floorcount storeys',
-      hint: /总.*层|层.*总|(?:total|sum|all|max).*flo|flo.*(?:total|sum)|^(?:楼层|floor)$/,
+        '楼层总数 总层数 总层高 总高 楼高 层数 楼层数 totalfloor floortotal floors floorcount storeys 楼层 floor',
+      hint: /总.*层|层.*总|(?:total|sum|all|max).*flo|flo.*(?:total|sum)/,
       isTypical: cell =>
         Object.keys(parseFloor(cell, 'totalFloors') ?? {}).join() === 'totalFloors',
     },
@@ -44,6 +45,7 @@ export const FLOOR_FIELDS: readonly CsvField[] = [
     {
       key: 'floorLevel',
       label: createLabel('楼层位置', 'Floor level'),
+      names: '楼层 floor',
       noValuePattern: /^地下室/,
       hint: FLOOR_HEADER_PATTERN,
       isTypical: cell => parseFloorLevel(cell) !== null && !/\d/.test(cell),
@@ -57,6 +59,7 @@ export const FLOOR_FIELDS: readonly CsvField[] = [
       key: 'floorDescription',
       label: createLabel('楼层描述', 'Level and total floors'),
       example: '中楼层(共6层)',
+      names: '楼层 floor',
       hint: FLOOR_HEADER_PATTERN,
       isTypical: hasLevelAndTotal,
       isSignature: cell => /^[低中高]楼?层/.test(cell) && hasLevelAndTotal(cell),

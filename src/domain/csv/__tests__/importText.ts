@@ -1,0 +1,28 @@
+import { readRows } from '../import/readRows';
+import { suggestSettings } from '../import/suggestSettings';
+import { decodeCsv } from '../table/decodeCsv';
+import { readTable } from '../table/readTable';
+
+/** Imports with the suggested settings. Each entry of `values` has a row's listing and community fields. */
+export function importText(text, mode = 'buy', userCityCode = null) {
+  const table = readTable(decodeCsv(new Uint8Array(Buffer.from(text)), 'utf-8'));
+  const settings = suggestSettings(table, mode, userCityCode);
+  const result = readRows(table, settings);
+  const values = result.rows.map(row => ({ ...row.community, ...row.fields }));
+  return { ...result, values, table, settings };
+}
+
+/** Imports one row, given as an object of cells by header. */
+export function importRow(cells, mode = 'buy') {
+  const formatLine = texts => texts.map(text => `"${text}"`).join(',');
+  return importText([Object.keys(cells), Object.values(cells)].map(formatLine).join('\n'), mode);
+}
+
+export function getErrorCode(action) {
+  try {
+    action();
+  } catch (error) {
+    return error.code;
+  }
+  return null;
+}
