@@ -18,6 +18,8 @@ export function NativeMapView({
   onUnavailable,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
+  // Once the user has dropped a pin, refitting the map would undo their zoom.
+  const hasDroppedPin = useRef(false);
   const [isLoaded, setIsLoaded] = useState(false);
   const pins = useMemo(
     () => markers.map(marker => ({ ...marker, coordinate: toMapCoordinate(marker.point) })),
@@ -42,12 +44,13 @@ export function NativeMapView({
   }, [isLoaded]);
 
   useEffect(() => {
-    if (isLoaded) {
+    if (isLoaded && !hasDroppedPin.current) {
       mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
     }
   }, [isLoaded, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   function handlePress(event: { nativeEvent: { coordinate: LatLng } }): void {
+    hasDroppedPin.current = onPressPoint !== undefined;
     onPressPoint?.(fromMapCoordinate(event.nativeEvent.coordinate));
   }
 
