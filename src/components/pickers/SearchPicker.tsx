@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -18,6 +18,8 @@ interface Props<Item> {
   onChangeQuery: (query: string) => void;
   onSubmitQuery?: () => void;
   autoFocus?: boolean;
+  /** The list returns to its top when this or the query changes. */
+  listKey?: string;
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
@@ -43,6 +45,7 @@ export function SearchPicker<Item>({
   onChangeQuery,
   onSubmitQuery,
   autoFocus,
+  listKey,
   items,
   getKey,
   renderItem,
@@ -53,6 +56,11 @@ export function SearchPicker<Item>({
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listKey, query]);
+
   const noMatches = (
     <StatusView
       icon={SearchX}
@@ -73,6 +81,7 @@ export function SearchPicker<Item>({
       </View>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.list}>
         <FlashList
+          ref={listRef}
           data={items}
           keyExtractor={getKey}
           renderItem={({ item }) => renderItem(item)}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { useFormActions } from '../form/formContext';
+import { FormField } from '../form/FormField';
+import { PhotoStrip } from '../photos/PhotoStrip';
+
+export function PhotosField(): ReactElement {
+  const { setValues } = useFormActions();
+  return (
+    <FormField names={['photos']}>
+      {({ values }) => (
+        <PhotoStrip photos={values.photos} onChange={photos => setValues({ photos })} />
+      )}
+    </FormField>
+  );
+}
