@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { HomeValues } from '../../../common/records/types';
 import { calculateBuyCosts } from '../../domain/costs/buyCosts';
+import type { HomeListing } from '../../domain/listings/types';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectPreferences } from '../../store/ranking/selectors';
@@ -15,10 +15,10 @@ import { MonthlyCostCard } from './MonthlyCostCard';
 import { MortgageCard } from './MortgageCard';
 
 interface Props {
-  home: HomeValues;
+  listing: HomeListing;
 }
 
-export function BuyCostCards({ home }: Props): ReactElement {
+export function BuyCostCards({ listing: { id, fields: home } }: Props): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const preferences = useAppSelector(selectPreferences);
@@ -57,7 +57,7 @@ export function BuyCostCards({ home }: Props): ReactElement {
         monthlyCost={costs.monthlyCost}
       />
       <Panel>
-        <LoanTermsRow />
+        <LoanTermsRow listingId={id} />
       </Panel>
       <EstimateNote />
     </>

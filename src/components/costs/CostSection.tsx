@@ -13,7 +13,7 @@ interface Props {
 export function CostSection({ listing }: Props): ReactElement {
   switch (listing.mode) {
     case 'buy':
-      return <BuyCostCards home={listing.fields} />;
+      return <BuyCostCards listing={listing} />;
     case 'rent':
       return <RentCostCards listing={listing} />;
     case 'car':

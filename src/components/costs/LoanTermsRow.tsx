@@ -4,18 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectPreferences } from '../../store/ranking/selectors';
-import { Row } from '../ui/Row';
+import { PickerRow } from '../form/PickerRow';
 
-export function LoanTermsRow(): ReactElement {
+interface Props {
+  /** The home whose payment the loan terms screen previews. */
+  listingId?: string;
+}
+
+export function LoanTermsRow({ listingId }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { mortgageDownPaymentPct, mortgageYears } = useAppSelector(selectPreferences);
   const term = t('scoring.years', { count: mortgageYears });
   return (
-    <Row
+    <PickerRow
       label={t('costs.loanTerms.title')}
       value={t('costs.loanTerms.summary', { percentage: mortgageDownPaymentPct, term })}
-      onPress={() => navigation.navigate('LoanTerms')}
+      onPress={() => navigation.navigate('LoanTerms', { listingId })}
     />
   );
 }

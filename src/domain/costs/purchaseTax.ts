@@ -1,3 +1,8 @@
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import maxBy from 'lodash/maxBy';
+
 import type { PowerType } from '../../../common/records/enums';
 import type { CalendarDate, CarValues, PurchaseTaxRelief } from '../../../common/records/types';
 import { getCarPrice } from '../listings/derivedValues';
@@ -42,6 +47,21 @@ export function calculatePurchaseTax(
 
   const relief = Math.min(fullTax * (period.reliefPct / 100), period.reliefCap);
   return { amount: fullTax - relief, relief, basis: 'newEnergy' };
+}
+
+/** The rest of the year after the table's last period, with that period's relief. */
+export function suggestNextPeriod(
+  table: readonly PurchaseTaxRelief[],
+  today: CalendarDate,
+): PurchaseTaxRelief {
+  const lastPeriod = maxBy(table, 'endDate');
+  const start = lastPeriod ? addDays(parseISO(lastPeriod.endDate), 1) : parseISO(today);
+  return {
+    startDate: format(start, 'yyyy-MM-dd'),
+    endDate: format(start, 'yyyy-12-31'),
+    reliefPct: lastPeriod?.reliefPct ?? 0,
+    reliefCap: lastPeriod?.reliefCap ?? 0,
+  };
 }
 
 /** Why `period` cannot be in one table with `otherPeriods`, or null if it can. */

@@ -77,8 +77,7 @@ export const costs = {
     needsPriceAndAreaHint: 'The deed tax depends on both.',
     unknownOwnership: 'New or not known',
     deedTax: 'Deed tax',
-    vat: 'VAT',
-    vatSurcharge: 'VAT surcharge',
+    vat: 'VAT and surcharge',
     incomeTax: 'Income tax',
     total: 'Total taxes',
     sellerTaxes:
@@ -90,7 +89,6 @@ export const costs = {
     summary: '{{percentage}}% down · {{term}}',
     purchase: 'Purchase',
     mortgage: 'Mortgage',
-    rates: 'Rates',
     homeOrdinal: 'Your family’s home',
     homeOrdinals: {
       first: 'First',
@@ -116,8 +114,6 @@ export const costs = {
     providentFundAmount: 'Provident fund part',
     scope:
       'These terms apply to every home to buy in this workspace. A blank field uses its default.',
-    example: 'Per ¥1,000,000',
-    exampleTitle: 'For {{title}}',
     reset: 'Reset loan terms',
     saved: 'Loan terms saved',
   },
@@ -127,11 +123,11 @@ export const costs = {
     explanation:
       'Electric, plug-in hybrid and range-extender cars get the relief of the period that includes their purchase date. Used cars pay none.',
     periods: 'New-energy relief',
-    dateRange: '{{startDate}} – {{endDate}}',
     fullRelief: 'Exempt, up to {{cap}}',
     partialRelief: '{{percentage}}% off, up to {{cap}}',
     current: 'Current',
-    empty: 'There are no periods, so every new car pays the full tax.',
+    empty: 'No relief periods',
+    emptyHint: 'Every new car pays the full tax.',
     add: 'Add a period',
     edit: 'Edit period',
     remove: 'Delete this period',

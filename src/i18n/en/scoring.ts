@@ -52,10 +52,10 @@ export const scoring = {
     mainFactors: 'What matters to you',
     optionalFactors: 'Optional',
     scaleHint: '0 leaves a factor out, and 10 counts it most.',
-    needsBudget: '{{factor}} counts once you set a budget.',
   },
   preferences: {
-    title: 'Preferences',
+    budgetTitle: 'Set a budget',
+    needsRentBudget: 'Affordability counts once you set a budget.',
     budget: {
       buy: 'Budget',
       rent: 'Monthly budget',

@@ -52,10 +52,10 @@ export const scoring = {
     mainFactors: '你更看重什么',
     optionalFactors: '可选项',
     scaleHint: '0 表示不计入，10 表示最看重。',
-    needsBudget: '设置预算后，「{{factor}}」才会计入评分。',
   },
   preferences: {
-    title: '偏好',
+    budgetTitle: '设置预算',
+    needsRentBudget: '设置月租预算后，「租金负担」才会计入评分。',
     budget: {
       buy: '总价预算',
       rent: '月租预算',

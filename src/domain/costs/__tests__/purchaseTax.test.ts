@@ -1,5 +1,5 @@
 import { createContext } from '../../__tests__/listingFixtures';
-import { calculatePurchaseTax, validateReliefDates } from '../purchaseTax';
+import { calculatePurchaseTax, suggestNextPeriod, validateReliefDates } from '../purchaseTax';
 import { PURCHASE_TAX_RELIEF_TABLE } from '../rates';
 
 const context = createContext();
@@ -70,6 +70,19 @@ describe('calculatePurchaseTax', () => {
     };
     const customContext = createContext({ purchaseTaxTable: [period] });
     expect(calculatePurchaseTax(electricCar, customContext).amount).toBeCloseTo(7699.12);
+  });
+});
+
+describe('suggestNextPeriod', () => {
+  it('starts on the day after the last period', () => {
+    expect(suggestNextPeriod(PURCHASE_TAX_RELIEF_TABLE, '2027-01-10')).toMatchObject({
+      startDate: '2028-01-01',
+      endDate: '2028-12-31',
+    });
+  });
+
+  it('starts today in an empty table', () => {
+    expect(suggestNextPeriod([], '2027-01-10').startDate).toBe('2027-01-10');
   });
 });
 

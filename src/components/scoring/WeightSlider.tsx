@@ -1,0 +1,81 @@
+import Slider from '@react-native-community/slider';
+import { memo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { FactorKey } from '../../../common/records/enums';
+import { MAX_WEIGHT } from '../../../common/records/fieldRules';
+import { colors, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
+import { useAccent } from '../../hooks/useAccent';
+import { AppText } from '../ui/AppText';
+
+interface Props {
+  factorKey: FactorKey;
+  weight: number;
+  /** Called at each step of a drag. */
+  onPreview: (factorKey: FactorKey, weight: number) => void;
+  onCommit: (factorKey: FactorKey, weight: number) => void;
+}
+
+export const WeightSlider = memo(function WeightSlider({
+  factorKey,
+  weight,
+  onPreview,
+  onCommit,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const accent = useAccent();
+  // A screen reader changes the value without a drag, so no end of a drag would commit it.
+  const isDragging = useRef(false);
+  const label = t(`scoring.factors.${factorKey}`);
+  const textColor = weight === 0 ? colors.secondaryText : colors.text;
+
+  return (
+    <View style={styles.row}>
+      <AppText aria-hidden variant="label" color={textColor} style={styles.label}>
+        {label}
+      </AppText>
+      <Slider
+        role="slider"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={MAX_WEIGHT}
+        aria-valuenow={weight}
+        value={weight}
+        maximumValue={MAX_WEIGHT}
+        step={1}
+        tapToSeek
+        minimumTrackTintColor={accent.color}
+        maximumTrackTintColor={colors.strongBorder}
+        thumbTintColor={colors.text}
+        onSlidingStart={() => {
+          isDragging.current = true;
+        }}
+        onValueChange={value =>
+          (isDragging.current ? onPreview : onCommit)(factorKey, Math.round(value))
+        }
+        onSlidingComplete={value => {
+          isDragging.current = false;
+          onCommit(factorKey, Math.round(value));
+        }}
+        style={styles.slider}
+      />
+      <AppText aria-hidden variant="strong" color={textColor} isNumeric style={styles.value}>
+        {weight}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tightGap,
+    paddingHorizontal: spacing.card,
+  },
+  label: { width: '33%', paddingVertical: 4 },
+  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+  value: { minWidth: 26, textAlign: 'right' },
+});

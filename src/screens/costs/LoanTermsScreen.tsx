@@ -1,0 +1,73 @@
+import isEmpty from 'lodash/isEmpty';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { EstimateNote } from '../../components/costs/EstimateNote';
+import { LoanTermsFields } from '../../components/costs/LoanTermsFields';
+import { MortgageFooterFigure } from '../../components/costs/MortgageFooterFigure';
+import { useLoanTermsForm } from '../../components/costs/useLoanTermsForm';
+import { LeaveGuard } from '../../components/form/LeaveGuard';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { showToast } from '../../components/ui/ToastHost';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { savePreferences } from '../../store/ranking/thunks';
+import type { RootScreenProps } from '../../types/navigation';
+
+export function LoanTermsScreen({ navigation, route }: RootScreenProps<'LoanTerms'>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { runAction, isRunning } = useAsyncAction();
+  const form = useLoanTermsForm();
+  const isFinishedRef = useRef(false);
+
+  const finishForm = () => {
+    isFinishedRef.current = true;
+  };
+  const saveTerms = async () => {
+    Keyboard.dismiss();
+    if (!form.validate()) return showToast({ tone: 'error', message: t('editor.checkFields') });
+    await dispatch(savePreferences(form.changes));
+    finishForm();
+    navigation.goBack();
+    showToast({ message: t('costs.loanTerms.saved') });
+  };
+
+  return (
+    <Screen
+      mode="buy"
+      title={t('costs.loanTerms.title')}
+      backdrop="form"
+      actions={
+        <IconButton label={t('costs.loanTerms.reset')} icon={RotateCcw} onPress={form.reset} />
+      }
+      footer={
+        <>
+          <MortgageFooterFigure listingId={route.params?.listingId} terms={form.terms} />
+          <Button
+            label={t('common.save')}
+            isLoading={isRunning}
+            onPress={() => runAction(saveTerms)}
+            style={styles.save}
+          />
+        </>
+      }
+    >
+      <LoanTermsFields form={form} />
+      <EstimateNote />
+      <LeaveGuard
+        hasChanges={!isEmpty(form.changes)}
+        isFinishedRef={isFinishedRef}
+        onDiscard={finishForm}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  save: { flex: 1 },
+});
