@@ -40,7 +40,6 @@ export function PhotoCarousel({
   return (
     <ScrollView
       ref={scrollRef}
-      testID="photo-carousel"
       horizontal
       pagingEnabled
       scrollEnabled={isScrollEnabled}

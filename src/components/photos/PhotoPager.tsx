@@ -50,7 +50,7 @@ export function PhotoPager({ listingId }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  pager: { height: 260, marginHorizontal: -spacing.page, backgroundColor: colors.surface },
+  pager: { aspectRatio: 3 / 2, marginHorizontal: -spacing.page, backgroundColor: colors.surface },
   page: { flex: 1 },
   counter: {
     position: 'absolute',

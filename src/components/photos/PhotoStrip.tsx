@@ -5,12 +5,11 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import type { Photo } from '../../domain/photos/types';
 import { usePhotoImport } from '../../hooks/usePhotoImport';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { discardUnsavedPhotos } from '../../store/photos/photoThunks';
-import { AppText } from '../ui/AppText';
 import { MenuSheet } from '../ui/MenuSheet';
 import { Panel } from '../ui/Panel';
 import { AddPhotoTile } from './AddPhotoTile';
@@ -31,8 +30,16 @@ export function PhotoStrip({ photos, onChange }: Props): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const [openMenu, setOpenMenu] = useState<'source' | 'photo' | null>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const { addPhotos, isImporting, source, problems } = usePhotoImport(photos, onChange);
+  const hasAppendedPhotos = useRef(false);
+  const { addPhotos, isImporting, source, problems } = usePhotoImport(photos, allPhotos => {
+    hasAppendedPhotos.current = photos.length > 0;
+    onChange(allPhotos);
+  });
 
+  const revealAppendedPhotos = () => {
+    if (hasAppendedPhotos.current) scrollRef.current?.scrollToEnd();
+    hasAppendedPhotos.current = false;
+  };
   const openPhotoMenu = (index: number) => {
     setSelectedIndex(index);
     setOpenMenu('photo');
@@ -59,20 +66,14 @@ export function PhotoStrip({ photos, onChange }: Props): ReactElement {
             isLoading={isImporting}
             onPress={() => setOpenMenu('source')}
           />
-          {photos.length === 0 ? (
-            <View style={styles.emptyText}>
-              <AppText variant="strong">{t('photos.add')}</AppText>
-              <AppText variant="caption" color={colors.secondaryText}>
-                {t('photos.emptyHint')}
-              </AppText>
-            </View>
-          ) : (
+          {photos.length > 0 && (
             <ScrollView
               ref={scrollRef}
               horizontal
               keyboardShouldPersistTaps="handled"
               showsHorizontalScrollIndicator={false}
               contentContainerStyle={styles.tiles}
+              onContentSizeChange={revealAppendedPhotos}
             >
               {photos.map((photo, index) => (
                 <PhotoTile
@@ -117,6 +118,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.card,
     paddingLeft: spacing.card,
   },
-  emptyText: { flex: 1, gap: 2, paddingLeft: spacing.tightGap, paddingRight: spacing.card },
   tiles: { gap: 8, paddingRight: spacing.card },
 });

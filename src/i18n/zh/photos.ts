@@ -15,8 +15,8 @@ export const photos = {
   missing: '这张照片还未下载到本机',
   deniedTitle: { camera: '未开启相机权限', library: '未开启相册权限' },
   deniedMessage: {
-    camera: '请在系统设置中允许住行记使用相机，即可现场拍照。',
-    library: '请在系统设置中允许住行记访问照片，即可从相册添加。',
+    camera: '请在系统设置中允许住行记使用相机。',
+    library: '请在系统设置中允许住行记访问照片。',
   },
   unavailable: {
     camera: '相机暂时无法使用，可以改从相册选择。',
