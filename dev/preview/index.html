@@ -40,7 +40,7 @@
         height: 100%;
         background: #1c1f28;
         color-scheme: dark;
-        scrollbar-width: none;
+        overflow: clip;
       }
       * {
         scrollbar-width: none;
@@ -53,7 +53,7 @@
       body {
         height: 100%;
         margin: 0;
-        overflow: hidden;
+        overflow: clip;
         background: #08090c;
         transform: translateZ(0);
       }

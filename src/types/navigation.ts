@@ -26,7 +26,7 @@ export type RootRoutes = {
   CommunityEditor: { communityId: string; mode?: HomeMode };
   Compare: { mode: Mode; listingIds: string[] };
   Weights: { mode: Mode };
-  LoanTerms: undefined;
+  LoanTerms: { listingId?: string } | undefined;
   PurchaseTaxTable: undefined;
   Destinations: { mode?: HomeMode } | undefined;
   DestinationEditor: { destinationId?: string; mode?: HomeMode } | undefined;

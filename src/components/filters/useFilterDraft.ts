@@ -12,7 +12,7 @@ import {
   type RangeFilterKey,
 } from '../../domain/listings/filters';
 import { parseRangeText, type RangeResult, type RangeText } from '../../domain/listings/parseRange';
-import { useFormatters } from '../../hooks/useFormatters';
+import { usePriceScale } from '../../hooks/usePriceScale';
 
 export interface RangeDraft {
   text: RangeText;
@@ -38,11 +38,10 @@ function toRangeText(range: NumberRange | undefined, scale: number): RangeText {
 
 /** The filters as they are being edited. The list changes only when they are applied. */
 export function useFilterDraft(mode: Mode, appliedFilters: ListingFilters): FilterDraft {
-  const { language } = useFormatters();
+  const priceScale = usePriceScale();
   const [filters, setFilters] = useState(appliedFilters);
   const [typedRanges, setTypedRanges] = useState<Partial<Record<RangeFilterKey, RangeText>>>({});
-  const getScale = (key: RangeFilterKey) =>
-    key === 'price' && mode !== 'rent' && language === 'zh' ? TEN_THOUSAND : 1;
+  const getScale = (key: RangeFilterKey) => (key === 'price' && mode !== 'rent' ? priceScale : 1);
 
   return {
     filters,

@@ -99,7 +99,11 @@ export function SelectionFooter({
         style={styles.compareButton}
       />
       {isCopying && (
-        <CopyToWorkspaceSheet listingIds={listingIds} onClose={() => setIsCopying(false)} />
+        <CopyToWorkspaceSheet
+          listingIds={listingIds}
+          onCopied={endSelection}
+          onClose={() => setIsCopying(false)}
+        />
       )}
     </Footer>
   );

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
   },
   // Cells start from their content's width, so a long amount borrows from a short neighbour.
   cell: {
+    minWidth: '24%',
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -25,10 +25,26 @@ const TONES = {
 /** Clears the floating tab bar and a footer. */
 const BOTTOM_CLEARANCE = 84;
 
-export function showToast(content: ToastContent): void {
+/** A toast this recent belongs to the action that closed its sheet. */
+const HANDOVER_WINDOW_MS = 1_000;
+
+let latestToast: { content: ToastContent; shownAt: number } | null = null;
+
+function displayToast(content: ToastContent): void {
   const visibilityTime = content.action || content.tone === 'error' ? 6_000 : 2_500;
   Toast.show({ type: 'message', position: 'bottom', visibilityTime, props: content });
+}
+
+export function showToast(content: ToastContent): void {
+  latestToast = { content, shownAt: Date.now() };
+  displayToast(content);
   AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+/** Shows a toast again in the next host, because it would otherwise vanish with its sheet. */
+function handOverToast(): void {
+  if (latestToast && Date.now() - latestToast.shownAt < HANDOVER_WINDOW_MS)
+    displayToast(latestToast.content);
 }
 
 function renderToast({
@@ -64,6 +80,7 @@ const TOAST_CONFIG: ToastConfig = { message: renderToast };
 /** Mounted at the root and in each native modal, which would otherwise cover the toast. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  useEffect(() => handOverToast, []);
   return (
     <Toast
       config={TOAST_CONFIG}

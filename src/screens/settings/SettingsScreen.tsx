@@ -22,6 +22,7 @@ import { spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAccent } from '../../hooks/useAccent';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
+import { useWorkspaceName } from '../../hooks/useWorkspaceName';
 import { formatNumber } from '../../i18n/formatters';
 import { selectAccount } from '../../store/account/accountSlice';
 import { selectDeletedListings } from '../../store/listings/deletedListingSelectors';
@@ -39,7 +40,8 @@ export function SettingsScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { contentInset } = useTabBarLayout();
   const account = useAppSelector(selectAccount);
-  const workspaceName = useAppSelector(state => selectActiveWorkspace(state)?.name ?? undefined);
+  const workspace = useAppSelector(selectActiveWorkspace);
+  const getWorkspaceName = useWorkspaceName();
   const communityCount = useAppSelector(state => selectCommunities(state).length);
   const deletedCount = useAppSelector(state => selectDeletedListings(state).length);
 
@@ -60,7 +62,7 @@ export function SettingsScreen(): ReactElement {
           <Row
             icon={Users}
             label={t('settings.workspaces')}
-            value={workspaceName}
+            value={workspace && getWorkspaceName(workspace)}
             onPress={() => navigation.navigate('Workspaces')}
           />
           <Row
