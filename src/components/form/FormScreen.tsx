@@ -12,6 +12,7 @@ import { ModeContext } from '../../hooks/useAccent';
 import { useFieldScrolling } from '../../hooks/useFieldScrolling';
 import { getFormIssueMessage } from '../../i18n/getFormIssueMessage';
 import { Screen } from '../ui/Screen';
+import type { FormErrors } from './formContext';
 import { FormController, type FormLifecycle } from './FormController';
 
 export interface FormScreenProps {
@@ -27,6 +28,8 @@ export interface FormScreenProps {
 
 interface Props extends FormScreenProps, FormLifecycle {
   startValues: FormValues;
+  /** Finds the errors that depend on more than the form. */
+  getOtherErrors?: (values: FormValues) => FormErrors;
   onSave: (values: FormValues) => Promise<void>;
 }
 
@@ -39,6 +42,7 @@ export function FormScreen({
   footer,
   children,
   startValues,
+  getOtherErrors,
   onSave,
   ...lifecycle
 }: Props): ReactElement {
@@ -50,8 +54,12 @@ export function FormScreen({
     if (pendingFocusField.current) scrollToFirst([pendingFocusField.current]);
     pendingFocusField.current = undefined;
   };
-  const getErrors = (values: FormValues) =>
-    mapValues(validateForm(values, getFieldNames(values)), issue => getFormIssueMessage(issue, t));
+  const getErrors = (values: FormValues) => ({
+    ...getOtherErrors?.(values),
+    ...mapValues(validateForm(values, getFieldNames(values)), issue =>
+      getFormIssueMessage(issue, t),
+    ),
+  });
 
   return (
     <ModeContext value={mode}>

@@ -135,13 +135,15 @@ export const editor = {
     title_one: 'Edit {{count}} listing',
     title_other: 'Edit {{count}} listings',
     hint: 'Tick the fields to change. A ticked field that you leave blank is cleared.',
-    change: 'Change {{label}}',
+    blankClears: 'Blank clears it',
     newValue: 'Change to',
     apply_one: 'Apply to {{count}} listing',
     apply_other: 'Apply to {{count}} listings',
     saved_one: '{{count}} listing updated',
     saved_other: '{{count}} listings updated',
-    failure: '{{listing}}: {{message}}',
+    failure_one: 'Nothing was changed. {{listing}}: {{reason}}',
+    failure_other:
+      'Nothing was changed, because {{count}} listings cannot take this value. {{listing}}: {{reason}}',
     usedCarDiscount: 'A used car has an asking price instead of a discount',
   },
 };

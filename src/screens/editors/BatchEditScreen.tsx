@@ -1,7 +1,100 @@
-import type { ReactElement } from 'react';
+import xor from 'lodash/xor';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Screen } from '../../components/ui/Screen';
+import { BatchFieldRow } from '../../components/editors/BatchFieldRow';
+import type { FormErrors } from '../../components/form/formContext';
+import { FormScreen } from '../../components/form/FormScreen';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { AppText } from '../../components/ui/AppText';
+import { Panel } from '../../components/ui/Panel';
+import { colors } from '../../constants/theme';
+import {
+  BATCH_FIELDS,
+  buildBatchEdits,
+  findBatchFailures,
+  type BatchField,
+} from '../../domain/forms/batchEdit';
+import { createFormValues, type FormValues } from '../../domain/forms/formValues';
+import { parseFields } from '../../domain/validation/formSchema';
+import { useAppStore } from '../../hooks/storeHooks';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useUndoableSave } from '../../hooks/useUndoableSave';
+import { getIssueMessage } from '../../i18n/errorMessages';
+import { identifyListing } from '../../i18n/identifyListing';
+import { selectListing } from '../../store/listings/listingSelectors';
+import type { RootScreenProps } from '../../types/navigation';
 
-export function BatchEditScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+const BLANK_VALUES = createFormValues({}, 1);
+
+export function BatchEditScreen({ route, navigation }: RootScreenProps<'BatchEdit'>): ReactElement {
+  const { mode, listingIds } = route.params;
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const store = useAppStore();
+  const saveWithUndo = useUndoableSave();
+  const [tickedFields, setTickedFields] = useState<BatchField[]>([]);
+
+  // Read when needed, because a sync can change or delete a listing while the form is open.
+  const getListings = () =>
+    listingIds.flatMap(id => selectListing(store.getState(), mode, id) ?? []);
+
+  const checkListings = (values: FormValues): FormErrors => {
+    const failures = findBatchFailures(getListings(), parseFields(values, tickedFields));
+    if (failures.length === 0) return {};
+    const [{ listing, field, issue }] = failures;
+    const message = t('editor.batch.failure', {
+      count: failures.length,
+      listing: identifyListing(listing, t, formatters),
+      reason:
+        issue.code === 'usedCarDiscount'
+          ? t('editor.batch.usedCarDiscount')
+          : getIssueMessage(issue, t),
+    });
+    return { [field]: message };
+  };
+  const saveChanges = (values: FormValues) => {
+    const edits = buildBatchEdits(getListings(), parseFields(values, tickedFields));
+    return saveWithUndo(t('editor.batch.saved', { count: edits.length }), () => edits);
+  };
+
+  return (
+    <FormScreen
+      mode={mode}
+      title={t('editor.batch.title', { count: listingIds.length })}
+      startValues={BLANK_VALUES}
+      unchangedValues={BLANK_VALUES}
+      getFieldNames={() => tickedFields}
+      getOtherErrors={checkListings}
+      onSave={saveChanges}
+      footer={
+        <SubmitButton
+          label={t('editor.batch.apply', { count: listingIds.length })}
+          isDisabled={tickedFields.length === 0}
+          onSaved={() => navigation.goBack()}
+          style={styles.button}
+        />
+      }
+    >
+      <AppText variant="caption" color={colors.secondaryText} style={styles.hint}>
+        {t('editor.batch.hint')}
+      </AppText>
+      <Panel>
+        {BATCH_FIELDS[mode].map(name => (
+          <BatchFieldRow
+            key={name}
+            name={name}
+            isTicked={tickedFields.includes(name)}
+            onToggle={() => setTickedFields(xor(tickedFields, [name]))}
+          />
+        ))}
+      </Panel>
+    </FormScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: 4 },
+  button: { flex: 1 },
+});
