@@ -36,11 +36,14 @@ export interface PushOutcome {
 
 const getKey = ({ type, id }: Change): string => `${type}/${id}`;
 
+/** Makes `updatedAt` the latest field time. Most new records have one time, and need no work. */
+function normalizeFieldTimes(change: Change): TimestampedFields {
+  return change.fieldUpdatedAt ? attachFieldTimes(change.fields, getFieldTimes(change)) : change;
+}
+
 function mergeChange(current: SyncRecord | undefined, change: ValidChange): TimestampedFields {
   if (current && isPurged(current)) return current;
-  const merged = current
-    ? mergeFields(current, change)
-    : attachFieldTimes(change.fields, getFieldTimes(change));
+  const merged = current ? mergeFields(current, change) : normalizeFieldTimes(change);
   // A purge is final, so it wins whatever its time.
   return isPurged(change) ? createTombstone(merged, change.fields.purgedAt as Timestamp) : merged;
 }

@@ -33,21 +33,23 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index invites_workspace_id_index on invites (workspace_id);
 
     -- content is json, not jsonb: it is only read whole, and json needs no conversion either way.
+    -- Look-ups use key, not workspace_id and id. Statistics say that a new workspace is empty, so
+    -- with workspace_id in a condition the planner would scan the workspace by the revision index.
     create table records (
       workspace_id uuid not null references workspaces on delete cascade,
       type text collate "C" not null,
-      id text collate "C" not null,
+      id text not null,
+      key text collate "C" generated always as (workspace_id::text || '/' || id) stored,
       revision bigint not null,
       content json not null,
       byte_count integer not null,
-      parent_id text collate "C",
+      parent_key text collate "C",
       is_purged boolean not null,
       deletion_received_at timestamptz,
-      primary key (workspace_id, id, type)
+      primary key (key, type)
     );
     create index records_revision_index on records (workspace_id, revision);
-    create index records_parent_index on records (workspace_id, parent_id)
-      where parent_id is not null;
+    create index records_parent_index on records (parent_key) where parent_key is not null;
     create index records_destination_index on records (workspace_id)
       where type = 'destination' and not is_purged;
     create index records_deletion_index on records (deletion_received_at)

@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { PlanId } from '../../../common/plans';
 import type { PhotoMimeType } from '../../../common/records/enums';
 import type { TimestampedFields } from '../../../common/records/merge';
@@ -55,12 +55,14 @@ export interface Tables {
     workspaceId: string;
     type: RecordType;
     id: string;
+    /** `workspaceId/id`. */
+    key: GeneratedAlways<string>;
     revision: number;
     content: Required<TimestampedFields>;
     /** The size of the record in a pull response. */
     byteCount: number;
-    /** A photo's listing, or a commute's destination. */
-    parentId: string | null;
+    /** The key of a photo's listing, or of a commute's destination. */
+    parentKey: string | null;
     isPurged: boolean;
     /** When the server received the deletion, while the record awaits its purge. */
     deletionReceivedAt: Date | null;

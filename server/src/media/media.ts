@@ -77,7 +77,7 @@ export async function readMedia(
 /** Matches a `media` row whose photo record is purged, or has not arrived in the retention period. */
 export function buildUnusedMediaCondition(): RawBuilder<boolean> {
   return sql<boolean>`coalesce(
-    (select is_purged from records where (workspace_id, id, type) = (media.workspace_id, media.id, 'photo')),
+    (select is_purged from records where key = media.workspace_id || '/' || media.id and type = 'photo'),
     uploaded_at < ${subDays(new Date(), LIMITS.deletedRetentionDays)}
   )`;
 }

@@ -24,29 +24,19 @@ export async function loadRelatedRecords(
   workspaceId: string,
   changes: readonly Change[],
 ): Promise<SyncRecord[]> {
-  const listIds = (ids: unknown[]) => [...new Set(ids.filter(isRecordId))];
-  const namedIds = listIds(changes.flatMap(change => [change.id, getParentId(change)]));
-  const parentIds = listIds(
+  const listKeys = (ids: unknown[]) => ids.filter(isRecordId).map(id => `${workspaceId}/${id}`);
+  const namedKeys = listKeys(changes.flatMap(change => [change.id, getParentId(change)]));
+  const parentKeys = listKeys(
     changes.map(change => (isPurged(change) ? change.id : getParentId(change))),
   );
   const hasDestination = changes.some(change => change.type === 'destination');
 
-  // `offset 0` keeps each look-up on its index: statistics underestimate a workspace that is filling.
   const { rows } = await sql<RecordRow>`
-    with named as (
-      select record.* from unnest(${namedIds}::text[]) as ids (id), lateral (
-        select * from records where workspace_id = ${workspaceId} and id = ids.id offset 0
-      ) as record
-    ), parents as (
-      select unnest(${parentIds}::text[]) as id
-      union select parent_id from named where type = 'photo'
-    )
+    with named as (select * from records where key = any(${namedKeys}))
     select type, id, revision, content from named
     union all
-    select record.* from parents, lateral (
-      select type, id, revision, content from records
-      where workspace_id = ${workspaceId} and parent_id = parents.id offset 0
-    ) as record
+    select type, id, revision, content from records
+    where parent_key = any(${parentKeys}::text[] || array(select parent_key from named where type = 'photo'))
     union all
     select type, id, revision, content from records
     where ${hasDestination} and workspace_id = ${workspaceId} and type = 'destination' and not is_purged
@@ -77,21 +67,21 @@ export async function saveRecords(
   }));
   await sql`
     insert into records (
-      workspace_id, type, id, revision, content, byte_count, parent_id, is_purged, deletion_received_at
+      workspace_id, type, id, revision, content, byte_count, parent_key, is_purged, deletion_received_at
     )
     select
       ${workspaceId}, type, id, revision, content,
       octet_length(content::text) + octet_length(id) + ${RECORD_OVERHEAD_BYTES},
-      parent_id, is_purged, case when awaits_purge then ${now}::timestamptz end
+      ${`${workspaceId}/`} || parent_id, is_purged, case when awaits_purge then ${now}::timestamptz end
     from json_to_recordset(${JSON.stringify(rows)}) as row (
       type text, id text, revision bigint, content json, parent_id text, is_purged boolean,
       awaits_purge boolean
     )
-    on conflict (workspace_id, id, type) do update set
+    on conflict (key, type) do update set
       revision = excluded.revision,
       content = excluded.content,
       byte_count = excluded.byte_count,
-      parent_id = excluded.parent_id,
+      parent_key = excluded.parent_key,
       is_purged = excluded.is_purged,
       -- An edit of a deleted record leaves its purge date alone; a restore or a new deletion resets it.
       deletion_received_at = case
