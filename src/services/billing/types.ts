@@ -7,7 +7,7 @@ export type Entitlement = ApiSchemas['Entitlement'];
 
 export interface Billing {
   getEntitlement(): Promise<Entitlement>;
-  /** Resolves to the entitlement afterwards, which is unchanged if the user cancels. */
+  /** Rejects with a PurchaseCancelledError if the user cancels. */
   purchase(planId: PlanId): Promise<Entitlement>;
   restore(): Promise<Entitlement>;
 }

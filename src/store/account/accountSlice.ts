@@ -82,6 +82,14 @@ export function selectIsPro(state: RootState): boolean {
   return state.account.token !== null && state.account.entitlement.isPro;
 }
 
+export type PlanStatus = 'free' | 'pro' | 'lapsed' | 'sessionExpired';
+
+export function selectPlanStatus(state: RootState): PlanStatus {
+  if (selectIsSessionExpired(state)) return 'sessionExpired';
+  if (selectIsPro(state)) return 'pro';
+  return selectEntitlement(state).expiresAt ? 'lapsed' : 'free';
+}
+
 export function selectIsLapseNoticePending(state: RootState): boolean {
   return state.account.lapseNotice === 'pending';
 }

@@ -5,7 +5,6 @@ import {
   entitlementChanged,
   lapseNoticeShown,
   selectEntitlement,
-  selectIsLapseNoticePending,
   selectSession,
 } from './accountSlice';
 import { writeAccountDocument } from './accountStorage';
@@ -64,8 +63,7 @@ export function restorePurchases(): AppThunk<Promise<Entitlement>> {
 }
 
 export function acknowledgeLapse(): AppThunk {
-  return async (dispatch, getState) => {
-    if (!selectIsLapseNoticePending(getState())) return;
+  return async dispatch => {
     dispatch(lapseNoticeShown());
     await dispatch(cacheAccountDocument());
   };
