@@ -10,17 +10,17 @@ const DEALER_SUFFIX = anyOf(`
 `);
 const LABELLED_DEALER = regex`(?<=${labelOf('经销商 经销商名称 购车经销商 商家 门店 店名 车商 4s店 销售商')}(?<=: ?|(?:^|\n)\S{2,5}\s))(?!报价|参考)[\u4e00-\u9fffa-z\d()·]{3,24}`;
 const DEALER_NAME = regex`${HAN}{2,16}${DEALER_SUFFIX}(?![里员长面]|报价[ :]?\d)`;
-/** `上海利星订车`: a city and a trade name, then what the owner did there. */
-const PLACE_OF_PURCHASE = regex`${HAN}{4,8}(?=[订提定买][车的])`;
+/** A city and a trade name, as the place of a purchase (上海利星订车) or as a signature. */
+const SHORT_NAME = regex`${HAN}{4,8}(?=[订提定买][车的])|(?<=— ?)${HAN}{4,8}(?!${HAN})`;
 const ENGLISH_PATTERNS = [
-  caseSensitiveRegex`(?<=(?:[Dd]ealer|[Dd]ealership|[Ss]eller): )${ENGLISH_NAME}`,
+  caseSensitiveRegex`(?<=(?:[Dd]ealer|[Dd]ealership|[Ss]eller): |[Qq]uoted? (?:by|from) )${ENGLISH_NAME}`,
   caseSensitiveRegex`${ENGLISH_NAME}(?<= (?:Motors|Auto|Autos|Automotive|Cars|Store|Showroom|Center|Centre))`,
 ];
 
 const NAME_BOUNDARY = regex`${anyOf(`
-  在 去 从 到 跟 与 的 了 是 于 家 个 来 找 问 有 给 由 我 你 他 这 那 买 卖 台 辆 款 精品 个人 优质 坐标 编辑 近日 今天 昨天 当地 本地 附近 欢迎 咨询 联系 感谢 最终 最后
+  在 去 从 到 跟 与 的 了 是 于 家 个 来 找 问 有 给 由 我 你 他 这 那 买 卖 台 辆 款 精品 个人 优质 坐标 编辑 近日 今天 昨天 当地 本地 附近 旁边 隔壁 欢迎 咨询 联系 感谢 最终 最后
 `)}`;
-const GENERIC_WORD = regex`${DEALER_SUFFIX}$|${anyOf('新能源 电动 燃油 国产 合资 实体 直营 旗舰 官方 品牌 其他 别 进 门 本 该 到 全 外地 授权 二级 汽修 美容 贴膜 修理 一汽 上汽 广汽 东风 鸿蒙智行')}`;
+const GENERIC_WORD = regex`${DEALER_SUFFIX}$|${anyOf('四儿子 新能源 电动 燃油 国产 合资 实体 直营 旗舰 官方 品牌 其他 别 进 门 本 该 到 全 外地 授权 二级 汽修 美容 贴膜 修理 一汽 上汽 广汽 东风 鸿蒙智行')}`;
 
 const TRADE_SUFFIX = regex`${anyOf('汽贸 车行 名车 二手车')}$`;
 
@@ -44,7 +44,7 @@ export function extractDealer(text: string): Findings {
     dealer:
       findFirst(text, [LABELLED_DEALER], keepToken) ??
       findNames(DEALER_NAME).find(isDealerName) ??
-      findNames(PLACE_OF_PURCHASE).find(
+      findNames(SHORT_NAME).find(
         name => startsWithCity(name) && !hasMatch(name.value, /[刚才已全贷市月年]/),
       ) ??
       findFirst(text, ENGLISH_PATTERNS, keepToken),

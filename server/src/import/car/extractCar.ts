@@ -10,14 +10,7 @@ import { extractPerformance, extractPowerType, extractUsage } from './specs';
 
 const CAR_TRADE_TERM = regex`裸车|落地|指导价|购置税|上牌|4s店|提车|车型|表显|车况|msrp|mileage`;
 const OFFER_KEYS: ImportKey[] = ['salePrice', 'guidePrice', 'discount'];
-const DETAIL_KEYS: ImportKey[] = [
-  'modelYear',
-  'trim',
-  'mileageKm',
-  'powerKw',
-  'rangeKm',
-  'insurance',
-];
+const DETAIL_KEYS: ImportKey[] = ['modelYear', 'trim', 'isUsed', 'powerKw', 'rangeKm', 'insurance'];
 
 /** A brand alone is no listing, because 小米 also makes phones and 大众 also means the public. */
 function isCarListing(text: string, findings: Findings): boolean {

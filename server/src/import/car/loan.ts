@@ -1,7 +1,7 @@
 import { parseLoanYears, parsePercentage } from '../../../../common/parsers/measures';
 import type { Findings } from '../fields';
 import { findFirst, withValue } from '../text/findings';
-import { ABOUT, COUNT, IN_CLAUSE, labelOf, NUMBER, regex } from '../text/patterns';
+import { ABOUT, COUNT, HAN, IN_CLAUSE, labelOf, NUMBER, regex } from '../text/patterns';
 
 const PERCENTAGE = `(?:${NUMBER} ?%|${COUNT}成|百分之${NUMBER})`;
 const DOWN_PAYMENT_PATTERNS = [
@@ -17,12 +17,13 @@ const NOT_ANOTHER_TERM = '(?![后内]|质保|保修|延保|保养|或|车龄|提
 const TERM_PATTERNS = [
   regex`(${COUNT} ?期)(?![间限房])`,
   regex`${LOAN}(?:(?!利息|满|还)${IN_CLAUSE}){0,12}?(${YEARS}|${COUNT} ?个月)${NOT_ANOTHER_TERM}(?!的?总?利息)`,
-  regex`(?<![前满])(${YEARS}|${COUNT} ?个月)期?的?(?:[免无]息|[0零]息|[0零]利率|低息|贷款|分期|月供|按揭|期限)`,
+  regex`(?<![前满])(${YEARS}|${COUNT} ?个月)期?${HAN}{0,2}?(?:[免无]息|[0零]息|[0零]利率|低息|贷款|分期|月供|按揭|期限)`,
   regex`(?<![前满])(${YEARS})期?[，, ]?(?:年化|年?利率|年?费率|月供)`,
   regex`${LOAN}[^，,。\n]{0,12}[，, ](?:分|贷|做)?(${YEARS})(?=[，,。 ]|$|还清|期)`,
+  regex`分(${YEARS})还`,
   regex`期数[ :]{0,2}(\d{2})(?!\d)`,
   regex`(?:over|for|term:?) (\d{1,2}[ -](?:months?|years?))(?! or| warranty)`,
-  regex`(\d{1,2}[ -](?:months?|years?))(?= at | loan| financ| term| interest)`,
+  regex`(\d{1,2}[ -](?:months?|years?))(?= at |, interest| loan| financ| term| interest)`,
 ];
 const MAX_TERM_IN_YEARS = 10;
 

@@ -1,4 +1,7 @@
-import { findCarBrandMentions } from '../../../../common/catalogs/carMentions';
+import {
+  findCarBrandMentions,
+  type CarBrandMention,
+} from '../../../../common/catalogs/carMentions';
 import { findCarBrand } from '../../../../common/catalogs/carSeries';
 import { parseYear } from '../../../../common/parsers/date';
 import type { Findings } from '../fields';
@@ -29,15 +32,15 @@ function readBrand(text: string, span: Span, catalogName: string): Finding<strin
   return { ...span, value: englishName ?? catalogName };
 }
 
-function findBrand(text: string, series: SeriesMention | undefined): Finding<string> | undefined {
+function findBrand(
+  text: string,
+  brands: CarBrandMention[],
+  series: SeriesMention | undefined,
+): Finding<string> | undefined {
   const prefix = series && { start: series.start, end: series.name.start };
   const prefixBrand = prefix && findCarBrand(text.slice(prefix.start, prefix.end));
   if (prefixBrand) return readBrand(text, prefix, prefixBrand.name);
-  const mention = findCarBrandMentions(text).find(
-    candidate =>
-      isMainCar(text, candidate) &&
-      candidate.brand.name === (series?.brand ?? candidate.brand.name),
-  );
+  const mention = brands.find(({ brand }) => brand.name === (series?.brand ?? brand.name));
   if (mention)
     return readBrand(text, { start: mention.start, end: mention.end }, mention.brand.name);
   return series?.brand ? readBrand(text, series.name, series.brand) : undefined;
@@ -57,8 +60,9 @@ function findModelYear(text: string, brand?: Span, series?: Span): Finding<numbe
 
 /** The four parts of a car's name: brand, series, model year and trim. */
 export function extractModel(text: string): Findings {
-  const series = findSeries(text);
-  const brand = findBrand(text, series);
+  const brands = findCarBrandMentions(text).filter(mention => isMainCar(text, mention));
+  const series = findSeries(text, brands.at(0)?.brand.name);
+  const brand = findBrand(text, brands, series);
   const modelYear = findModelYear(text, brand, series);
   return { brand, series: series?.name, modelYear, trim: findTrim(text, series, modelYear) };
 }

@@ -74,10 +74,10 @@ function createMention(text: string, { start, end }: Span, brand?: string): Seri
 }
 
 /** A title gives the whole name, also of a series that the catalog lacks. */
-function findSeriesInTitle(text: string): SeriesMention | undefined {
+function findSeriesInTitle(text: string, mainBrand?: string): SeriesMention | undefined {
   const title = findFirst(text, TITLE_PATTERNS, keepToken);
   if (!title) return undefined;
-  const [known] = findCarSeriesMentions(title.value, findCarBrandMentions(text).at(0)?.brand.name);
+  const [known] = findCarSeriesMentions(title.value, mainBrand);
   const mention = known ?? findCarSeriesMentions(title.value).at(0);
   if (mention) {
     const isNameToEnd = title.value.length - mention.end <= MAX_UNKNOWN_SUFFIX_LENGTH;
@@ -109,15 +109,13 @@ function findCatalogSeries(text: string): SeriesMention | undefined {
   );
 }
 
-function findEngineCode(text: string): SeriesMention | undefined {
+function findEngineCode(text: string, mainBrand?: string): SeriesMention | undefined {
   const mercedes = findFirst(text, [MERCEDES_CODE], letters =>
     letters.toUpperCase().replace(/^.$/, '$&级'),
   );
   const name = mercedes ?? findFirst(text, [BMW_CODE], digit => `${digit}系`);
   const brand = mercedes ? '奔驰' : '宝马';
-  const otherBrand =
-    findCarBrandMentions(text).find(mention => isMainCar(text, mention))?.brand.name ?? brand;
-  if (!name || otherBrand !== brand || !isMainCar(text, name)) return undefined;
+  if (!name || (mainBrand ?? brand) !== brand || !isMainCar(text, name)) return undefined;
   return { start: name.start, end: name.end, name, brand, trimStart: name.start };
 }
 
@@ -128,9 +126,10 @@ function findCommonWordSeries(text: string): SeriesMention | undefined {
   return word && createMention(text, word, findCarSeries(word.value)?.brand);
 }
 
-export function findSeries(text: string): SeriesMention | undefined {
-  const named = findSeriesInTitle(text) ?? findCatalogSeries(text);
-  const engineCode = findEngineCode(text);
+/** `mainBrand` is the first brand that the text names for the car on offer. */
+export function findSeries(text: string, mainBrand?: string): SeriesMention | undefined {
+  const named = findSeriesInTitle(text, mainBrand) ?? findCatalogSeries(text);
+  const engineCode = findEngineCode(text, mainBrand);
   const isNamedFirst = named && (!engineCode || named.end <= engineCode.start);
   return isNamedFirst ? named : (engineCode ?? findCommonWordSeries(text));
 }

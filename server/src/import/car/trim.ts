@@ -1,6 +1,7 @@
 import { findAll, findFirst, hasMatch, keepToken, type Finding, type Span } from '../text/findings';
 import { trimNameEnd } from '../text/names';
-import { anyOf, HAN, labelOf, regex } from '../text/patterns';
+import { anyOf, HAN, labelOf, regex, TOKEN_START } from '../text/patterns';
+import { PAINT_ENDING } from './colour';
 import type { SeriesMention } from './series';
 
 const MAX_TRIM_LENGTH = 60;
@@ -13,7 +14,7 @@ const TRIM_WORD = anyOf(`
   臻选 智享 悦享 经典 冠军 荣耀 皓夜 曜夜 行政 顶配 高配 中配 低配 次顶配 艾维亚 套装 国v 国vi (进口)
 `);
 const CODE = String.raw`[a-z\d][a-z\d.+:\-/·]{0,15}(?:座|度|英寸)?`;
-const EDITION = String.raw`[\u4e00-\u9fff][\u4e00-\u9fffa-z·+]{0,15}?(?:版|型|套装|(?<![年改新全贷付])款)|第.代`;
+const EDITION = String.raw`[\u4e00-\u9fff](?:[\u4e00-\u9fffa-z·+]|(?<=[a-z]) ){0,15}?(?:版|型|套装|(?<![年改新全贷付])款)|第.代`;
 /** A trim is a run of codes (`2.0T`, `xDrive30i`), trim words, and words that end in 版 or 型. */
 const TRIM = regex`^(?:(?:${CODE}|${EDITION}|${TRIM_WORD}) ?){1,10}`;
 /** A listing site's title, `雅阁 2025款 运动系列 豪华版`, holds nothing else. */
@@ -28,10 +29,11 @@ const NEXT_FIELD = anyOf(`
   electric black white grey gray silver blue red
 `);
 const NEXT_FIGURE = String.raw`(?<![a-z\d.])(?:[\d.]{1,7} ?(?:万(?!辆|纪念)|[元年月款]|公里|w(?![a-z]))|\d{4}[-/.]\d|\d{5}|\d{1,3},\d{3})`;
-const TRIM_END = regex`${NEXT_FIELD}|${NEXT_FIGURE}|\.(?: |$)| ${HAN}{1,3}色| (?:增程式|纯电动)`;
+const TRIM_END = regex`${NEXT_FIELD}|${NEXT_FIGURE}|\.(?: |$)| ${HAN}{1,3}(?:色|${PAINT_ENDING}(?!${HAN}))| (?:增程式|纯电动)`;
 const TRAILING_POWER_TYPE = regex`(?:^| )(?:增程|纯电|混动) ?$`;
 const BARE_FIGURE = regex`^(?:\d{0,2}|[\d.]{4,9})$`;
 const TRIM_LABEL = regex`${labelOf('配置 版本 车款 款型 型号 trim variant')}(?<=[\s:])`;
+const LONE_EDITION = regex`${TOKEN_START}(?=\d{3}(?:km)?${HAN}{2,4}[版型])`;
 const CONTINUED_NAME = regex`^(?:[a-z\d]| ?\d{3})`;
 
 function skipLeadIn(text: string, start: number): number {
@@ -79,7 +81,7 @@ export function findTrim(
   if (titleTrim) return titleTrim;
   const yearGap = series && modelYear ? series.start - modelYear.end : -1;
   const isYearBeforeSeries = yearGap >= 0 && yearGap <= MAX_YEAR_GAP;
-  const label = findFirst(text, [TRIM_LABEL], keepToken);
+  const label = findFirst(text, [TRIM_LABEL, LONE_EDITION], keepToken);
   return [series?.trimStart, isYearBeforeSeries ? undefined : modelYear?.end, label?.end]
     .filter(start => start !== undefined)
     .map(start => readTrim(text, start, seriesName, TRIM))

@@ -73,13 +73,18 @@ const AGENT_PATTERNS = [
   regex`(?<=\d{4}[ (]{1,2})${FAMILIAR_NAME}${TOKEN_END}`,
   regex`(?<=经纪人 )${FULL_NAME}${TOKEN_END}`,
   caseSensitiveRegex`\b(?:Mr|Mrs|Ms|Miss)\.? ${ENGLISH_NAME}`,
-  caseSensitiveRegex`(?<=\b(?:[Cc]ontact|[Cc]all|[Aa]gent|[Tt]ext|[Aa]sk for):? )(?!Agent|WeChat)${ENGLISH_NAME}(?: ${ENGLISH_NAME})?\b`,
+  caseSensitiveRegex`(?<=\b(?:[Cc]ontact|[Cc]all|[Aa]gent|[Tt]ext|[Aa]sk for|[Tt]his is|I'm|I am):? )(?!Agent|WeChat)${ENGLISH_NAME}(?: ${ENGLISH_NAME})?\b`,
 ];
+
+/** An English name stays as written. A host name or a Chinese phrase gives the platform's name. */
+function readPlatform(word: string): string | undefined {
+  return /^[A-Z][a-z]+$/.test(word) ? word : PLATFORMS.getValue(word);
+}
 
 /** Where the listing is published and whom to call about it. */
 export function extractContact(text: string): Findings {
   return {
-    platform: findFirst(text, [PLATFORM], PLATFORMS.getValue),
+    platform: findFirst(text, [PLATFORM], readPlatform),
     listingNo: findFirst(text, [LISTING_NUMBER], keepToken),
     agent: findFirst(text, AGENT_PATTERNS, keepToken),
     agentPhone: findFirst(text, PHONE_PATTERNS, phone => phone.replace(/\D/g, '')),

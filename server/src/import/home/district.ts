@@ -34,7 +34,7 @@ import {
 } from './city';
 
 /** How sure a mention is to name the district. The surest mention wins. */
-const CERTAINTY = { none: 0, distantRegion: 1, joinedName: 2, separateName: 3, fullName: 4 };
+const CERTAINTY = { none: 0, joinedName: 1, separateName: 2, fullName: 3 };
 
 const NAME_START = regex`(?:(?<!${HAN})|(?<=${REGION_LEAD_IN}|${CITY}))(?=(${HAN}{2,6}))`;
 const NAME_LENGTHS = [6, 5, 4, 3, 2];
@@ -50,17 +50,18 @@ const STATED_ENGLISH_PATTERNS = [
 const SEPARATE_ENGLISH_WORD = caseSensitiveRegex`(?<![a-z] (?<!\bin )|[a-z])${ENGLISH_WORD}(?=[,.:\n)]|$)`;
 const PINYIN_WORD = /^(?:(?:[zcs]h|[b-df-hj-np-tw-z])?[aeiou]{1,3}(?:ng|n)?['’]?){2,3}$/i;
 
+/** With no city and no 区, only an urban district of a major city is likelier than a namesake. */
+function isWellKnownDistrict(name: string): boolean {
+  const isUrban = [`${name}区`, `${name}新区`].some(isDistrictOfMajorCity);
+  return isUrban && !AMBIGUOUS_REGION_NAMES.has(name);
+}
+
 function rateShortName(text: string, mention: Finding<string>, city: City | undefined): number {
   const name = mention.value;
   if (/[区县]$/.test(name) || MAJOR_CITIES.has(name) || name === city?.shortName)
     return CERTAINTY.none;
-  if (!city && AMBIGUOUS_REGION_NAMES.has(name)) return CERTAINTY.none;
+  if (!city && !isWellKnownDistrict(name)) return CERTAINTY.none;
   const after = getTextAfter(text, mention, 6);
-  const isUrban =
-    findCitiesByDistrict(`${name}区`).length + findCitiesByDistrict(`${name}新区`).length > 0;
-  if (!city && !(isUrban && isDistrictOfMajorCity(name))) {
-    return isUrban && !startsWithHan(after) ? CERTAINTY.distantRegion : CERTAINTY.none;
-  }
   if (!startsWithHan(after)) return CERTAINTY.separateName;
   const followsCity = hasMatch(getTextBefore(text, mention, 5), ENDS_WITH_CITY);
   const continuesName =

@@ -25,7 +25,7 @@ const FLOOR_PAIRS = [
   regex`${FLOOR_LABEL}(${COUNT}) ?(?:/|of|out of) ?(${COUNT})`,
   regex`(${COUNT})${ORDINAL}? floor (?:of|out of|in an?) (?:an? )?(${COUNT})`,
   regex`(${COUNT})${ORDINAL} of (${COUNT}) (?:floors|stor)`,
-  regex`(?<![\d/])(${COUNT})/(${COUNT})(?=[，, ][有无带没]?(?:电梯|楼梯|步梯))`,
+  regex`(?<![\d/])(${COUNT})/(${COUNT})(?=[，, ](?:[有无带没]?[电楼步]梯|朝|[南北][向北]))`,
   regex`(${COUNT}) ?${UNIT} ?\((${COUNT})${UNIT}?\)`,
 ];
 

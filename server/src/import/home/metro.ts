@@ -43,6 +43,7 @@ const STATION_END_PATTERNS = [
 const STATION_START_PATTERNS = [
   regex`(?<=地铁站? ?: ?)${NAME}`,
   regex`(?<=${LINE})${HAN}{2,5}(?!${HAN})`,
+  regex`(?<=${LINE}[ ，,])${HAN}{2,4}(?<![园苑里区寓城])(?=[ ，,])`,
 ];
 const ENGLISH_STATION_PATTERNS = [
   caseSensitiveRegex`(?!Metro|Subway|Nearest|Line|The )${ENGLISH_NAME}(?<!Metro|Subway|Railway)(?= (?:[Mm]etro |[Ss]ubway )?(?:[Ss]tation|stop)\b)`,

@@ -26,7 +26,7 @@ const LABELS = createWordTable({
   `,
   original: '原价 原 原来 原先 原本 原租金 之前 签的 合同价 签约价 从 was down_from originally',
   other: `
-    押金 押 定金 中介费 服务费 管理费 物业 物业费 取暖 取暖费 暖气费 供暖费 水费 电费 水电 水电费 网费 宽带 燃气 燃气费 卫生费 保洁 杂费
+    费 押金 押 定金 中介费 服务费 管理费 物业 物业费 取暖 取暖费 暖气费 供暖费 水费 电费 水电 水电费 网费 宽带 燃气 燃气费 卫生费 保洁 杂费
     车位 停车 停车费 转租费 转让费 违约金 减 立减 便宜 优惠 补贴 补 返 加 预算 市场价 均价 隔壁 对门 同户型 编号 电话 微信 qq 尾号 工资
     deposit fee fees utilities parking bills internet
   `,

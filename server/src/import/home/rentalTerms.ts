@@ -17,7 +17,7 @@ const STATED_TYPE_PATTERNS = [
   regex`${labelOf('租赁方式 出租方式 租赁类型')}([整合]租)`,
   regex`(?<![不可非拒绝能]|接受|适合)([整合]租)(?!房?也?可|勿扰|的话)`,
 ];
-const BEDROOM = '(?<!主)[主次]卧';
+const BEDROOM = '[主次]卧';
 const SHARING = anyOf(`
   室友 舍友 合住 床位 隔断间 roommate roommates flatmate flatmates housemate housemates shared room_in room_for_rent
 `);
@@ -53,6 +53,7 @@ const DEPOSIT_PATTERNS = [
 const NO_DEPOSIT = regex`[无免零0]押金|免押|no deposit`;
 const PAYMENT_PERIOD_PATTERNS = [
   regex`(${COUNT})个月一?[付交]`,
+  regex`(${COUNT}|${ENGLISH_COUNT}) months?'?(?: rent)? (?:up ?front|in advance)`,
   regex`(?:pay|paid|payable)(?: rent)? (?:every )?(${COUNT}|${ENGLISH_COUNT}) months`,
 ];
 const PAYMENT_CYCLE_PATTERNS = [

@@ -10,7 +10,7 @@ const findAmounts = createAmountFinder(
   createWordTable({
     current: `
       现 现价 现在 现售 现报价 现挂 现在报价 现在挂 现在只要 现总价 现在卖 降到 降至 降为 调到 调至 调价到 调整为 调整到 改成 降价后 最新价
-      最新报价 谈到 砍到 特价 急售价 折后 now to reduced_to dropped_to
+      最新报价 谈到 砍到 最低 特价 急售价 折后 now to reduced_to dropped_to
     `,
     asking: `
       总价 售价 挂牌价 挂牌 挂价 挂 报价 报 要价 叫价 开价 标价 一口价 价位 心理价 价格 房价 卖 售 出售 急售 房东要 业主要 房主要 到手 净得 实收

@@ -26,7 +26,7 @@ const NON_MONEY_UNIT = anyOf(`
 `);
 const MONTH_OF_DATE = String.raw`(?<=(?<!\d)\d{1,2})月`;
 const CURRENCY_SUFFIX = anyOf('元 块钱 块 rmb cny yuan');
-const NOT_BEFORE_UNIT = String.raw`(?![多来]? ?${NON_MONEY_UNIT}(?![付租])|${MONTH_OF_DATE}|[a-z]|房\d)`;
+const NOT_BEFORE_UNIT = String.raw`(?![多来]? ?${NON_MONEY_UNIT}(?![付租卧])|${MONTH_OF_DATE}|[a-z]|房\d)`;
 const MAGNITUDE = `(?:[百千]万|[万千亿]|[wk](?![a-z]))`;
 // The digits that speech puts after a magnitude: the 7 of 33万7, the 9千9 of 20万9千9.
 const REMAINDER = String.raw`(?<!\.\d{1,4} ?${MAGNITUDE})(?:\d{1,4}|${HAN_DIGIT})(?:千\d?${HAN_DIGIT}?)?(?!\.?\d|[万w房口])`;

@@ -8,6 +8,8 @@ export interface NormalizedSource {
 
 // NFKC would join these to a neighbouring number: `①3室` to `13室`, `89㎡3室` to `89m23室`.
 const NUMBER_LIKE_SYMBOL = /[\p{No}㎡]/u;
+const MAX_FOLDED_LENGTH = 2;
+const PLAIN_CHARACTER = /[!-~\u4e00-\u9fff]/;
 const INVISIBLE_CHARACTER = /[\p{Cf}\p{Variation_Selector}]/u;
 const FULL_WIDTH_THOUSANDS_SEPARATOR = /^[０-９]，[０-９]{3}(?![０-９])/;
 const REPLACEMENTS: Record<string, string> = { '➕': '+', '•': '·', '・': '·', 丨: '|', '‖': '|' };
@@ -19,13 +21,16 @@ function normalizeWhiteSpace(run: string): string {
 }
 
 function normalizeCharacter(character: string, source: string, index: number): string {
+  if (PLAIN_CHARACTER.test(character)) return character;
   // The Chinese comma ends a clause, and must not turn `500，300` into one number.
   if (character === '，') {
     return FULL_WIDTH_THOUSANDS_SEPARATOR.test(source.slice(index - 1, index + 5)) ? ',' : '，';
   }
   if (INVISIBLE_CHARACTER.test(character)) return '';
   if (NUMBER_LIKE_SYMBOL.test(character)) return character;
-  return REPLACEMENTS[character] ?? character.normalize('NFKC');
+  const folded = REPLACEMENTS[character] ?? character.normalize('NFKC');
+  // Some ligatures expand to 18 characters, which would multiply the work of every pattern.
+  return folded.length > MAX_FOLDED_LENGTH ? character : folded;
 }
 
 /** Folds full-width characters and collapses white space, and remembers every original offset. */

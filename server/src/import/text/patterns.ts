@@ -48,7 +48,7 @@ export const IN_CLAUSE = String.raw`[^，,。;!?|\n\t]`;
 
 export const HAN_DIGIT = '[一二两三四五六七八九]';
 export const HAN_NUMERAL = '[零一二两三四五六七八九十百千]';
-export const DIGITS = String.raw`(?:\d{1,3}(?:,\d{3}){1,3}|\d{1,10})(?:\.\d{1,4})?(?!\d)`;
+export const DIGITS = String.raw`(?:\d{1,3}(?:,\d{3}){1,3}|\d{1,10})(?:\.\d{1,4})?(?!\.?\d)`;
 
 /** `89`, `1,052.5` or `一百二十八`. */
 export const NUMBER = String.raw`(?:(?<!\d\.?)${DIGITS}|(?<!${HAN_NUMERAL}|点)${HAN_NUMERAL}{1,8}(?:点${HAN_DIGIT}{1,2})?)`;
