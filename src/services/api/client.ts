@@ -7,7 +7,7 @@ import type { ApiConnection } from '../../device/types';
 import { ApiError } from './errors';
 import type { ApiSchemas } from './types';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 export const MEDIA_TIMEOUT_MS = 120_000;
 
 /** How the client reads the current session, and reports what the server says about it. */
