@@ -6,18 +6,18 @@ interface DiscardGuard {
   isAsking: boolean;
   discardChanges: () => void;
   keepEditing: () => void;
-  /** Leaves without the question, after a save or a deletion. */
-  closeScreen: () => void;
+  /** Lets the next navigation through without the question, after a save or a deletion. */
+  allowLeaving: () => void;
 }
 
 /** Holds back every way of leaving the screen, swipes and Android's back button included. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
-  const isClosing = useRef(false);
+  const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) =>
-    isClosing.current ? navigation.dispatch(data.action) : setHeldAction(data.action),
+    isLeavingAllowed.current ? navigation.dispatch(data.action) : setHeldAction(data.action),
   );
 
   return {
@@ -27,9 +27,8 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
       if (heldAction) navigation.dispatch(heldAction);
     },
     keepEditing: () => setHeldAction(null),
-    closeScreen: () => {
-      isClosing.current = true;
-      navigation.goBack();
+    allowLeaving: () => {
+      isLeavingAllowed.current = true;
     },
   };
 }

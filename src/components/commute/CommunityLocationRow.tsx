@@ -8,7 +8,7 @@ import {
   type LocationFields,
 } from '../../domain/commute/places';
 import { getCommunityPoint } from '../../domain/commute/routePairs';
-import { Row } from '../ui/Row';
+import { PickerRow } from '../form/PickerRow';
 import { LocationPicker } from './LocationPicker';
 
 interface Props {
@@ -28,9 +28,10 @@ export function CommunityLocationRow({ community, onChange }: Props): ReactEleme
 
   return (
     <>
-      <Row
+      <PickerRow
         label={t('commute.editor.location')}
-        value={point ? formatCoordinates(point) : t('commute.setLocation')}
+        value={point ? formatCoordinates(point) : undefined}
+        placeholder={t('commute.setLocation')}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

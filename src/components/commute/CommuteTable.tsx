@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   pause: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.gap,
     paddingHorizontal: spacing.card,
     borderTopWidth: 1,
     borderColor: colors.border,

@@ -10,7 +10,7 @@ import { getBaseName } from '../../domain/commute/placeMatching';
 import { formatCoordinates, roundPoint, type PickedLocation } from '../../domain/commute/places';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useStationOffer } from '../../hooks/useStationOffer';
-import { selectSearchCenter } from '../../store/commute/commuteSelectors';
+import { selectCityCenter } from '../../store/commute/commuteSelectors';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { PageSheet } from '../ui/PageSheet';
@@ -41,7 +41,7 @@ export function LocationPicker({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const center = useAppSelector(state => selectSearchCenter(state, community?.cityCode));
+  const cityCenter = useAppSelector(state => selectCityCenter(state, community?.cityCode));
   const [location, setLocation] = useState(initialLocation);
   const [query, setQuery] = useState(
     community && !initialLocation ? getBaseName(community.name) : '',
@@ -92,7 +92,7 @@ export function LocationPicker({
         {isSearching ? (
           <PlaceResults
             query={query.trim()}
-            center={center}
+            cityCenter={cityCenter}
             onSelect={place => selectPoint(place, place.name)}
             onShowMap={showMap}
           />
@@ -101,7 +101,7 @@ export function LocationPicker({
             <LocationPickerMap
               point={location?.point}
               label={location?.placeName}
-              center={center}
+              cityCenter={cityCenter}
               viewKey={mapViewKey}
               onDropPin={selectPoint}
               onLocate={selectAndCenterPoint}

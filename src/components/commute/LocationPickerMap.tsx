@@ -6,8 +6,10 @@ import type { GeoPoint } from '../../../common/records/types';
 import { colors, radii } from '../../constants/theme';
 import type { LocationResult } from '../../device/types';
 import type { DiagramMarker } from '../../domain/commute/diagramLayout';
+import { useAppSelector } from '../../hooks/storeHooks';
 import { useAccent } from '../../hooks/useAccent';
 import { useDevice } from '../../hooks/useDevice';
+import { selectFirstSavedPoint } from '../../store/commute/commuteSelectors';
 import { MAP_COLORS } from '../map/mapColors';
 import { RouteMap } from '../map/RouteMap';
 import { showToast } from '../ui/ToastHost';
@@ -16,7 +18,7 @@ import { CurrentLocationButton } from './CurrentLocationButton';
 interface Props {
   point?: GeoPoint;
   label?: string;
-  center: GeoPoint | null;
+  cityCenter: GeoPoint | null;
   /** The map starts afresh, around `point`, whenever this changes. */
   viewKey: number;
   onDropPin: (point: GeoPoint) => void;
@@ -29,7 +31,7 @@ const DEFAULT_CENTER: GeoPoint = { lat: 39.906, lng: 116.391 };
 export function LocationPickerMap({
   point,
   label = '',
-  center,
+  cityCenter,
   viewKey,
   onDropPin,
   onLocate,
@@ -37,6 +39,7 @@ export function LocationPickerMap({
   const { t } = useTranslation();
   const { links } = useDevice();
   const accent = useAccent();
+  const firstSavedPoint = useAppSelector(selectFirstSavedPoint);
   const markers: DiagramMarker[] = point
     ? [{ id: 'pin', kind: 'pin', point, label, color: accent.color }]
     : [];
@@ -56,7 +59,7 @@ export function LocationPickerMap({
         key={viewKey}
         markers={markers}
         routes={[]}
-        initialCenter={center ?? DEFAULT_CENTER}
+        initialCenter={cityCenter ?? firstSavedPoint ?? DEFAULT_CENTER}
         isInteractive
         onPressPoint={onDropPin}
         style={styles.map}
@@ -81,6 +84,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 10,
     left: 10,
+    paddingHorizontal: 12,
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.strongBorder,

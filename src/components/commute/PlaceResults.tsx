@@ -26,19 +26,19 @@ import { StatusView } from '../ui/StatusView';
 
 interface Props {
   query: string;
-  center: GeoPoint | null;
+  cityCenter: GeoPoint | null;
   onSelect: (place: Place) => void;
   onShowMap: () => void;
 }
 
 const SEARCH_DELAY_MS = 200;
 
-export function PlaceResults({ query, center, onSelect, onShowMap }: Props): ReactElement {
+export function PlaceResults({ query, cityCenter, onSelect, onShowMap }: Props): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const search = useCallback(
-    (signal: AbortSignal) => searchPlaces(query, center, signal),
-    [query, center],
+    (signal: AbortSignal) => searchPlaces(query, cityCenter, signal),
+    [query, cityCenter],
   );
   const { data: places = [], error, isLoading, retry } = useMapQuery(search, SEARCH_DELAY_MS);
 
@@ -74,7 +74,12 @@ export function PlaceResults({ query, center, onSelect, onShowMap }: Props): Rea
       );
     }
     return (
-      <Panel footnote={t('commute.map.credit')}>
+      <Panel
+        footnote={joinParts([
+          cityCenter && t('commute.picker.distanceNote'),
+          t('commute.map.credit'),
+        ])}
+      >
         {places.map(place => (
           <Row
             key={`${place.name}:${place.category}:${place.lat}:${place.lng}`}
@@ -82,7 +87,9 @@ export function PlaceResults({ query, center, onSelect, onShowMap }: Props): Rea
             label={place.name}
             description={describePlace(place)}
             value={
-              center ? formatDistance(formatters, calculateDistanceM(center, place)) : undefined
+              cityCenter
+                ? formatDistance(formatters, calculateDistanceM(cityCenter, place))
+                : undefined
             }
             trailing={null}
             onPress={() => onSelect(place)}

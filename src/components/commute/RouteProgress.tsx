@@ -7,17 +7,29 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { selectPauseReason, selectRouteProgress } from '../../store/commute/commuteSelectors';
 import { failedRoutesRetried, outageEnded } from '../../store/commute/commuteSlice';
+import { selectRecords } from '../../store/records/recordSelectors';
 import { Notice } from '../ui/Notice';
 import { ProgressCard } from './ProgressCard';
+
+const MAX_LISTED_FAILURE_COUNT = 3;
 
 /** The state of all of the workspace's routes. */
 export function RouteProgress(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { pendingPairs, failedCount, pairCount } = useAppSelector(selectRouteProgress);
+  const { pendingPairs, failedPairs, pairCount } = useAppSelector(selectRouteProgress);
   const pauseReason = useAppSelector(selectPauseReason);
+  const records = useAppSelector(selectRecords);
   const pendingCount = pendingPairs.length;
+  const failedCount = failedPairs.length;
   const canRetry = pauseReason === 'unreachable' || pauseReason === 'noMapData';
+  const failureLines = failedPairs.slice(0, MAX_LISTED_FAILURE_COUNT).map(pair =>
+    t('commute.progress.failure', {
+      community: records.community.get(pair.communityId)?.fields.name,
+      destination: records.destination.get(pair.destinationId)?.fields.name,
+      reason: t(`commute.failures.${pair.reason}`),
+    }),
+  );
 
   return (
     <>
@@ -45,7 +57,7 @@ export function RouteProgress(): ReactElement {
           tone="warning"
           icon={CircleAlert}
           title={t('commute.progress.failed', { count: failedCount })}
-          message={t('commute.progress.failedHint')}
+          message={failureLines.join('\n')}
           action={{ label: t('common.retry'), onPress: () => dispatch(failedRoutesRetried()) }}
         />
       )}

@@ -20,6 +20,7 @@ import { selectDestinations } from '../../store/records/recordSelectors';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function DestinationEditorScreen({
+  navigation,
   route,
 }: RootScreenProps<'DestinationEditor'>): ReactElement {
   const { destinationId, mode } = route.params ?? {};
@@ -34,12 +35,16 @@ export function DestinationEditorScreen({
   const guard = useDiscardGuard(!isEmpty(form.changedFields));
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
+  const closeScreen = () => {
+    guard.allowLeaving();
+    navigation.goBack();
+  };
   const handleSave = () => {
     setHasSubmitted(true);
     if (form.issues.length > 0) return;
     runAction(async () => {
       await dispatch(saveDestination(destinationId ?? createUuid(), form.changedFields));
-      guard.closeScreen();
+      closeScreen();
     });
   };
   const handleDelete = ({ id, fields }: NonNullable<typeof destination>) =>
@@ -47,7 +52,7 @@ export function DestinationEditorScreen({
       const undoDeletion = await dispatch(deleteDestination(id));
       const action = { label: t('common.undo'), onPress: () => undoDeletion().catch(showError) };
       showToast({ message: t('commute.destinations.deleted', { name: fields.name }), action });
-      guard.closeScreen();
+      closeScreen();
     });
 
   return (

@@ -36,7 +36,7 @@ export async function fetchPlaces(
   center: GeoPoint | null,
   signal: AbortSignal,
 ): Promise<Place[]> {
-  const params = { q: query, lat: center?.lat, lng: center?.lng };
+  const params = { q: query, ...center };
   return (await client.get<ApiResponse<'searchPlaces'>>('/places', { params, signal })).data.places;
 }
 

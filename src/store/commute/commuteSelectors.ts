@@ -2,7 +2,11 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { getCityByCode } from '../../../common/catalogs/cities';
 import type { GeoPoint } from '../../../common/records/types';
-import { buildCommuteRows, getRouteState } from '../../domain/commute/commuteRows';
+import {
+  buildCommuteRows,
+  getRouteState,
+  type FailureReason,
+} from '../../domain/commute/commuteRows';
 import { findFastestCommutes } from '../../domain/commute/fastestCommutes';
 import { getCommunityPoint, listRoutePairs, type RoutePair } from '../../domain/commute/routePairs';
 import type { StoredRecord } from '../../domain/records/types';
@@ -26,16 +30,16 @@ export const selectRouteProgress = createSelector(
   selectFailures,
   (pairs, commutes, failures) => {
     const pendingPairs: RoutePair[] = [];
-    let failedCount = 0;
+    const failedPairs: (RoutePair & { reason: FailureReason })[] = [];
     for (const pair of pairs) {
       const commute = commutes.get(pair.commuteId);
       // A purged record cannot be written again.
       if (commute?.fields.purgedAt != null) continue;
-      const { status } = getRouteState(pair.request, commute, failures[pair.commuteId]);
-      if (status === 'pending') pendingPairs.push(pair);
-      if (status === 'failed') failedCount += 1;
+      const routeState = getRouteState(pair.request, commute, failures[pair.commuteId]);
+      if (routeState.status === 'pending') pendingPairs.push(pair);
+      if (routeState.status === 'failed') failedPairs.push({ ...pair, reason: routeState.reason });
     }
-    return { pendingPairs, failedCount, pairCount: pairs.length };
+    return { pendingPairs, failedPairs, pairCount: pairs.length };
   },
 );
 
@@ -72,7 +76,7 @@ export const selectUnlocatedCommunities = createSelector(selectCommunities, comm
   communities.filter(community => !getCommunityPoint(community.fields)),
 );
 
-const selectFirstSavedPoint = createSelector(
+export const selectFirstSavedPoint = createSelector(
   selectDestinations,
   selectCommunities,
   (destinations, communities) => {
@@ -83,8 +87,7 @@ const selectFirstSavedPoint = createSelector(
   },
 );
 
-/** The centre of the given city or the phone's city, or else any saved location. */
-export function selectSearchCenter(state: RootState, cityCode?: string | null): GeoPoint | null {
-  const city = getCityByCode(cityCode ?? selectSettings(state).cityCode ?? '');
-  return city?.center ?? selectFirstSavedPoint(state);
+/** The centre of the given city, or else of the phone's city. */
+export function selectCityCenter(state: RootState, cityCode?: string | null): GeoPoint | null {
+  return getCityByCode(cityCode ?? selectSettings(state).cityCode ?? '')?.center ?? null;
 }

@@ -1,0 +1,189 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import range from 'lodash/range';
+import { Pressable } from 'react-native';
+
+import { APP_SETTINGS_URL, FAKE_POSITION } from '../../../../dev/fakes/createFakeAdapters';
+import { buildCommunity } from '../../../../dev/recordBuilders';
+import {
+  buildDestination,
+  createMapPhone,
+  HOME_POINT,
+  OFFICE_POINT,
+} from '../../../../dev/testing/mapTestSupport';
+import { pressButton } from '../../../../dev/testing/interactions';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { saveDestination } from '../../../store/commute/commuteThunks';
+import { selectDestinations } from '../../../store/records/recordSelectors';
+import { saveSettings } from '../../../store/settings/settingsThunks';
+
+async function openDestinations(records = [], phone = createMapPhone()) {
+  const app = await renderApp({
+    adapters: phone.adapters,
+    records,
+    route: { name: 'Destinations' },
+  });
+  return {
+    ...app,
+    getDestinations: () => selectDestinations(app.store.getState()).map(record => record.fields),
+  };
+}
+
+async function openPicker(phone = createMapPhone()) {
+  const app = await openDestinations([], phone);
+  await pressButton('Add destination');
+  await pressButton(/^Set location/);
+  return app;
+}
+
+function typeQuery(text) {
+  fireEvent.changeText(screen.getByLabelText('Compound, office or station'), text);
+}
+
+async function confirmAndSave() {
+  await pressButton('Use this location');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Office');
+  await pressButton('Save');
+}
+
+describe('setting the location', () => {
+  it('names a new destination after the place that was found', async () => {
+    const app = await openPicker();
+    typeQuery('西溪软件');
+    await pressButton(/^西溪软件园/);
+    await pressButton('Use this location');
+    await pressButton('Save');
+    expect(app.getDestinations()).toMatchObject([{ name: '西溪软件园', ...OFFICE_POINT }]);
+  });
+
+  it('uses the current location', async () => {
+    const app = await openPicker();
+    await pressButton('Use current location');
+    await confirmAndSave();
+    expect(app.getDestinations()).toMatchObject([FAKE_POSITION]);
+  });
+
+  it('uses a pin on the native map', async () => {
+    const phone = createMapPhone();
+    phone.adapters.views = {
+      MapView: ({ onPressPoint }) =>
+        onPressPoint && (
+          <Pressable role="button" aria-label="Map" onPress={() => onPressPoint(HOME_POINT)} />
+        ),
+    };
+    const app = await openPicker(phone);
+    await pressButton('Map');
+    await confirmAndSave();
+    expect(app.getDestinations()).toMatchObject([HOME_POINT]);
+  });
+
+  it('links to the system settings when location access is denied', async () => {
+    const phone = createMapPhone();
+    phone.adapters.location = { getCurrentPosition: async () => ({ status: 'denied' }) };
+    await openPicker(phone);
+    await pressButton('Use current location');
+    await pressButton(/settings/i);
+    expect(phone.adapters.openedUrls).toEqual([APP_SETTINGS_URL]);
+  });
+
+  it('says that nothing matches', async () => {
+    await openPicker();
+    typeQuery('不存在');
+    expect(await screen.findByText('Nothing found for “不存在”')).toBeOnTheScreen();
+  });
+
+  it('says that a server without map data has no search', async () => {
+    const phone = createMapPhone();
+    phone.refuseOperation('searchPlaces', 'mapDataUnavailable');
+    await openPicker(phone);
+    typeQuery('西溪');
+    expect(
+      await screen.findByText(/^Place search is not available on this server/),
+    ).toBeOnTheScreen();
+  });
+
+  it('repeats a failed search on reconnection', async () => {
+    const phone = createMapPhone();
+    phone.adapters.connectivity.setOnline(false);
+    await openPicker(phone);
+    typeQuery('西溪软件');
+    await screen.findByText(/^The server can’t be reached/);
+    act(() => phone.adapters.connectivity.setOnline(true));
+    expect(await screen.findByText('西溪软件园')).toBeOnTheScreen();
+  });
+
+  it('searches the whole map when nothing is near', async () => {
+    const { store } = await openDestinations();
+    await act(() => store.dispatch(saveSettings({ cityCode: '110000' })));
+    await pressButton('Add destination');
+    await pressButton(/^Set location/);
+    typeQuery('西溪软件');
+    expect(await screen.findByText('Offices · Hangzhou')).toBeOnTheScreen();
+  });
+});
+
+describe('the editor', () => {
+  it('refuses a destination without a location', async () => {
+    const app = await openDestinations();
+    await pressButton('Add destination');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Office');
+    await pressButton('Save');
+    expect(screen.getByText('Set the location')).toBeOnTheScreen();
+    expect(app.getDestinations()).toEqual([]);
+  });
+
+  it('keeps a field that a partner changed while it was open', async () => {
+    const app = await openDestinations([buildDestination('office')]);
+    await pressButton(/^Office/);
+    await act(() => app.store.dispatch(saveDestination('office', HOME_POINT)));
+    fireEvent.press(screen.getByRole('radio', { name: 'Walking' }));
+    await pressButton('Save');
+    expect(app.getDestinations()).toMatchObject([{ ...HOME_POINT, travelMode: 'walking' }]);
+  });
+
+  it('keeps the typed name when the save fails', async () => {
+    const app = await openDestinations([buildDestination('office')]);
+    await pressButton(/^Office/);
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Studio');
+    app.adapters.storage.remainingWriteCount = 0;
+    await pressButton('Save');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Studio');
+  });
+
+  it('asks before it discards changes', async () => {
+    const app = await openDestinations();
+    await pressButton('Add destination');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Studio');
+    await pressButton('Close');
+    expect(app.navigation.getCurrentRoute().name).toBe('DestinationEditor');
+    await pressButton('Discard');
+    expect(app.navigation.getCurrentRoute().name).toBe('Destinations');
+  });
+
+  it('deletes a destination, with Undo', async () => {
+    const app = await openDestinations([buildDestination('office')]);
+    await pressButton(/^Office/);
+    await pressButton('Delete destination');
+    expect(app.getDestinations()).toEqual([]);
+    await pressButton('Undo');
+    expect(app.getDestinations()).toHaveLength(1);
+  });
+});
+
+describe('the list', () => {
+  it('names the limit instead of opening the editor for an eleventh destination', async () => {
+    const app = await openDestinations(range(10).map(index => buildDestination(`office-${index}`)));
+    await pressButton('Add destination');
+    expect(await screen.findByText(/10/)).toBeOnTheScreen();
+    expect(app.navigation.getCurrentRoute().name).toBe('Destinations');
+  });
+
+  it('names the community with the shortest trip', async () => {
+    const farCommunity = buildCommunity('far', { name: '江南铭座', lat: 30.2, lng: 120.2 });
+    await openDestinations([
+      farCommunity,
+      buildCommunity('near', HOME_POINT),
+      buildDestination('office'),
+    ]);
+    expect(await screen.findByText('Driving · 10 min from 西溪云庐')).toBeOnTheScreen();
+  });
+});
