@@ -4,10 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useWorkspaceName } from '../../hooks/useWorkspaceName';
 import { joinParts } from '../../i18n/formatters';
-import { selectActiveWorkspace } from '../../store/workspaces/workspacesSlice';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { FirstSyncCard } from './FirstSyncCard';
@@ -15,17 +12,16 @@ import { useSyncSummary } from './useSyncSummary';
 
 const LINE_HEIGHT = 28;
 
-/** Which workspace is open and how its sync stands. A local notebook shows at most the first-sync question. */
+/** The active workspace's sync status. A local notebook shows at most the first-sync question. */
 export function SyncStatusLine(): ReactElement {
   const navigation = useNavigation();
-  const name = useWorkspaceName()(useAppSelector(selectActiveWorkspace));
   const { status, icon: Icon, color = colors.secondaryText, title, detail } = useSyncSummary();
   if (status === 'local') return <FirstSyncCard />;
 
-  const statusText = joinParts([title, detail]);
+  const text = joinParts([title, detail]);
   return (
     <Touchable
-      label={`${statusText}, ${name}`}
+      label={text}
       hitSlop={(MIN_TOUCH_SIZE - LINE_HEIGHT) / 2}
       onPress={() => navigation.navigate('SyncStatus')}
       style={styles.line}
@@ -34,12 +30,9 @@ export function SyncStatusLine(): ReactElement {
       <AppText
         variant="small"
         color={status === 'refused' ? color : colors.secondaryText}
-        style={styles.status}
+        style={styles.text}
       >
-        {statusText}
-      </AppText>
-      <AppText variant="small" color={colors.secondaryText} numberOfLines={1} style={styles.name}>
-        {name}
+        {text}
       </AppText>
       <ChevronRight size={14} color={colors.placeholderText} />
     </Touchable>
@@ -54,6 +47,5 @@ const styles = StyleSheet.create({
     gap: spacing.tightGap,
     paddingHorizontal: 4,
   },
-  status: { flexShrink: 1 },
-  name: { flex: 1, minWidth: 48, textAlign: 'right' },
+  text: { flexShrink: 1 },
 });

@@ -35,20 +35,23 @@ interface Props {
 
 const EXIT_THUNKS = { delete: deleteWorkspace, leave: leaveWorkspace, remove: removeLocalCopy };
 
+type Exit = keyof typeof EXIT_THUNKS;
+
 export function WorkspaceActions({ workspace, records, hasAccess }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const name = useWorkspaceName()(workspace);
   const { runAction, isRunning } = useAsyncAction();
-  const [sheet, setSheet] = useState<'rename' | 'exit' | null>(null);
+  const [isRenaming, setIsRenaming] = useState(false);
+  // Losing access is part of leaving, and must not reword the open question.
+  const [askedExit, setAskedExit] = useState<Exit | null>(null);
   const isLocal = workspace.accountId === null;
   const isOnlyNotebook = useAppSelector(state => isLocal && selectWorkspaces(state).length === 1);
   const memberExit = workspace.isOwner ? 'delete' : 'leave';
-  const exit = hasAccess ? memberExit : 'remove';
+  const exit = askedExit ?? (hasAccess ? memberExit : 'remove');
   const unsentCount = isLocal || exit === 'delete' ? 0 : getPendingRecords(records).length;
 
-  const closeSheet = () => setSheet(null);
   const confirmExit = () =>
     runAction(async () => {
       await dispatch(EXIT_THUNKS[exit](workspace.id));
@@ -62,7 +65,7 @@ export function WorkspaceActions({ workspace, records, hasAccess }: Props): Reac
           <Row
             icon={Pencil}
             label={t('sync.workspace.rename')}
-            onPress={() => setSheet('rename')}
+            onPress={() => setIsRenaming(true)}
           />
         )}
         {!isOnlyNotebook && (
@@ -70,28 +73,28 @@ export function WorkspaceActions({ workspace, records, hasAccess }: Props): Reac
             icon={exit === 'leave' ? LogOut : Trash}
             color={colors.danger}
             label={t(`sync.workspace.exit.${exit}.action`)}
-            onPress={() => setSheet('exit')}
+            onPress={() => setAskedExit(exit)}
           />
         )}
       </Panel>
-      {sheet === 'rename' && (
+      {isRenaming && (
         <WorkspaceNameSheet
           title={t('sync.workspace.rename')}
           confirmLabel={t('common.save')}
           initialName={name}
           onSubmit={newName => dispatch(renameWorkspace(workspace.id, newName))}
-          onClose={closeSheet}
+          onClose={() => setIsRenaming(false)}
         />
       )}
       <ConfirmSheet
-        isVisible={sheet === 'exit'}
+        isVisible={askedExit !== null}
         isDestructive
         title={t(`sync.workspace.exit.${exit}.title`, { name })}
         message={t(`sync.workspace.exit.${exit}.message`)}
         confirmLabel={t(`sync.workspace.exit.${exit}.action`)}
         isLoading={isRunning}
         onConfirm={confirmExit}
-        onCancel={closeSheet}
+        onCancel={() => setAskedExit(null)}
       >
         {unsentCount > 0 && (
           <Notice

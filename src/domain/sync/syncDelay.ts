@@ -2,7 +2,7 @@
 const WRITE_DELAY_MS = 1_000;
 const POLL_INTERVAL_MS = 30_000;
 const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const MAX_RETRY_DELAY_MS = 60_000;
 
 export interface SyncSchedule {
   /** How many runs in a row have failed. */

@@ -7,12 +7,10 @@ import {
   requiresUpload,
 } from '../../domain/sync/queue';
 import { restampRecords } from '../../domain/sync/restampRecords';
-import type { ApiResponse } from '../api/types';
 import { readCheckpoint, writeCheckpoint, type Checkpoint } from './checkpoint';
 import { storeServerRecords } from './storeServerRecords';
+import type { ServerState } from './SyncApi';
 import type { SyncContext } from './types';
-
-type ServerState = Pick<ApiResponse<'pullRecords'>, 'epoch' | 'serverTime'>;
 
 /** One round may meet a new epoch, the next a clock that is ahead, and the third a tombstone. */
 const MAX_ROUND_COUNT = 4;

@@ -1,8 +1,18 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
+import { isTimestamp } from '../../../common/records/validateFields';
 import type { Change } from '../../../common/sync/types';
 import { getAuthorizationHeaders, MEDIA_TIMEOUT_MS } from '../api/client';
+import { ApiError } from '../api/errors';
 import type { ApiRequest, ApiResponse, ApiSchemas } from '../api/types';
+
+export type ServerState = Pick<ApiResponse<'pullRecords'>, 'epoch' | 'serverTime'>;
+
+/** JSON from something other than our server must not reset the cursor or set the clock. */
+function verifyServerState<Body extends ServerState>(body: Body): Body {
+  if (typeof body.epoch === 'string' && isTimestamp(body.serverTime)) return body;
+  throw new ApiError('invalidResponse', 'A sync response must have epoch and serverTime');
+}
 
 /** The calls of one sync run. Each uses the token that the run started with, and ends when it is aborted. */
 export class SyncApi {
@@ -20,13 +30,16 @@ export class SyncApi {
     return this.send({ method: 'post', url: '/workspaces', data });
   }
 
-  pushChanges(workspaceId: string, changes: Change[]): Promise<ApiResponse<'pushRecords'>> {
+  async pushChanges(workspaceId: string, changes: Change[]): Promise<ApiResponse<'pushRecords'>> {
     const data: ApiRequest<'pushRecords'> = { workspaceId, changes };
-    return this.send({ method: 'put', url: '/records', data });
+    return verifyServerState(
+      await this.send<ApiResponse<'pushRecords'>>({ method: 'put', url: '/records', data }),
+    );
   }
 
-  pullPage(workspaceId: string, since: number): Promise<ApiResponse<'pullRecords'>> {
-    return this.send({ url: '/sync', params: { workspaceId, since } });
+  async pullPage(workspaceId: string, since: number): Promise<ApiResponse<'pullRecords'>> {
+    const params = { workspaceId, since };
+    return verifyServerState(await this.send<ApiResponse<'pullRecords'>>({ url: '/sync', params }));
   }
 
   uploadMedia(workspaceId: string, id: string, mimeType: string, bytes: Uint8Array): Promise<void> {

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Timestamp } from '../../../common/records/types';
 import type { SyncProgress } from '../../services/sync/types';
+import { recordsUnloaded } from '../records/recordsReducer';
 
 /** The part of the state that outlives a restart. */
 export interface StoredSyncState {
@@ -58,6 +59,10 @@ const syncSlice = createSlice({
       state.failure = error && { error, count: (state.failure?.count ?? 0) + 1 };
     },
   },
+  extraReducers: builder =>
+    builder.addCase(recordsUnloaded, (state, { payload }) => {
+      delete state.lastSyncTimes[payload.workspaceId];
+    }),
 });
 
 export const syncReducer = syncSlice.reducer;

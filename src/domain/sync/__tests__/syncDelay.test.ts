@@ -5,11 +5,11 @@ it('syncs a write after a second, and otherwise polls every 30', () => {
   expect(calculateSyncDelay({ failureCount: 0, hasQueuedWrites: false }, 0)).toBe(30_000);
 });
 
-it('doubles the delay with each failure, up to five minutes', () => {
+it('doubles the delay with each failure, up to a minute', () => {
   const delays = [1, 2, 3, 9, 5_000].map(failureCount =>
     calculateSyncDelay({ failureCount, hasQueuedWrites: true }, 1),
   );
-  expect(delays).toEqual([2_000, 4_000, 8_000, 300_000, 300_000]);
+  expect(delays).toEqual([2_000, 4_000, 8_000, 60_000, 60_000]);
 });
 
 it('shortens a retry by at most half', () => {

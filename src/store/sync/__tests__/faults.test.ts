@@ -55,6 +55,16 @@ describe('network faults', () => {
     },
   );
 
+  it('does not take foreign JSON for a new epoch', async () => {
+    const { owner } = await setUpCouple();
+    owner.interceptOnce('/sync', async send => ({ ...(await send()), data: '{"captive":true}' }));
+    await owner.sync();
+    expect([owner.state.sync.failure.error.code, owner.unsentCount]).toEqual([
+      'invalidResponse',
+      0,
+    ]);
+  });
+
   it('counts failures in a row until a run succeeds', async () => {
     const { owner } = await setUpCouple();
     owner.interceptor = loseRequest;
