@@ -22,8 +22,7 @@ export const textImport = {
   proNotice: 'With Pro, a pasted listing fills the form for you.',
   offlineNotice: 'You are offline. The text stays here until you can extract it.',
   failed: 'Could not extract',
-  privacy:
-    'The server reads the text once and does not store it. You check every field before it is saved.',
+  privacy: 'The server reads the text once and does not store it.',
   otherWays: 'Many at once',
   csv: 'Import a CSV file',
   csvHint: 'Free, and works offline',

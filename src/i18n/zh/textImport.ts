@@ -22,7 +22,7 @@ export const textImport = {
   proNotice: '开通专业版后，粘贴一段文字即可自动填表。',
   offlineNotice: '当前没有网络。原文会保留，联网后即可识别。',
   failed: '识别失败',
-  privacy: '原文仅用于本次识别，服务器不保存。识别结果由你核对后再保存。',
+  privacy: '原文仅用于本次识别，服务器不保存。',
   otherWays: '批量导入',
   csv: '导入 CSV 文件',
   csvHint: '免费，无需联网',
