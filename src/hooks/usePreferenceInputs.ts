@@ -17,8 +17,8 @@ type Values<Name extends PreferenceField> = Record<Name, number | null>;
 type InputProps = Omit<ComponentProps<typeof InputRow>, 'label'>;
 
 export interface PreferenceInputs<Name extends PreferenceField> {
-  /** Null for a blank or invalid field. */
-  values: Values<Name>;
+  /** A blank field is null, and an invalid one is undefined. */
+  values: Record<Name, number | null | undefined>;
   setValues: (values: Values<Name>) => void;
   /** `defaultValue` is shown while the field is blank. */
   getInputProps: (name: Name, defaultValue?: number) => InputProps;

@@ -18,7 +18,7 @@ export function CarCostCards({ car }: Props): ReactElement {
   return (
     <>
       <CarPriceSummary car={car} />
-      <CarLoanSummary car={car} hasChart />
+      <CarLoanSummary car={car} />
       <MonthlyCostCard
         mode="car"
         fields={car}

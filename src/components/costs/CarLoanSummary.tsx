@@ -3,22 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import type { CarValues } from '../../../common/records/types';
 import { colors } from '../../constants/theme';
-import { calculateEquivalentRatePct, MONTHS_PER_YEAR } from '../../domain/costs/loan';
+import { calculateEquivalentRatePct } from '../../domain/costs/loan';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatNumber } from '../../i18n/formatters';
 import { CostCard } from './CostCard';
 import { CostLine } from './CostLine';
 import { describeLoan } from './describeLoan';
-import { RepaymentChart } from './RepaymentChart';
 import { useCarCosts } from './useCarCosts';
 
 interface Props {
   car: Partial<CarValues>;
-  hasChart?: boolean;
 }
 
 /** Renders nothing for a car without a loan. */
-export function CarLoanSummary({ car, hasChart = false }: Props): ReactElement | null {
+export function CarLoanSummary({ car }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const costs = useCarCosts(car);
@@ -53,9 +51,6 @@ export function CarLoanSummary({ car, hasChart = false }: Props): ReactElement |
         note={t('costs.totalCostNotes.car')}
         quantity={formatMoney(costs.totalCost)}
       />
-      {hasChart && totalInterest > 0 && loan.monthCount > MONTHS_PER_YEAR && (
-        <RepaymentChart loans={[loan]} />
-      )}
     </CostCard>
   );
 }

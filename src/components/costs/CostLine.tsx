@@ -26,7 +26,7 @@ export function CostLine({ label, note, quantity, legendColor, valueColor }: Pro
           {label}
         </AppText>
         {!!note && (
-          <AppText variant="small" color={colors.placeholderText}>
+          <AppText variant="small" color={colors.placeholderText} style={styles.note}>
             {note}
           </AppText>
         )}
@@ -40,4 +40,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   legend: { width: 8, height: 8, marginTop: 5, borderRadius: radii.full },
   labels: { flex: 1 },
+  note: { fontWeight: '500' },
 });

@@ -54,7 +54,7 @@ export function CostParts({ parts }: Props): ReactElement {
           label={label}
           note={note}
           quantity={formatters.formatMoney(amount)}
-          legendColor={amount > 0 ? getColor(index) : colors.track}
+          legendColor={amount > 0 ? getColor(index) : colors.strongBorder}
           valueColor={amount < 0 ? colors.success : undefined}
         />
       ))}

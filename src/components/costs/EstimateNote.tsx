@@ -11,7 +11,7 @@ export function EstimateNote(): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   return (
-    <AppText variant="small" color={colors.placeholderText} style={styles.note}>
+    <AppText variant="caption" color={colors.placeholderText} style={styles.note}>
       {t('costs.estimateNote', { date: formatters.formatDate(RATES_CHECKED_DATE) })}
     </AppText>
   );

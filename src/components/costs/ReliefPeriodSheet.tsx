@@ -45,8 +45,8 @@ export function ReliefPeriodSheet({
     if (
       !inputs.validate(['reliefPct', 'reliefCap']) ||
       dateIssue ||
-      reliefPct === null ||
-      reliefCap === null
+      reliefPct == null ||
+      reliefCap == null
     )
       return;
     await onSave({ startDate, endDate, reliefPct, reliefCap });

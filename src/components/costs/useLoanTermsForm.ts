@@ -1,3 +1,5 @@
+import isUndefined from 'lodash/isUndefined';
+import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 
@@ -57,7 +59,8 @@ export function useLoanTermsForm(): LoanTermsForm {
   const [choices, setChoices] = useState(pick(initialPreferences, CHOICE_FIELDS));
   const inputs = usePreferenceInputs(initialNumbers);
   const visibleFields = [...COMMON_FIELDS, ...LENDER_FIELDS[choices.mortgageType]];
-  const values = { ...choices, ...inputs.values };
+  // An invalid field that the mortgage type hides keeps its saved value.
+  const values: PreferencesValues = { ...choices, ...omitBy(inputs.values, isUndefined) };
 
   return {
     choices,

@@ -94,10 +94,10 @@ const styles = StyleSheet.create({
   row: { minHeight: 34, flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 5 },
   // The touch target overlaps its neighbours' padding, so that every row has the same pitch.
   link: { minHeight: MIN_TOUCH_SIZE, marginVertical: -5, paddingVertical: 10 },
-  labels: { flex: 1 },
+  labels: { width: 152 },
   inlineLabels: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  name: { minWidth: 54 },
-  input: { flexShrink: 1 },
-  bar: { width: '28%' },
+  name: { minWidth: 60 },
+  input: { flexShrink: 1, fontWeight: '500' },
+  bar: { flex: 1 },
   value: { minWidth: 44, textAlign: 'right' },
 });

@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import type { FactorKey } from '../../../common/records/enums';
 import { MAX_WEIGHT } from '../../../common/records/fieldRules';
@@ -16,6 +16,8 @@ interface Props {
   onPreview: (factorKey: FactorKey, weight: number) => void;
   onCommit: (factorKey: FactorKey, weight: number) => void;
 }
+
+const LABEL_WIDTH = 102;
 
 export const WeightSlider = memo(function WeightSlider({
   factorKey,
@@ -32,7 +34,12 @@ export const WeightSlider = memo(function WeightSlider({
 
   return (
     <View style={styles.row}>
-      <AppText aria-hidden variant="label" color={textColor} style={styles.label}>
+      <AppText
+        aria-hidden
+        variant="strong"
+        color={textColor}
+        style={[styles.label, { width: LABEL_WIDTH * PixelRatio.getFontScale() }]}
+      >
         {label}
       </AppText>
       <Slider
@@ -75,7 +82,7 @@ const styles = StyleSheet.create({
     gap: spacing.tightGap,
     paddingHorizontal: spacing.card,
   },
-  label: { width: '33%', paddingVertical: 4 },
+  label: { maxWidth: '52%', paddingVertical: 4 },
   slider: { flex: 1, height: MIN_TOUCH_SIZE },
   value: { minWidth: 26, textAlign: 'right' },
 });

@@ -29,8 +29,8 @@ const FORMATS = {
 export type PreferenceField = keyof typeof FORMATS;
 
 export interface PreferenceReading {
-  /** Null for a blank or invalid text. */
-  value: number | null;
+  /** Null for a blank text, and undefined for an invalid one. */
+  value: number | null | undefined;
   issue: FormIssue | null;
 }
 
@@ -51,5 +51,5 @@ export function readPreferenceText(
   const { scale } = getPreferenceUnit(name, priceScale);
   const value = parseText(text.trim(), RULES[name], FORMATS[name], scale);
   const issue = findIssue(value, RULES[name], scale);
-  return { value: issue === null && typeof value === 'number' ? value : null, issue };
+  return { value: issue === null ? (value as number | null) : undefined, issue };
 }

@@ -29,7 +29,7 @@ export const compare = {
     raiseWeight: 'Raise the {{factor}} weight to {{weight}} and {{name}} takes the lead.',
     noReversal: 'No single weight change reverses it.',
     missingData: 'The lead comes only from missing data: {{name}} has none for {{factor}}.',
-    fillIn: 'Add {{factor}}',
+    fillIn: 'Add the {{factor}} data',
     tie: '{{names}} tie at {{score}}',
     tieHint: 'The score does not separate them, so look at the costs and details below.',
     unscored: 'The scores cannot be compared yet',

@@ -44,7 +44,7 @@ export const costs = {
     'These are estimates, with rates checked on {{date}}. Local rules and your contract decide.',
   deedTaxOnly: 'Deed tax only: holding period not set',
   assumedLeaseTerms:
-    'Terms are blank, so this assumes a deposit of {{depositMonths}} and {{paymentMonths}} months of rent in advance.',
+    'Some terms are blank, so this assumes a {{depositMonths}}-month deposit and a {{paymentMonths}}-month first payment.',
   setLeaseTerms: 'Set the terms',
   purchaseTaxNotes: {
     newEnergy: 'After {{relief}} new-energy relief',
@@ -71,7 +71,7 @@ export const costs = {
     year: 'Year {{year}}',
   },
   taxEstimate: {
-    action: 'Estimate taxes',
+    action: 'Estimate',
     title: 'Tax estimate',
     needsPriceAndArea: 'Enter the price and area first',
     needsPriceAndAreaHint: 'The deed tax depends on both.',
@@ -115,6 +115,7 @@ export const costs = {
     scope:
       'These terms apply to every home to buy in this workspace. A blank field uses its default.',
     reset: 'Reset loan terms',
+    checkFields: 'Not saved yet. Check the fields marked in red.',
     saved: 'Loan terms saved',
   },
   taxTable: {

@@ -1,6 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -8,13 +8,14 @@ import { EstimateNote } from '../../components/costs/EstimateNote';
 import { LoanTermsFields } from '../../components/costs/LoanTermsFields';
 import { MortgageFooterFigure } from '../../components/costs/MortgageFooterFigure';
 import { useLoanTermsForm } from '../../components/costs/useLoanTermsForm';
-import { LeaveGuard } from '../../components/form/LeaveGuard';
+import { LeaveSheet } from '../../components/form/LeaveSheet';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { showToast } from '../../components/ui/ToastHost';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { savePreferences } from '../../store/ranking/thunks';
 import type { RootScreenProps } from '../../types/navigation';
 
@@ -23,16 +24,14 @@ export function LoanTermsScreen({ navigation, route }: RootScreenProps<'LoanTerm
   const dispatch = useAppDispatch();
   const { runAction, isRunning } = useAsyncAction();
   const form = useLoanTermsForm();
-  const isFinishedRef = useRef(false);
+  const guard = useDiscardGuard(!isEmpty(form.changes));
 
-  const finishForm = () => {
-    isFinishedRef.current = true;
-  };
   const saveTerms = async () => {
     Keyboard.dismiss();
-    if (!form.validate()) return showToast({ tone: 'error', message: t('editor.checkFields') });
+    if (!form.validate())
+      return showToast({ tone: 'error', message: t('costs.loanTerms.checkFields') });
     await dispatch(savePreferences(form.changes));
-    finishForm();
+    guard.allowLeaving();
     navigation.goBack();
     showToast({ message: t('costs.loanTerms.saved') });
   };
@@ -59,11 +58,7 @@ export function LoanTermsScreen({ navigation, route }: RootScreenProps<'LoanTerm
     >
       <LoanTermsFields form={form} />
       <EstimateNote />
-      <LeaveGuard
-        hasChanges={!isEmpty(form.changes)}
-        isFinishedRef={isFinishedRef}
-        onDiscard={finishForm}
-      />
+      {guard.isAsking && <LeaveSheet onDiscard={guard.discardChanges} onStay={guard.keepEditing} />}
     </Screen>
   );
 }
