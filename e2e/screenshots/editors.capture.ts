@@ -118,7 +118,7 @@ test('car editor', async ({ page, t, capture }) => {
     [t('fields.insurance')]: '5000',
     [t('fields.plateFee')]: '500',
   });
-  await page.keyboard.press('Tab');
+  await page.getByRole('textbox', { name: t('fields.plateFee') }).blur();
   await scrollToSection(page, t('editor.sections.model'));
   await capture('editors-car');
   await scrollToSection(page, t('editor.sections.loan'));

@@ -27,6 +27,11 @@ export function ColourField(): ReactElement {
     </SuggestionRow>
   );
   return (
-    <TextField name="colour" label={t('fields.colour')} renderSuggestions={renderSuggestions} />
+    <TextField
+      name="colour"
+      label={t('fields.colour')}
+      placeholder={t('editor.optional')}
+      renderSuggestions={renderSuggestions}
+    />
   );
 }

@@ -60,8 +60,8 @@ export function DraftEditor({ source, onSave, children, ...screenProps }: Props)
         {session && (
           <StatusView
             icon={FileX}
-            title={t('editor.missingListing')}
-            message={t('editor.missingListingHint')}
+            title={t('editor.missingRecord')}
+            message={t('editor.missingRecordHint')}
           />
         )}
       </Screen>

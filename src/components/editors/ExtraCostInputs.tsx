@@ -73,6 +73,7 @@ export function ExtraCostInputs({
             selection={row.period}
             onSelect={period => onChange({ period })}
           />
+          <View style={styles.separator} />
           <Chip
             label={t('editor.extraCosts.subsidy')}
             role="checkbox"
@@ -101,6 +102,7 @@ const styles = StyleSheet.create({
   inputs: { flexDirection: 'row', alignItems: 'center', gap: spacing.tightGap },
   label: { flex: 3 },
   amount: { flex: 2, textAlign: 'right' },
+  separator: { width: 1, marginVertical: 12, backgroundColor: colors.strongBorder },
   subsidy: { color: colors.success },
   controls: { flexDirection: 'row', marginRight: -12 },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 7 },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FLOOR_LEVELS } from '../../../common/records/enums';
-import { colors, spacing } from '../../constants/theme';
+import { colors, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import { CompactInput } from '../form/CompactInput';
 import { ControlRow } from '../form/ControlRow';
 import { useFormActions } from '../form/formContext';
@@ -69,8 +69,8 @@ export function FloorField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  inputs: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  input: { width: 50, textAlign: 'center' },
+  inputs: { flexDirection: 'row', alignItems: 'center' },
+  input: { width: MIN_TOUCH_SIZE, textAlign: 'center' },
   levels: {
     marginTop: -spacing.tightGap,
     paddingHorizontal: spacing.card,

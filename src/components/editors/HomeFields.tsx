@@ -51,6 +51,7 @@ export function HomeFields({ mode, listingId }: Props): ReactElement {
           <NumberField
             name={isBuy ? 'originalPrice' : 'originalRent'}
             label={t('fields.originalPrice')}
+            placeholder={t('editor.optional')}
           />
           {!isBuy && <Field name="depositMonths" />}
           {!isBuy && <Field name="paymentMonths" />}

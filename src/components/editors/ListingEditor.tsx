@@ -10,10 +10,11 @@ import { useTranslation } from 'react-i18next';
 import type { Mode } from '../../../common/records/enums';
 import { buildListingEdits, getListingFieldNames } from '../../domain/forms/listingForm';
 import type { ListingPrefill } from '../../domain/textImport/types';
-import { useAppDispatch } from '../../hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { getNewListingSource, getSavedListingSource } from '../../store/drafts/createDrafts';
 import type { Draft } from '../../store/drafts/draftThunks';
 import { saveWithPhotos } from '../../store/photos/photoThunks';
+import { selectRecords } from '../../store/records/recordSelectors';
 import type { RootRoutes } from '../../types/navigation';
 import { showToast } from '../ui/ToastHost';
 import { CarFields } from './CarFields';
@@ -55,6 +56,10 @@ export function ListingEditor({
   const savedIdRef = useRef('');
   const prefill = addedCount === 0 ? firstPrefill : undefined;
   const isNew = listingId === undefined;
+  // A used car's discount follows from its price when new.
+  const isUsedCar = useAppSelector(
+    state => selectRecords(state).car.get(listingId ?? '')?.fields.isUsed,
+  );
 
   const saveListing = async ({ workspaceId, recordId, initialValues, values }: Draft) => {
     const submission = { mode, listingId: recordId, initialValues, values };
@@ -90,7 +95,7 @@ export function ListingEditor({
       title={t(`editor.titles.${isNew ? newTitleKind : 'edit'}.${mode}`)}
       source={isNew ? getNewListingSource(mode, prefill) : getSavedListingSource(mode, listingId)}
       getFieldNames={values => getListingFieldNames(mode, values)}
-      focusField={focusField}
+      focusField={isUsedCar && focusField === 'discount' ? 'newCarPrice' : focusField}
       footer={<ListingFooter mode={mode} onSaved={showDetail} onAddAnother={onAddAnother} />}
       onSave={saveListing}
     >

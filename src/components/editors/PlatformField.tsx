@@ -26,6 +26,11 @@ export function PlatformField(): ReactElement {
     </SuggestionRow>
   );
   return (
-    <TextField name="platform" label={t('fields.platform')} renderSuggestions={renderSuggestions} />
+    <TextField
+      name="platform"
+      label={t('fields.platform')}
+      placeholder={t('editor.optional')}
+      renderSuggestions={renderSuggestions}
+    />
   );
 }

@@ -30,6 +30,7 @@ export function TaxField(): ReactElement {
       <NumberField
         name="taxFee"
         label={t('fields.taxFee')}
+        placeholder={t('editor.optional')}
         trailing={
           <Button
             label={t('costs.taxEstimate.action')}

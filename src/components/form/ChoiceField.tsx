@@ -12,19 +12,21 @@ interface Props {
   name: FieldName;
   label: string;
   options: readonly Option<string>[];
+  /** The option that applies while the field is blank. */
+  blankMeaning?: string;
 }
 
 const MAX_INLINE_OPTION_COUNT = 5;
 
 /** A few options are chips in the row, and more open in a sheet. Pressing the selected one clears it. */
-export function ChoiceField({ name, label, options }: Props): ReactElement {
+export function ChoiceField({ name, label, options, blankMeaning = '' }: Props): ReactElement {
   const { setValues, markTouched } = useFormActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <FormField names={[name]}>
       {({ values, ...status }) => {
-        const selection = values[name];
+        const selection = values[name] || blankMeaning;
         const selectOption = (value: string) => {
           setValues({ [name]: value === selection ? '' : value });
           setIsSheetOpen(false);

@@ -32,6 +32,8 @@ const INPUT_PROPS: Partial<Record<FieldName, Pick<TextInputProps, 'inputMode' | 
   notes: { multiline: true },
 };
 
+const BLANK_MEANINGS: Partial<Record<FieldName, string>> = { loanRateType: 'amortised' };
+
 function getEnumOptions(
   name: FieldName,
   values: readonly string[],
@@ -58,7 +60,7 @@ export function Field({ name, label: customLabel, placeholder }: Props): ReactEl
   const { t } = useTranslation();
   const rule = FORM_FIELD_RULES[name];
   const field = { name, label: customLabel ?? t(`fields.${name}`) };
-  const hint = placeholder ?? (rule.isRequired ? t('editor.required') : undefined);
+  const hint = placeholder ?? t(rule.isRequired ? 'editor.required' : 'editor.optional');
 
   if (RATING_FIELDS.includes(name)) return <RatingField {...field} />;
   switch (rule.kind) {
@@ -66,7 +68,13 @@ export function Field({ name, label: customLabel, placeholder }: Props): ReactEl
     case 'year':
       return <NumberField {...field} placeholder={hint} />;
     case 'enum':
-      return <ChoiceField {...field} options={getEnumOptions(name, rule.values, t)} />;
+      return (
+        <ChoiceField
+          {...field}
+          options={getEnumOptions(name, rule.values, t)}
+          blankMeaning={BLANK_MEANINGS[name]}
+        />
+      );
     case 'boolean':
       return <ChoiceField {...field} options={getBooleanOptions(name, t)} />;
     case 'date':

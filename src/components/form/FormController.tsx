@@ -1,21 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
-import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { FormValues } from '../../domain/forms/formValues';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { FormContext, type FormActions } from './formContext';
-import { LeaveGuard } from './LeaveGuard';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { SubmitContext, type SubmitForm } from './formContext';
+import { LeaveSheet } from './LeaveSheet';
 
 export interface FormLifecycle {
   /** The form has changes while its values differ from these. */
@@ -28,82 +21,71 @@ export interface FormLifecycle {
 }
 
 interface Props extends FormLifecycle {
-  registerField: FormActions['registerField'];
-  scrollToFirst: (names: readonly string[]) => void;
+  onErrors: (names: readonly string[]) => void;
   children: ReactNode;
 }
 
-/** Provides the form's actions, and asks before the screen is left with changes. */
+/** Reports changes, submits the form, and asks before the screen is left with changes. */
 export function FormController({
   unchangedValues,
   onChange,
   onDiscard,
   onKeepDraft,
-  registerField,
-  scrollToFirst,
+  onErrors,
   children,
 }: Props): ReactElement {
-  const { values, isValid, setFieldValue, validateForm, submitForm } =
+  const navigation = useNavigation();
+  const { values, isValid, isSubmitting, validateForm, submitForm } =
     useFormikContext<FormValues>();
   const { runAction } = useAsyncAction();
-  const valuesRef = useRef(values);
-  const isFinishedRef = useRef(false);
   const hasChanges = !isEqual(values, unchangedValues);
+  const guard = useDiscardGuard(hasChanges);
+  // An input that loses focus as the screen closes must not bring the draft back.
+  const isFinishedRef = useRef(false);
 
-  useLayoutEffect(() => {
-    valuesRef.current = values;
-  }, [values]);
-
-  const handleChange = useEffectEvent(() => {
+  const reportChange = useEffectEvent(() => {
     if (isFinishedRef.current) return;
     // Errors first appear on Save, and then go as they are corrected.
     if (!isValid) validateForm(values);
     onChange?.(values, hasChanges);
   });
-  useEffect(() => handleChange(), [values]);
+  useEffect(() => reportChange(), [values]);
 
-  const actions = useMemo<FormActions>(() => {
-    const markTouched: FormActions['markTouched'] = names => {
-      const { extractedFields } = valuesRef.current;
-      const untouchedFields = difference(extractedFields, names);
-      if (untouchedFields.length < extractedFields.length)
-        setFieldValue('extractedFields', untouchedFields);
-    };
-    return {
-      registerField,
-      markTouched,
-      getValues: () => valuesRef.current,
-      setValues: changes => {
-        Object.entries(changes).forEach(([name, value]) => setFieldValue(name, value));
-        markTouched(Object.keys(changes));
-      },
-      submit: onSaved =>
-        runAction(async () => {
-          Keyboard.dismiss();
-          const errorPaths = Object.keys(await validateForm());
-          if (errorPaths.length > 0)
-            return scrollToFirst(errorPaths.map(path => path.split('.')[0]));
-          await submitForm();
-          isFinishedRef.current = true;
-          onSaved();
-        }),
-    };
-  }, [registerField, runAction, scrollToFirst, setFieldValue, submitForm, validateForm]);
-
-  const discardChanges = () => {
+  const submit: SubmitForm = onSaved =>
+    runAction(async () => {
+      Keyboard.dismiss();
+      const errorPaths = Object.keys(await validateForm());
+      if (errorPaths.length > 0) {
+        onErrors(errorPaths.map(path => path.split('.')[0]));
+        return;
+      }
+      await submitForm();
+      isFinishedRef.current = true;
+      guard.keepEditing();
+      guard.allowLeaving();
+      if (navigation.isFocused()) onSaved();
+    });
+  const discardAndLeave = () => {
     isFinishedRef.current = true;
     onDiscard?.(values);
+    guard.discardChanges();
   };
+  const keepDraftAndLeave = () =>
+    runAction(async () => {
+      await onKeepDraft?.(values);
+      guard.discardChanges();
+    });
 
   return (
-    <FormContext value={actions}>
+    <SubmitContext value={submit}>
       {children}
-      <LeaveGuard
-        hasChanges={hasChanges}
-        isFinishedRef={isFinishedRef}
-        onDiscard={discardChanges}
-        onKeepDraft={onKeepDraft && (() => onKeepDraft(values))}
-      />
-    </FormContext>
+      {guard.isAsking && !isSubmitting && (
+        <LeaveSheet
+          onDiscard={discardAndLeave}
+          onKeepDraft={onKeepDraft && keepDraftAndLeave}
+          onStay={guard.keepEditing}
+        />
+      )}
+    </SubmitContext>
   );
 }

@@ -10,15 +10,20 @@ interface Props<Name extends FormName> {
   children: (slice: Slice<Name>) => ReactNode;
 }
 
-/** The row that edits `names`. The form scrolls to it, and tints it while the text import fills it. */
+/** The row that edits `names`. It is tinted if a text import filled it or a link led to it. */
 export function FormField<Name extends FormName>({ names, children }: Props<Name>): ReactElement {
-  const { registerField } = useFormActions();
+  const { registerField, focusField } = useFormActions();
   const accent = useAccent();
+  const isFocusField = names.some(name => name === focusField);
   return (
     <View ref={view => (view ? registerField(names, view) : undefined)} collapsable={false}>
       <FormSlice names={names}>
         {slice => (
-          <View style={slice.isExtracted && { backgroundColor: accent.fill }}>
+          // If the view were flattened when its tint goes, the input would be remounted and lose focus.
+          <View
+            collapsable={false}
+            style={(slice.isExtracted || isFocusField) && { backgroundColor: accent.fill }}
+          >
             {children(slice)}
           </View>
         )}

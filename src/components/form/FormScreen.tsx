@@ -12,6 +12,7 @@ import { ModeContext } from '../../hooks/useAccent';
 import { useFieldScrolling } from '../../hooks/useFieldScrolling';
 import { getFormIssueMessage } from '../../i18n/getFormIssueMessage';
 import { Screen } from '../ui/Screen';
+import { FormActionsProvider } from './FormActionsProvider';
 import type { FormErrors } from './formContext';
 import { FormController, type FormLifecycle } from './FormController';
 
@@ -70,20 +71,22 @@ export function FormScreen({
         validateOnBlur={false}
         onSubmit={onSave}
       >
-        <FormController registerField={registerField} scrollToFirst={scrollToFirst} {...lifecycle}>
-          <Screen
-            mode={mode}
-            title={title}
-            exitKind="close"
-            backdrop="form"
-            scrollRef={scrollRef}
-            footer={footer}
-          >
-            <View ref={contentRef} onLayout={scrollToFocusField} style={styles.content}>
-              {children}
-            </View>
-          </Screen>
-        </FormController>
+        <FormActionsProvider registerField={registerField} focusField={focusField}>
+          <FormController onErrors={scrollToFirst} {...lifecycle}>
+            <Screen
+              mode={mode}
+              title={title}
+              exitKind="close"
+              backdrop="form"
+              scrollRef={scrollRef}
+              footer={footer}
+            >
+              <View ref={contentRef} onLayout={scrollToFocusField} style={styles.content}>
+                {children}
+              </View>
+            </Screen>
+          </FormController>
+        </FormActionsProvider>
       </Formik>
     </ModeContext>
   );

@@ -1,21 +1,21 @@
 import { useFormikContext } from 'formik';
-import type { ComponentProps, ReactElement } from 'react';
+import { useContext, type ComponentProps, type ReactElement } from 'react';
 
 import { Button } from '../ui/Button';
-import { useFormActions } from './formContext';
+import { SubmitContext } from './formContext';
 
 interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
   onSaved: () => void;
 }
 
 export function SubmitButton({ onSaved, ...buttonProps }: Props): ReactElement {
-  const { submit } = useFormActions();
+  const submit = useContext(SubmitContext);
   const { isSubmitting } = useFormikContext();
   return (
     <Button
       {...buttonProps}
       isDisabled={buttonProps.isDisabled || isSubmitting}
-      onPress={() => submit(onSaved)}
+      onPress={() => submit?.(onSaved)}
     />
   );
 }

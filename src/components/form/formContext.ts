@@ -16,9 +16,14 @@ export interface FormActions {
   markTouched: (names: readonly string[]) => void;
   /** Makes `view` the target for scrolling to any of `names`. Returns the function that undoes it. */
   registerField: (names: readonly string[], view: View) => () => void;
-  /** Validates and saves, then calls `onSaved`. The form stays as it is if either step fails. */
-  submit: (onSaved: () => void) => void;
+  /** The field that the screen was opened for. */
+  focusField?: string;
 }
+
+/** Validates and saves, then calls `onSaved`. The form stays as it is if either step fails. */
+export type SubmitForm = (onSaved: () => void) => void;
+
+export const SubmitContext = createContext<SubmitForm | null>(null);
 
 export const FormContext = createContext<FormActions | null>(null);
 

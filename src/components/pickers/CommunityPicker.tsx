@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { normalizeText } from '../../../common/normalizeText';
 import type { Community } from '../../domain/communities/matching';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAccent } from '../../hooks/useAccent';
@@ -38,6 +39,10 @@ export function CommunityPicker({
   const communities = useCommunitySearch(query);
   const homesByCommunity = useAppSelector(selectHomesByCommunity);
   const name = query.trim();
+  // A saved community with this very name is more likely meant than a second one, so it comes first.
+  const bestMatch = communities[0];
+  const namesake =
+    bestMatch && normalizeText(bestMatch.fields.name) === normalizeText(name) ? bestMatch : null;
 
   const selectCommunity = (community: Community) => {
     onSelect(community);
@@ -48,22 +53,24 @@ export function CommunityPicker({
     onClose();
   };
   const submitQuery = () => {
-    if (name !== '' && communities.length === 0) createCommunity();
+    if (namesake) selectCommunity(namesake);
+    else if (name !== '' && communities.length === 0) createCommunity();
   };
 
+  const createRow = name !== '' && (
+    <Panel>
+      <Row
+        label={t('community.create', { name })}
+        icon={Plus}
+        color={accent.color}
+        trailing={null}
+        onPress={createCommunity}
+      />
+    </Panel>
+  );
   const header = (
     <>
-      {name !== '' && (
-        <Panel>
-          <Row
-            label={t('community.create', { name })}
-            icon={Plus}
-            color={accent.color}
-            trailing={null}
-            onPress={createCommunity}
-          />
-        </Panel>
-      )}
+      {!namesake && createRow}
       {communities.length > 0 && <SectionTitle title={t('community.saved')} />}
     </>
   );
@@ -77,6 +84,7 @@ export function CommunityPicker({
       onChangeQuery={setQuery}
       onSubmitQuery={submitQuery}
       header={header}
+      listFooter={namesake && createRow}
       items={communities}
       getKey={community => community.id}
       renderItem={community => (

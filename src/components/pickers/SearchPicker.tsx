@@ -22,9 +22,13 @@ interface Props<Item> {
   listKey?: string;
   items: readonly Item[];
   getKey: (item: Item) => string;
+  /** Needed if the items render as more than one kind of row. */
+  getItemType?: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the items, above them. */
   header?: ReactNode;
+  /** Scrolls with the items, below them. */
+  listFooter?: ReactNode;
   /** Replaces "No matches" while there are no items. */
   emptyState?: ReactElement | null;
   actions?: ReactNode;
@@ -48,8 +52,10 @@ export function SearchPicker<Item>({
   listKey,
   items,
   getKey,
+  getItemType,
   renderItem,
   header,
+  listFooter,
   emptyState,
   children,
   ...sheetProps
@@ -84,9 +90,13 @@ export function SearchPicker<Item>({
           ref={listRef}
           data={items}
           keyExtractor={getKey}
+          getItemType={getItemType}
           renderItem={({ item }) => renderItem(item)}
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+          ListFooterComponent={
+            listFooter ? <View style={styles.listFooter}>{listFooter}</View> : null
+          }
           ListEmptyComponent={emptyState === undefined ? noMatches : emptyState}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
@@ -109,5 +119,6 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.page, paddingTop: 4, paddingBottom: spacing.gap },
   list: { flex: 1 },
   header: { gap: spacing.gap, paddingHorizontal: spacing.card, paddingBottom: spacing.tightGap },
+  listFooter: { padding: spacing.card },
   divider: { height: 1, marginHorizontal: spacing.card, backgroundColor: colors.border },
 });

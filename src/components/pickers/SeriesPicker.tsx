@@ -77,6 +77,7 @@ export function SeriesPicker({ selection, onSelect, onClose }: Props): ReactElem
     ) : (
       <SeriesRow
         series={item}
+        isBrandKnown={openBrand !== undefined}
         isSelected={item.brand === selection.brand && item.name === selection.series}
         onPress={() => selectSeries(item)}
       />
@@ -117,6 +118,7 @@ export function SeriesPicker({ selection, onSelect, onClose }: Props): ReactElem
       getKey={item =>
         'series' in item ? item.name : (item.carModelId ?? `${item.brand}/${item.name}`)
       }
+      getItemType={item => ('series' in item ? 'brand' : 'series')}
       renderItem={renderItem}
       emptyState={
         <StatusView

@@ -3,21 +3,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import type { SeriesOption } from '../../domain/forms/seriesOptions';
 import { getCarTitle } from '../../domain/listings/derivedValues';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUndoableSave } from '../../hooks/useUndoableSave';
 import { joinParts } from '../../i18n/formatters';
+import { CarDrawing } from '../drawings/CarDrawing';
 import { IconButton } from '../ui/IconButton';
 import { OptionRow } from './OptionRow';
 
 interface Props {
   series: SeriesOption;
+  /** True below a title that names the brand. */
+  isBrandKnown: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function SeriesRow({ series, isSelected, onPress }: Props): ReactElement {
+export function SeriesRow({ series, isBrandKnown, isSelected, onPress }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const { runAction } = useAsyncAction();
   const saveWithUndo = useUndoableSave();
@@ -30,9 +34,12 @@ export function SeriesRow({ series, isSelected, onPress }: Props): ReactElement 
 
   return (
     <View style={styles.row}>
+      <View style={styles.drawing}>
+        <CarDrawing bodyType={bodyType} />
+      </View>
       <View style={styles.option}>
         <OptionRow
-          label={getCarTitle({ brand, series: name })}
+          label={isBrandKnown ? name : getCarTitle({ brand, series: name })}
           description={joinParts([
             i18n.language !== 'zh' && englishName,
             bodyType && t(`options.bodyType.${bodyType}`),
@@ -57,5 +64,6 @@ export function SeriesRow({ series, isSelected, onPress }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  drawing: { width: 58, height: 28, marginLeft: spacing.card },
   option: { flex: 1 },
 });

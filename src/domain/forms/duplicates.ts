@@ -35,8 +35,8 @@ export function findDuplicateHome(
 ): HomeListing | undefined {
   return homes.find(
     ({ fields }) =>
-      isSame(entered.listingNo, fields.listingNo) ||
-      isSame(entered.sourceUrl, fields.sourceUrl) ||
+      (!!entered.listingNo && entered.listingNo === fields.listingNo) ||
+      (!!entered.sourceUrl && entered.sourceUrl === fields.sourceUrl) ||
       isLikelySameHome(fields, entered),
   );
 }

@@ -1,4 +1,5 @@
 import { findCarSeries } from '../../../common/catalogs/carSeries';
+import { findCitiesByDistrict } from '../../../common/catalogs/cities';
 import type { Mode } from '../../../common/records/enums';
 import type { CommunityValues } from '../../../common/records/types';
 import { CommunityIndex, type Community } from '../communities/matching';
@@ -45,6 +46,11 @@ function getSeriesDefaults({ brand, series }: FieldValues): FieldValues {
   };
 }
 
+function isDistrictElsewhere(district: string | null | undefined, cityCode: string): boolean {
+  const cities = findCitiesByDistrict(district ?? '');
+  return cities.length > 0 && cities.every(city => city.code !== cityCode);
+}
+
 function findPrefilledCommunity(
   { name, cityCode, district }: Partial<CommunityValues>,
   defaultCityCode: string,
@@ -66,7 +72,10 @@ export function applyPrefill(
   prefill: ListingPrefill,
   communities: readonly Community[],
 ): FormValues {
-  const { priceScale, cityCode } = blankValues;
+  const { priceScale } = blankValues;
+  const cityCode = isDistrictElsewhere(prefill.community.district, blankValues.cityCode)
+    ? ''
+    : blankValues.cityCode;
   const extractedValues = toFieldValues(mode, prefill.values);
   const match = findPrefilledCommunity(prefill.community, cityCode, communities);
   const extractedCommunity = match

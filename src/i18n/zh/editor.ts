@@ -1,8 +1,8 @@
 export const editor = {
   titles: {
-    add: { buy: '添加房源', rent: '添加租房', car: '添加车辆' },
-    edit: { buy: '编辑房源', rent: '编辑租房', car: '编辑车辆' },
-    review: { buy: '核对房源', rent: '核对租房', car: '核对车辆' },
+    add: { buy: '添加房源', rent: '添加租房房源', car: '添加车辆' },
+    edit: { buy: '编辑房源', rent: '编辑房源', car: '编辑车辆' },
+    review: { buy: '核对房源', rent: '核对房源', car: '核对车辆' },
   },
   sections: {
     home: '房源',
@@ -18,6 +18,7 @@ export const editor = {
     purchase: '经销商与购车',
   },
   required: '必填',
+  optional: '选填',
   extracted: '从原文识别',
   notNumber: '请填写数字',
   invalidLink: '链接需以 http:// 或 https:// 开头',
@@ -30,8 +31,8 @@ export const editor = {
   },
   saveAndAddAnother: '保存并继续添加',
   savedAddNext: '已保存，可以添加下一条了',
-  missingListing: '这条记录已不存在',
-  missingListingHint: '它可能已在其他设备上被删除',
+  missingRecord: '这条记录已不存在',
+  missingRecordHint: '它可能已在其他设备上被删除',
   clearField: '清除{{label}}',
   stars_one: '{{count}} 星',
   stars_other: '{{count}} 星',
@@ -44,8 +45,8 @@ export const editor = {
   sharedWith_one: '这里的修改会用于该小区已保存的 {{count}} 套房源',
   sharedWith_other: '这里的修改会用于该小区已保存的 {{count}} 套房源',
   floor: '楼层',
-  floorPlaceholder: '所在',
-  totalFloorsPlaceholder: '总层',
+  floorPlaceholder: '第几',
+  totalFloorsPlaceholder: '共几',
   examples: {
     dealerRating: '1–5',
     trim: '如 330TSI 精英版',
