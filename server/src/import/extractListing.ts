@@ -5,6 +5,7 @@ import type { Findings } from './fields';
 import { extractHome } from './home/extractHome';
 import { findAll, findFirst, keepToken, maskSpans } from './text/findings';
 import { normalizeSource } from './text/normalizeSource';
+import { removePageFooter } from './text/pageFooter';
 import { regex } from './text/patterns';
 
 const URL_CHARACTER = String.raw`[\w\-./?=&%#~+:]`;
@@ -13,7 +14,8 @@ const URL_PATH_PATTERN = regex`/(?<=https?://[\w\-.]{1,60}/)${URL_CHARACTER}{1,2
 
 /** The built-in extractor. Its spans are offsets in `source`, and text that is no listing gives none. */
 export function extractListing(mode: Mode, source: string): Findings {
-  const { text, getSourceSpan } = normalizeSource(source);
+  const { text: page, getSourceSpan } = normalizeSource(source);
+  const text = removePageFooter(page);
   // The digits of an address are not prices, but its host does name the platform.
   const prose = maskSpans(text, findAll(text, URL_PATH_PATTERN, keepToken));
   const listing = mode === 'car' ? extractCar(prose) : extractHome(prose, mode);

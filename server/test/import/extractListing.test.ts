@@ -162,3 +162,35 @@ describe('extractListing on generated text', () => {
     });
   });
 });
+
+describe('extractListing on a page that was copied whole', () => {
+  const navigation = '首页\n二手房\n小区\n经纪人\n问答\n好房网杭州站 > 杭州二手房\n'.padEnd(
+    120,
+    '登录\n',
+  );
+  const listing = '\n小区名称 西溪云庐\n378万\n房屋户型 3室2厅\n建筑面积 89㎡\n';
+  const expected = {
+    cityName: '杭州',
+    communityName: '西溪云庐',
+    price: 3_780_000,
+    layoutRooms: 3,
+    layoutHalls: 2,
+    areaSqm: 89,
+  };
+
+  it('takes nothing from the navigation', () => {
+    expect(extractValues('buy', navigation + listing)).toEqual(expected);
+  });
+
+  it('takes nothing from the recommended listings', () => {
+    expect(
+      extractValues('buy', `${navigation}${listing}好房为你推荐\n枫林苑 2室1厅1卫 5/6层 现价210万`),
+    ).toEqual(expected);
+  });
+
+  it("takes nothing from the site's footer", () => {
+    expect(
+      extractValues('buy', `${navigation}${listing}违法和不良信息举报电话：13800000000`),
+    ).toEqual(expected);
+  });
+});

@@ -9,7 +9,7 @@ const DEALER_SUFFIX = anyOf(`
   4s店 店 汽车 汽贸 车行 宝行 名车 二手车 汽车城 体验中心 交付中心 用户中心 销售中心 中心 汽车销售服务有限公司 汽车销售有限公司 有限公司
 `);
 const LABELLED_DEALER = regex`(?<=${labelOf('经销商 经销商名称 购车经销商 商家 门店 店名 车商 4s店 销售商')}(?<=: ?|(?:^|\n)\S{2,5}\s))(?!报价|参考)[\u4e00-\u9fffa-z\d()·]{3,24}`;
-const DEALER_NAME = regex`${HAN}{2,16}${DEALER_SUFFIX}(?![里员长面]|报价[ :]?\d)`;
+const DEALER_NAME = regex`${HAN}{2,16}${DEALER_SUFFIX}(?![里员长面]| ?>|直卖|检测|报价[ :]?\d)`;
 /** A city and a trade name, as the place of a purchase (上海利星订车) or as a signature. */
 const SHORT_NAME = regex`${HAN}{4,8}(?=[订提定买][车的])|(?<=— ?)${HAN}{4,8}(?!${HAN})`;
 const ENGLISH_PATTERNS = [

@@ -3,7 +3,7 @@ import type { Findings } from '../fields';
 import { findFirst, withValue } from '../text/findings';
 import { ABOUT, COUNT, HAN, IN_CLAUSE, labelOf, NUMBER, regex } from '../text/patterns';
 
-const PERCENTAGE = `(?:${NUMBER} ?%|${COUNT}成|百分之${NUMBER})`;
+const PERCENTAGE = `(?:${NUMBER} ?%|${COUNT}成|百分之${NUMBER}|一半)`;
 const DOWN_PAYMENT_PATTERNS = [
   regex`${labelOf('首付 首付比例 首付款 down_payment')}(?:最低|低至|付|按)?${ABOUT}(${PERCENTAGE})`,
   regex`(${PERCENTAGE}) ?的?(?:首付|down|deposit)`,
@@ -37,7 +37,7 @@ const RATE_PATTERNS = [
 const INTEREST_FREE = regex`(?<![不没无非]|没有)免息|(?<![\d.])[0零](?:利息|利率|息)|无息|interest[ -]free|zero interest`;
 
 function parseShare(token: string): number | null {
-  return parsePercentage(token.replace('百分之', ''));
+  return parsePercentage(token.replace('百分之', '').replace('一半', '50%'));
 }
 
 function parseTerm(token: string): number | null {

@@ -20,7 +20,7 @@ const MIN_HAGGLED_SHARE = 0.6;
 
 const LABELS = createWordTable({
   guide:
-    '指导价 指导 厂商指导价 官方指导价 官方价 官价 官方售价 零售价 listed_at 厂价 官网价 msrp list_price guide_price sticker_price rrp',
+    '指导价 指导 厂商指导价 官方指导价 官方价 官价 官方售价 零售价 统一价 统一售价 listed_at 厂价 官网价 msrp list_price guide_price sticker_price rrp',
   final: `
     现价 现售 现在 现 现报价 最终裸车 优惠后 优惠完 优惠之后 优惠下来 等于 做到 谈到 给到 砍到 降到 降至 成交价 成交 开票价 开票 发票价
     our_price now after_discount
@@ -32,15 +32,16 @@ const LABELS = createWordTable({
   `,
   unspecified: '价格 总价',
   original: '原价 新车价',
-  discount: '优惠 现金优惠 直降 下调 立减 让利 让 减 少 便宜 降 降了 降幅 折扣 discount off',
+  discount:
+    '优惠 现金优惠 直降 下调 立减 让利 让 减 少了 您少 你少 再少 能少 直接少 可以少 现金少 便宜 降 降了 降幅 折扣 discount off',
   insurance: '保险 保险花了 保费 交强险+商业险 全险 车险 首保险 insurance',
   plateFee:
-    '上牌 上牌服务费 上牌费 上牌花了 上户 牌照 牌照费 挂牌费 代上牌 registration plate plates',
+    '上牌 上牌服务费 上牌费 上牌花了 上户 牌照 牌照费 挂牌 挂牌费 代上牌 registration plate plates',
   other: `
     落地 落地价 上路 到手 包牌 全款 合计 总计 总共 一共 共计 总花费 办完 办下来 算下来 购置税 购车税 税 稅 税费 车船税 交强险 商业险 商业保险 三者 车损
     首付 首期 月供 贷 贷款 尾款 利息 息 分期 手续费 服务费 金融 出库 杂费 装潢 装饰 精品 加装 选装 保养 延保 双保 套餐 礼包 油卡 车衣 贴膜 膜
     定金 订金 意向金 押金 补贴 补 国补 省补 厂补 置换 置换优惠 置换价 报废 返 送 价值 抵 预算 工资 花 花了 油费 已降 已降价 省 比新车 比新车便宜 含税价
-    续保 至少 多少 不少 最少 第二年保险 车商 收车 只给 估价 当年 当时买 买的时候 拍牌 牌价
+    续保 第二年保险 车商 收车 只给 估价 当年 当时买 买的时候 拍牌 牌价
     on-road on_the_road drive-away tax deposit down down_payment monthly loan subsidy trade-in total new
   `,
 });

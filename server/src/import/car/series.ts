@@ -10,6 +10,7 @@ import {
 import {
   findAll,
   findFirst,
+  getTextAfter,
   getTextBefore,
   hasMatch,
   keepToken,
@@ -34,8 +35,9 @@ const MAX_UNKNOWN_NAME_LENGTH = 10;
 /** Listing sites write the series before the model year, as in `宋L DM-i 2025款 超越型`. */
 const TITLE_PATTERNS = [
   regex`(?<=${labelOf('车系')}(?<=[\s:]))[^\n，,。:|]{1,20}?(?=[\n，,。|]|$| \S{2,4}:)`,
-  regex`(?<=^|\n|车型[ :]{1,2})[^\n，,。:!?【】]{1,24}?(?= (?:19|20)\d{2}款)`,
+  regex`(?<=^|\n|> |车型[ :]{1,2})[^\n，,。:!?【】>]{1,24}?(?= (?:19|20)\d{2}款)`,
 ];
+const YEAR_AT_LINE_END = regex`^ \d{4}款(?:\n|$)`;
 const POWER_SUFFIX = regex` ?${anyOf('新能源 插电混动 插混 混动 增程 增程版 纯电 纯电版 双擎 双擎e+ (进口)')}$| ?(?:dm-?[ip]?|em-[ip]|phev|(?<!mini ?)ev)$`;
 const SIZE_SUFFIX = regex`^(?:l|plus|pro|max)(?![a-z\d])`;
 const COMPARISON = anyOf(
@@ -80,7 +82,10 @@ function findSeriesInTitle(text: string, mainBrand?: string): SeriesMention | un
   const [known] = findCarSeriesMentions(title.value, mainBrand);
   const mention = known ?? findCarSeriesMentions(title.value).at(0);
   if (mention) {
-    const isNameToEnd = title.value.length - mention.end <= MAX_UNKNOWN_SUFFIX_LENGTH;
+    // Where no trim follows the year, the trim is what stands between the series and the year.
+    const isNameToEnd =
+      title.value.length - mention.end <= MAX_UNKNOWN_SUFFIX_LENGTH &&
+      !hasMatch(getTextAfter(text, title, 7), YEAR_AT_LINE_END);
     const end = isNameToEnd ? title.end : title.start + mention.end;
     return createMention(text, { start: title.start + mention.start, end }, mention.series.brand);
   }

@@ -57,7 +57,8 @@ const HORSEPOWER_PATTERNS = [
   regex`马力[\s:]{0,2}${ABOUT}(${NUMBER})`,
 ];
 
-const ACCELERATION = '(?:零百|百公里加速|0 ?[-~到–] ?100|0 to 100|破百|加速)';
+const ACCELERATION =
+  '(?:零百|百公里加速|0 ?[-~到–] ?100|0 to 100|破百|加速|百公里(?=\\d{1,2}\\.\\d{1,2} ?[秒s]))';
 const ACCELERATION_PATTERNS = [
   regex`${ACCELERATION}${IN_CLAUSE}{0,10}?${columnUnit('[s秒]')}(${NUMBER})`,
   regex`${ACCELERATION}[^，,。\n\d]{0,14}(${NUMBER} ?(?:秒\d?|s\b|sec))`,
@@ -70,7 +71,7 @@ const RANGE_FIGURE = String.raw`(?<![\d.])(\d{2,4})(?![\d.])`;
 const RANGE_PATTERNS = [
   regex`${NOT_COMBINED}续航(?:里程)?(?:${columnUnit('km')}|[\s:]{0,2}(?:cltc|nedc|wltc)? ?${ABOUT})${RANGE_FIGURE}(?: ?${KILOMETRES}|(?! ?(?:[万元款年]|kw)))`,
   regex`${RANGE_FIGURE} ?${KILOMETRES}(?=的?(?:cltc|nedc|纯电)*续航| (?:of |cltc |electric )*range)`,
-  regex`(?:cltc|nedc|${NOT_COMBINED}\brange)[a-z :()]{0,12}${RANGE_FIGURE} ?${KILOMETRES}`,
+  regex`(?:(?:cltc|nedc)(?:纯电)?|${NOT_COMBINED}\brange)[a-z :()]{0,12}${RANGE_FIGURE} ?${KILOMETRES}`,
 ];
 
 const POWER_TYPE = anyOf(`

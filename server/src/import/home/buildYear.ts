@@ -5,7 +5,7 @@ import { anyOf, labelOf, regex, TOKEN_END, TOKEN_START } from '../text/patterns'
 
 const FULL_YEAR = String.raw`(?<![\d.])(?:19|20)\d{2}(?!\d)`;
 const SPOKEN_DIGITS = '零一二三四五六七八九';
-const SPOKEN_YEAR = `(?:[零一九][${SPOKEN_DIGITS}]|二[零一二三四五六七])`;
+const SPOKEN_YEAR = `(?:[零一八九][${SPOKEN_DIGITS}]|二[零一二三四五六七])`;
 // Of two-digit figures, 30 to 79 are ages and leases: 70年的房 is a 70-year title.
 const YEAR = String.raw`(?:${FULL_YEAR}|(?<![\d.])[01289]\d(?=年)|${SPOKEN_YEAR}(?=年))`;
 const YEAR_LABEL = labelOf(`

@@ -42,10 +42,12 @@ const NAME_RUN = regex`${NAME_CHARACTER}{2,30}`;
 const NAME_WITH_SUFFIX = `^.{1,14}(?:${COMMUNITY_SUFFIX}(?:${COMMUNITY_PART}){0,3}|.${COMMUNITY_PART})`;
 const NAME_IN_RUN = regex`${NAME_WITH_SUFFIX}`;
 const PROSE_REMAINDER = regex`${PROSE_CHARACTER}`;
+/** A business area directly before a full name: the 立水桥 of 立水桥合立方小区. */
+const AREA_PREFIX = regex`(?<=...)(?<=[桥门庄营口路街])(?=[^东南西北中\d一二三四五六七八九甲乙]...)`;
 const DEVELOPER_NAME = regex`^${DEVELOPER}.`;
 const DEVELOPER_ALONE = regex`^${DEVELOPER}$`;
 const WEAK_NAME = regex`.${WEAK_COMMUNITY_SUFFIX}$`;
-const NOT_A_COMMUNITY = regex`${LANDMARK}$|(?<!天)[路街线站]$|^.?(?:小区|社区|公寓|花园|别墅|大厦|广场)$|^${COMMUNITY_PART}$|^[^\u4e00-\u9fff]*$`;
+const NOT_A_COMMUNITY = regex`${LANDMARK}$|(?<!天)[路街线站]$|^.?(?:家园|小区|社区|公寓|花园|别墅|大厦|广场)$|^${COMMUNITY_PART}$|^[^\u4e00-\u9fff]*$`;
 const PARTS = regex`^(?:${COMMUNITY_PART}){1,3}$`;
 
 // In each table the first pattern that matches gives the score.
@@ -100,7 +102,9 @@ interface Candidate extends Finding<string> {
 }
 
 function trimProse(name: Finding<string>): Finding<string> {
-  return hasMatch(name.value, DEVELOPER_NAME) ? name : trimNameStart(name, PROSE_REMAINDER);
+  return hasMatch(name.value, DEVELOPER_NAME)
+    ? name
+    : trimNameStart(trimNameStart(name, PROSE_REMAINDER), AREA_PREFIX);
 }
 
 /** Cuts a run of characters down to the name with a community's suffix, if it holds one. */

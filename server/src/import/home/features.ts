@@ -9,7 +9,7 @@ import { findFirst, findFirstCue } from '../text/findings';
 import { anyOf, labelOf, regex, TOKEN_END, TOKEN_START } from '../text/patterns';
 
 const DECORATION = anyOf(`
-  毛坯 毛胚 清水房 未装修 简装 简装修 简单装修 普装 普通装修 精装 精装修 豪装 豪华装修 renovated unfinished bare_shell
+  毛坯 毛胚 清水房 未装修 简装 简装修 简单装修 普装 普通装修 精装 精装修 豪装 豪华装修 renovated basic_decoration unfinished bare_shell
 `);
 const DECORATION_PATTERNS = [
   regex`${labelOf('装修情况 装修状况 装修程度 装修 decoration')}(${DECORATION}|豪华)`,

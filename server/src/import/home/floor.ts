@@ -20,9 +20,9 @@ const TOTAL_LABEL = labelOf('总楼层 楼层总数 总层数 总层高 总高 �
 
 /** The floor and the total are the two groups of each pattern. */
 const FLOOR_PAIRS = [
+  regex`${FLOOR_LABEL}(${COUNT}) ?(?:/|of|out of) ?(${COUNT})`,
   regex`(?<![\d/])(${COUNT}) ?${UNIT}? ?/ ?[共总]?(${COUNT}) ?(?:${UNIT}|floors?)`,
   regex`(${COUNT}) ?${UNIT} ?/ ?[共总]?(${COUNT})(?! ?[室房居平㎡])`,
-  regex`${FLOOR_LABEL}(${COUNT}) ?(?:/|of|out of) ?(${COUNT})`,
   regex`(${COUNT})${ORDINAL}? floor (?:of|out of|in an?) (?:an? )?(${COUNT})`,
   regex`(${COUNT})${ORDINAL} of (${COUNT}) (?:floors|stor)`,
   regex`(?<![\d/])(${COUNT})/(${COUNT})(?=[，, ](?:[有无带没]?[电楼步]梯|朝|[南北][向北]))`,

@@ -31,7 +31,7 @@ const DISTANCE = String.raw`${NUMBER}多? ?(?:米|公里|千米|km|m(?![a-z²2])
 /** Each match is a run of characters that ends with the station's name. */
 const STATION_END_PATTERNS = [
   regex`(?<=${labelOf('地铁站 最近地铁 地铁')}(?<=[\s:]))(?<!${HAN}{3}地铁站? )${NAME}?(?=站|地铁站)`,
-  regex`${AFTER_LINE}${NAME}?(?=地铁|${NOT_A_STATION}站(?!点|地))`,
+  regex`${AFTER_LINE}${NAME}?(?=地铁|换乘站|${NOT_A_STATION}站(?!点|地))`,
   regex`${NAME}?(?=地铁[站口])`,
   regex`(?<!${HAN})${HAN}{2,4}(?= 地铁[站口])`,
   regex`${AFTER_LINE}${NAME}?(?=${DISTANCE})`,
@@ -42,7 +42,7 @@ const STATION_END_PATTERNS = [
 /** Each match is a run of characters that starts with the station's name. */
 const STATION_START_PATTERNS = [
   regex`(?<=地铁站? ?: ?)${NAME}`,
-  regex`(?<=${LINE})${HAN}{2,5}(?!${HAN})`,
+  regex`(?<=${LINE})${HAN}{2,6}(?!${HAN})`,
   regex`(?<=${LINE}[ ，,])${HAN}{2,4}(?<![园苑里区寓城])(?=[ ，,])`,
 ];
 const ENGLISH_STATION_PATTERNS = [
@@ -52,7 +52,7 @@ const ENGLISH_STATION_PATTERNS = [
 ];
 
 const STATION_BOUNDARY = regex`${PROSE_WORD}|${LINE}|小区|双线|[东南西北]段|[到至靠临离]|(?<=..)站`;
-const GENERIC_NAME = regex`^(?:[一二两三四五六七八九十几双多]{1,2}条?|.?[东南西北]?[段侧边]|家门|正?对|换乘|起始|始发|终点|首发|未来|规划|在建|最|零|过去|出来|交汇|出口|口)$|[我你他她们这那很也就没不无找看租售卖买出坐乘个走]`;
+const GENERIC_NAME = regex`^(?:[一二两三四五六七八九十几双多]{1,2}条?|.?[东南西北]?[段侧边]|家门|正?对|换乘|起始|始发|终点|首发|未来|规划|在建|最|零|过去|出来|交汇|出口|口)$|[网我你他她们这那很也就没不无找看租售卖买出坐乘个走]`;
 
 const METRO = `(?:地铁|号线|轻轨|${NOT_A_STATION}站)`;
 const OTHER_TARGET = anyOf('公交 商场 超市 医院 学校 小学 公园 万达 菜场');

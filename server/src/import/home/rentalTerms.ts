@@ -17,6 +17,8 @@ const STATED_TYPE_PATTERNS = [
   regex`${labelOf('租赁方式 出租方式 租赁类型')}([整合]租)`,
   regex`(?<![不可非拒绝能]|接受|适合)([整合]租)(?!房?也?可|勿扰|的话)`,
 ];
+/** Ziroom calls its shared flats 友家. */
+const SHARED_PRODUCT = regex`友家(?=·)`;
 const BEDROOM = '[主次]卧';
 const SHARING = anyOf(`
   室友 舍友 合住 床位 隔断间 roommate roommates flatmate flatmates housemate housemates shared room_in room_for_rent
@@ -73,7 +75,9 @@ function parsePaymentCycle(token: string): number | undefined {
 
 export function extractRentalType(text: string): Findings {
   const rentalType =
-    findFirst(text, STATED_TYPE_PATTERNS, parseRentalType) ?? findFirstCue(text, RENTAL_TYPE_CUES);
+    findFirst(text, [SHARED_PRODUCT], () => 'shared' as const) ??
+    findFirst(text, STATED_TYPE_PATTERNS, parseRentalType) ??
+    findFirstCue(text, RENTAL_TYPE_CUES);
   if (rentalType || hasMatch(text, FLAT_DESCRIPTION)) return { rentalType };
   return { rentalType: findFirst(text, [BEDROOM_MENTION], parseRentalType) };
 }

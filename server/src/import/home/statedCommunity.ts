@@ -1,11 +1,12 @@
 import { isMissingValue } from '../../../../common/parsers/text';
 import { findFirst, type Finding } from '../text/findings';
 import { ENGLISH_NAME, trimNameEnd } from '../text/names';
-import { anyOf, caseSensitiveRegex, COUNT, HAN, labelOf, regex } from '../text/patterns';
+import { anyOf, caseSensitiveRegex, COUNT, HAN, labelOf, regex, TOKEN_END } from '../text/patterns';
 import { CITY } from './city';
-import { BUILDING_NUMBER, NAME_CHARACTER } from './nameVocabulary';
+import { BUILDING_NUMBER, COMMUNITY_PART, NAME_CHARACTER, PROSE_WORD } from './nameVocabulary';
 
 const NAME = String.raw`${NAME_CHARACTER}{2,24}?(?:\(${NAME_CHARACTER}{1,12}\))?`;
+const LABELLED_NAME = `${NAME_CHARACTER}{2,24}(?:${COMMUNITY_PART})?`;
 const LAYOUT = String.raw`(?:\d|未知)(?:室|房间|居室)`;
 const NAME_LABEL = labelOf(
   '小区名称 小区名字 小区名 物业名称 楼盘名称 项目名称 所在小区 所属小区 小区叫',
@@ -14,7 +15,8 @@ const NAME_LABEL = labelOf(
 const SHORT_LABEL = String.raw`(?:小 ?区|楼盘) ?[:】] ?|(?:^|\n)(?:小区|楼盘)\s`;
 
 const NAME_PATTERNS = [
-  regex`(?<=${NAME_LABEL}|${SHORT_LABEL})(?!称|字)${NAME_CHARACTER}{2,24}`,
+  regex`(?<=${NAME_LABEL})(?<=[\s:】"]|名称|叫)${LABELLED_NAME}`,
+  regex`(?<=${SHORT_LABEL})(?!${PROSE_WORD}${TOKEN_END})${LABELLED_NAME}`,
   // A rental's title: 整租·芍药居北里 2室1厅
   regex`(?<=(?:[整合]租|友家) ?· ?)${NAME}(?=[\s·]|${LAYOUT})`,
   // A row of search results: 芍药居北里 | 2室1厅

@@ -34,7 +34,7 @@ const REMAINDER = String.raw`(?<!\.\d{1,4} ?${MAGNITUDE})(?:\d{1,4}|${HAN_DIGIT}
 const MILLION = String.raw`(?:${anyOf('million mil')}|(?<=\.\d{1,3})m(?![a-z\d²]))`;
 const ARABIC_AMOUNT = String.raw`(?<![\d_@#]|\d[./:]|[a-z](?<!rmb|cny))${DIGITS}(?:多? ?${MAGNITUDE}(?:${REMAINDER})?| ?${MILLION})?`;
 const HAN_AMOUNT = `(?<!${HAN_NUMERAL}|[万几])${HAN_NUMERAL}{1,6}(?:点${HAN_DIGIT}{1,2})?(?:多?万(?:${HAN_NUMERAL}{1,4})?)?`;
-const AMOUNT_END = String.raw`(?!多? ?${MAGNITUDE}|${HAN_NUMERAL}(?<=${HAN_NUMERAL}{2})(?!口|个月|[室房居])|[/:]\d|几)`;
+const AMOUNT_END = String.raw`(?!多? ?${MAGNITUDE}|${HAN_NUMERAL}(?<=${HAN_NUMERAL}{2})(?!口|个月|年|[室房居])|[/:]\d|几)`;
 const AMOUNT = regex`(?:(?:¥|rmb|cny) ?)?(${ARABIC_AMOUNT}|${HAN_AMOUNT})${AMOUNT_END}(?: ?多?${CURRENCY_SUFFIX}|${NOT_BEFORE_UNIT})`;
 
 const UNIT = regex`[万千亿wk元块¥]|rmb|cny|yuan|m`;
@@ -48,13 +48,15 @@ const FILLER = anyOf(`
   预计 预估 差不多 左右 款 啊 就 也 还 每月 一个月 月 标 又 给 元 万 万元
 `);
 const PARENTHESIS = regex`\([^()]{0,12}\)`;
-const TIGHT_GAP = regex`^(?:${FILLER}|[\s:=≈→~"】\]]){0,8}$`;
+const TIGHT_GAP = regex`^(?:${FILLER}|[\s:=≈→~"】[\]]){0,8}$`;
 const CHINESE_GAP = regex`^[: ]{0,2}(?:${HAN}|\d{1,2}年){1,10}(?::|[，, ](?:大概|大约|约|差不多))?$`;
+/** In a chat the label is in the question, and the figure starts the answer. */
+const ANSWER_GAP = regex`^${HAN}{0,2}?(?:多少钱?|呢|什么价)[?呢啊]?\n[^\n:]{1,4}: ?${FILLER}?$`;
 const ENGLISH_GAP = regex`^[a-z :]{1,22}$`;
 /** `无中介费 2200` and `带车位 350万` name something included, and the figure is the price. */
 const INCLUDED_PREFIX = regex`[无免包含带送低没]有?$`;
 const INCLUDED_LIST_PREFIX = regex`[无免包含带送没]${HAN}{0,8}$`;
-const TRAILING_GAP = String.raw`^(?:多|左右)?(?:的?${HAN}{0,2}?|\(| (?=[a-z]))`;
+const TRAILING_GAP = String.raw`^(?:多|左右)?(?:的?(?![免无包含送])${HAN}{0,2}?|\(| (?=[a-z]))`;
 /** A label that is followed by a figure belongs to that figure. */
 const NOT_BEFORE_FIGURE = String.raw`(?!${HAN}{0,3}[ :]{0,2}[\d¥]|${HAN}{0,2}${HAN_NUMERAL}[千万百十])`;
 
@@ -94,7 +96,7 @@ export function createAmountFinder<Role extends string>(
         role: label.value,
         labelStart: windowStart + label.start,
       };
-    if (leading && hasMatch(gap, TIGHT_GAP)) return leading;
+    if (leading && (hasMatch(gap, TIGHT_GAP) || hasMatch(gap, ANSWER_GAP))) return leading;
     const [trailing] = findAll(
       getTextAfter(text, figure, 20),
       trailingLabelPattern,

@@ -53,7 +53,7 @@ export const DIGITS = String.raw`(?:\d{1,3}(?:,\d{3}){1,3}|\d{1,10})(?:\.\d{1,4}
 /** `89`, `1,052.5` or `一百二十八`. */
 export const NUMBER = String.raw`(?:(?<!\d\.?)${DIGITS}|(?<!${HAN_NUMERAL}|点)${HAN_NUMERAL}{1,8}(?:点${HAN_DIGIT}{1,2})?)`;
 /** An integer below 100: `3`, `两` or `二十一`. */
-export const COUNT = String.raw`(?:(?<!\d\.?)\d{1,2}(?!\.?\d)|(?<!${HAN_NUMERAL})[一二两三四五六七八九十]{1,3})`;
+export const COUNT = String.raw`(?:(?<!\d\.?)\d{1,2}(?!\.?\d)|(?<!${HAN_NUMERAL})(?:${HAN_DIGIT}?十${HAN_DIGIT}?|${HAN_DIGIT}))`;
 /** What may stand between a label and an approximate figure. */
 export const ABOUT = `(?:${anyOf('约 大约 大概 约为 是 为 有 仅 只有 才 不到 达 可达 about around approx. only is of')} ?){0,2}`;
 /** The first half of a range, for use in a lookbehind. */
