@@ -1,4 +1,5 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import { buildCar } from '../../dev/recordBuilders';
 import { createActivationCode, generateEmail, setPro, signIn } from '../support/account';
@@ -15,6 +16,12 @@ import {
 import { test } from './captureTest';
 
 const startWith = (label: string) => new RegExp(`^${label}`);
+
+async function openPaywall(page: Page, t: TFunction) {
+  await pressButton(page, t('list.importText'));
+  await page.getByRole('textbox').last().fill('望京西园 89平 500万');
+  await pressButton(page, t('textImport.extract'));
+}
 
 test('sign-in', async ({ page, t, capture }) => {
   await openApp(page);
@@ -36,12 +43,18 @@ test('sign-in', async ({ page, t, capture }) => {
 
 test('paywall', async ({ page, t, capture }) => {
   await openApp(page);
-  await pressButton(page, t('list.importText'));
-  await page.getByRole('textbox').last().fill('望京西园 89平 500万');
-  await pressButton(page, t('textImport.extract'));
+  await openPaywall(page, t);
   await capture('account-paywall');
   await setOnline(page, false);
   await capture('account-paywall-offline');
+});
+
+test('paywall with Pro', async ({ page, t, capture }) => {
+  await openApp(page);
+  await signIn(page);
+  await setOnline(page, false);
+  await openPaywall(page, t);
+  await capture('account-paywall-pro');
 });
 
 test('subscription', async ({ page, t, capture }) => {

@@ -1,8 +1,11 @@
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { loadRelatedRecords } from '../../src/sync/recordRows';
 import {
   advanceClock,
   buildEdit,
   buildRecord,
+  buildRecords,
   createWorkspace,
   getTime,
   MINUTE_MS,
@@ -129,4 +132,26 @@ describe('validation', () => {
     );
     expect(results).toMatchObject([{ record: {} }, { error: { code: 'clockAhead' } }]);
   });
+});
+
+it('reads only the named record of a workspace that was filled after the last analyze', async () => {
+  await (await createWorkspace(server)).push(...buildRecords(500, 'car'));
+  await sql`analyze records`.execute(server.database);
+  const workspace = await createWorkspace(server);
+  const cars = buildRecords(500, 'car');
+  await workspace.push(...cars);
+  const countQuery = sql`
+    select seq_tup_read + idx_tup_fetch as count from pg_stat_xact_user_tables where relname = 'records'
+  `;
+
+  const readRowCount = await server.database.transaction().execute(async transaction => {
+    // On a table this small, a sequential scan can be the cheaper plan.
+    await sql`set local enable_seqscan = off`.execute(transaction);
+    const before = await countQuery.execute(transaction);
+    await loadRelatedRecords(transaction, workspace.id, [cars[0]]);
+    const after = await countQuery.execute(transaction);
+    return after.rows[0].count - before.rows[0].count;
+  });
+
+  expect(readRowCount).toBe(1);
 });

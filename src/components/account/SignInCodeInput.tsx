@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { SIGN_IN_CODE_LENGTH } from '../../../common/signIn';
-import { colors, radii } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { parseSignInCode } from '../../domain/account/signInInput';
 import { useAccent } from '../../hooks/useAccent';
 import { AppText } from '../ui/AppText';
@@ -57,11 +57,11 @@ const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: 8 },
   box: {
     flex: 1,
-    minHeight: 58,
+    minHeight: 54,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
-    borderRadius: radii.button,
+    borderRadius: 12,
     borderColor: colors.strongBorder,
     backgroundColor: colors.glass,
   },
