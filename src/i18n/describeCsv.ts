@@ -42,6 +42,7 @@ export function describeRowProblem(
     case 'unreadable':
     case 'unclearUnit':
     case 'roundedNumber':
+    case 'ambiguousDate':
     case 'priceAboveGuidePrice':
       return t(`csv.problems.${problem.code}`, { field, cell: problem.cell });
     default:

@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import type { CsvTable } from '../../domain/csv/table/readTable';
 import { useAccent } from '../../hooks/useAccent';
-import { formatNumber } from '../../i18n/formatters';
 import { AppText } from '../ui/AppText';
 import { ProgressBar } from '../ui/ProgressBar';
-import { SummaryStrip } from '../ui/SummaryStrip';
+import { ImportCounts } from './ImportCounts';
 
 interface Props {
   fileName: string;
@@ -53,12 +52,7 @@ export function FileSummary({ fileName, table, counts, progress }: Props): React
           </View>
         </View>
       </View>
-      <SummaryStrip
-        figures={figures.map(({ label, count }) => ({
-          label,
-          quantity: count === undefined ? null : { value: formatNumber(count), unit: '' },
-        }))}
-      />
+      <ImportCounts figures={figures} />
     </View>
   );
 }

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Mode } from '../../../common/records/enums';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import { formatNumber } from '../../i18n/formatters';
 import type { ImportReceipt } from '../../store/csv/importThunks';
 import type { ImportPreview } from '../../store/csv/previewImport';
 import { MissingLocationsNotice } from '../commute/MissingLocationsNotice';
@@ -15,7 +14,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { StatusView } from '../ui/StatusView';
-import { SummaryStrip } from '../ui/SummaryStrip';
+import { ImportCounts } from './ImportCounts';
 import { RowReports } from './RowReports';
 
 interface Props {
@@ -91,12 +90,7 @@ export function ImportReportPage({
         )}
       </View>
       {!isComplete && <Notice tone="danger" message={getErrorMessage(error, t)} />}
-      <SummaryStrip
-        figures={figures.map(({ label, count }) => ({
-          label,
-          quantity: { value: formatNumber(count), unit: '' },
-        }))}
-      />
+      <ImportCounts figures={figures} />
       {isComplete && mode !== 'car' && <MissingLocationsNotice />}
       <RowReports mode={mode} preview={preview} />
     </Screen>

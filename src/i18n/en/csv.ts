@@ -1,5 +1,5 @@
 export const csv = {
-  title: 'CSV import and export',
+  title: 'CSV files',
   listingCount: {
     buy_one: '{{count, number}} home',
     buy_other: '{{count, number}} homes',
@@ -139,6 +139,9 @@ export const csv = {
     unreadable: '{{field}}: can’t read “{{cell}}”',
     unclearUnit: '{{field}}: “{{cell}}” does not fit the column’s unit. Add 元 or 万',
     roundedNumber: '{{field}}: Excel rounded it to “{{cell}}”, and the digits are lost',
+    ambiguousDate:
+      '{{field}}: in “{{cell}}”, day and month could be either way round. Write year-month-day',
+    totalRow: 'This row is a total, not a listing',
     priceAboveGuidePrice: 'The price is above the guide price',
     invalid: '{{field}}: {{issue}}',
     repeatsListing: 'Matches a saved listing',

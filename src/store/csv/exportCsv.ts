@@ -1,22 +1,26 @@
 import { formatISO } from 'date-fns/formatISO';
+import chunk from 'lodash/chunk';
 
 import type { Mode } from '../../../common/records/enums';
-import { createCsvTemplate, formatListingsAsCsv } from '../../domain/csv/formatCsv';
+import { createCsvFormatter, createCsvTemplate } from '../../domain/csv/formatCsv';
 import type { Language } from '../../types/language';
 import { selectRanking } from '../ranking/selectors';
 import type { AppThunk } from '../types';
-import { yieldToInterface } from './mapInSlices';
+import { mapInSlices } from './mapInSlices';
 
 const CSV_MIME_TYPE = 'text/csv';
+const ROWS_PER_PART = 100;
 
 /** Opens the share sheet with the mode's listings, best first. */
 export function exportCsv(mode: Mode, language: Language): AppThunk {
   return async (_dispatch, getState, { adapters, getTime }) => {
-    await yieldToInterface();
+    const ranking = selectRanking(getState(), mode);
+    const { header, formatRows } = createCsvFormatter(ranking, mode, language);
+    const parts = await mapInSlices(chunk(ranking, ROWS_PER_PART), formatRows);
     await adapters.sharing.shareTextFile({
       name: `zhuxing-${mode}-${formatISO(getTime(), { representation: 'date' })}.csv`,
       mimeType: CSV_MIME_TYPE,
-      content: formatListingsAsCsv(selectRanking(getState(), mode), mode, language),
+      content: header + parts.join(''),
     });
   };
 }

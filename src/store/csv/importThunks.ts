@@ -1,8 +1,5 @@
-import chunk from 'lodash/chunk';
 import { v4 as createUuid } from 'uuid';
 
-import { LIMITS } from '../../../common/limits';
-import { AppError } from '../../domain/AppError';
 import { CommunityIndex } from '../../domain/communities/matching';
 import {
   createImportEdits,
@@ -11,20 +8,23 @@ import {
   type ImportEdit,
 } from '../../domain/csv/import/importEdits';
 import type { ImportedListing } from '../../domain/csv/import/types';
+import { findListingRecords } from '../../domain/listings/deletion';
+import { checkListingLimit } from '../../domain/records/checkLimits';
 import type { WorkspaceRecords } from '../../domain/records/types';
-import { getActiveRecords } from '../../domain/records/workspaceRecords';
-import { STORAGE_BATCH_SIZE } from '../../services/storage/RecordStorage';
+import { EMPTY_RECORDS, getActiveRecords } from '../../domain/records/workspaceRecords';
+
 import { purgeListings } from '../listings/purgeThunks';
 import { getTimestamp, loadRecords, saveRecords } from '../records/recordThunks';
 import type { AppThunk } from '../types';
 import { yieldToInterface, type SliceOptions } from './mapInSlices';
 
-/** With their communities, this many listings still fit one atomic storage batch. */
-const LISTINGS_PER_SAVE = Math.floor(STORAGE_BATCH_SIZE / 2);
+/** Fewer would re-rank the list more often; more would block the interface for longer. */
+const LISTINGS_PER_SAVE = 1_000;
 
 /** What an import has saved. Listings are saved in order, so the rest start at `savedCount`. */
 export interface ImportReceipt {
   workspaceId: string;
+  /** After a failure, this includes edits that were not saved. */
   edits: readonly ImportEdit[];
   savedCount: number;
   /** What stopped the import, if it is incomplete. */
@@ -36,18 +36,6 @@ interface ImportOptions extends Pick<SliceOptions, 'onProgress'> {
   previousReceipt?: ImportReceipt;
 }
 
-/** Each save checks the limit too, but by then a part of the file would have been imported. */
-function checkListingLimit(records: WorkspaceRecords, addedCount: number): void {
-  const totalCount =
-    getActiveRecords(records.home).length + getActiveRecords(records.car).length + addedCount;
-  if (totalCount > LIMITS.listingsPerWorkspace) {
-    throw new AppError(
-      'listingLimit',
-      `Listing count must be at most ${LIMITS.listingsPerWorkspace}, received ${totalCount}`,
-    );
-  }
-}
-
 /** Adds `listings` to the workspace that is active now. A failure is returned in the receipt. */
 export function importListings(
   listings: readonly ImportedListing[],
@@ -56,27 +44,43 @@ export function importListings(
   return async (dispatch, getState) => {
     const workspaceId = previousReceipt?.workspaceId ?? getState().workspaces.activeWorkspaceId;
     const edits = [...(previousReceipt?.edits ?? [])];
-    let savedCount = previousReceipt?.savedCount ?? 0;
+    const startIndex = previousReceipt?.savedCount ?? 0;
+    const createEdits = (
+      batch: ImportedListing[],
+      records: WorkspaceRecords,
+      index: CommunityIndex,
+    ) => {
+      const batchEdits = createImportEdits(batch, records, index, createUuid);
+      edits.push(...batchEdits);
+      return batchEdits;
+    };
+
     try {
       const initialRecords = await dispatch(loadRecords(workspaceId));
-      checkListingLimit(initialRecords, listings.length - savedCount);
+      // Each save checks the limit too, but by then a part of the file would have been imported.
+      checkListingLimit(initialRecords, listings.length - startIndex);
       const index = new CommunityIndex(getActiveRecords(initialRecords.community));
-      for (const batch of chunk(listings.slice(savedCount), LISTINGS_PER_SAVE)) {
+      for (let offset = startIndex; offset < listings.length; offset += LISTINGS_PER_SAVE) {
         await yieldToInterface();
-        let batchEdits: ImportEdit[] = [];
+        const batch = listings.slice(offset, offset + LISTINGS_PER_SAVE);
+        const reportProgress = (fraction: number) =>
+          onProgress?.((offset + fraction * batch.length) / listings.length);
         await dispatch(
-          saveRecords(
-            records => (batchEdits = createImportEdits(batch, records, index, createUuid)),
-            { workspaceId },
-          ),
+          saveRecords(records => createEdits(batch, records, index), {
+            workspaceId,
+            onProgress: reportProgress,
+          }),
         );
-        edits.push(...batchEdits);
-        savedCount += batch.length;
-        onProgress?.(savedCount / listings.length);
       }
-      return { workspaceId, edits, savedCount };
+      return { workspaceId, edits, savedCount: listings.length };
     } catch (error) {
-      return { workspaceId, edits, savedCount, error };
+      const records = getState().records[workspaceId]?.records ?? EMPTY_RECORDS;
+      return {
+        workspaceId,
+        edits,
+        savedCount: findListingRecords(records, getListingIds(edits)).length,
+        error,
+      };
     }
   };
 }
@@ -84,10 +88,11 @@ export function importListings(
 /** Removes what an import added. Its listings do not go to Recently Deleted: the file still has them. */
 export function undoImport({ workspaceId, edits }: ImportReceipt): AppThunk {
   return async dispatch => {
+    await yieldToInterface();
     const deletedAt = dispatch(getTimestamp());
     await dispatch(
       saveRecords(records => createUndoEdits(edits, records, deletedAt), { workspaceId }),
     );
-    await dispatch(purgeListings(getListingIds(edits)));
+    await dispatch(purgeListings(getListingIds(edits), workspaceId));
   };
 }

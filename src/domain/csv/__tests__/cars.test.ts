@@ -1,4 +1,4 @@
-import { importRow } from './importText';
+import { importRow } from './csvTestUtils';
 
 const importCar = cells => importRow(cells, 'car');
 const CAR = { 品牌: '丰田', 车系: '凯美瑞', 指导价: '17.98' };

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../../../common/limits';
 import { decodeCsv } from '../table/decodeCsv';
 import { MAX_COLUMN_COUNT, readTable } from '../table/readTable';
-import { getErrorCode, importText } from './importText';
+import { getErrorCode, importText } from './csvTestUtils';
 
 const LINES = ['小区,总价,面积', '文澜府,452,98', '江畔里,296,76'];
 const CLEAN_TEXT = LINES.join('\n');
@@ -52,6 +52,25 @@ describe('files as people save them', () => {
     ],
   ])('reads a file with %s like the clean one', (_name, text) => {
     expect(importText(text)).toMatchObject({ values: EXPECTED_VALUES, skipped: [] });
+  });
+
+  it('reads the decimal commas of a file with semicolons', () => {
+    expect(importText('小区;总价;面积\n文澜府;4.520.000;98,5').values).toMatchObject([
+      { price: 4_520_000, areaSqm: 98.5 },
+    ]);
+  });
+
+  it('keeps the decimal points of a file with semicolons', () => {
+    expect(importText('小区;总价;面积;地铁线路\n文澜府;452.125;98.5;2,10').values).toMatchObject([
+      { price: 4_521_250, metroLine: '2,10' },
+    ]);
+  });
+
+  it.each(['合计', '总计：', 'Total'])('does not take the row %s for a listing', label => {
+    expect(importText(`${CLEAN_TEXT}\n${label},748,174`)).toMatchObject({
+      values: EXPECTED_VALUES,
+      skipped: [{ line: 4, problem: { code: 'totalRow' } }],
+    });
   });
 
   it('keeps a line break inside a quoted cell', () => {

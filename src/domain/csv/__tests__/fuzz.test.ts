@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { validateNewRecord } from '../../../../common/records/validateFields';
 import { CsvFileError } from '../CsvFileError';
 import { MODE_FIELDS } from '../fields/modeFields';
-import { importText } from './importText';
+import { importText } from './csvTestUtils';
 
 const OPTIONS = { seed: 20_270_110, numRuns: 200 };
 const CREATED_AT = '2027-01-10T00:00:00.000Z';

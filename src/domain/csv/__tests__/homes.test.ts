@@ -1,7 +1,7 @@
 import { readRows } from '../import/readRows';
 import { findMissingFields } from '../import/requiredFields';
 import { assignField } from '../import/suggestSettings';
-import { importRow, importText } from './importText';
+import { importRow, importText } from './csvTestUtils';
 
 const HOME = { 小区: '文澜府', 总价: '452', 面积: '98' };
 const importHome = cells => importRow({ ...HOME, ...cells });
@@ -219,7 +219,7 @@ describe('values that cannot be used', () => {
     expect(importHome({ 看房日期: '01/02/2027' })).toMatchObject({
       values: importHome({}).values,
       warnings: [
-        { line: 2, problem: { code: 'unreadable', field: 'viewingDate', cell: '01/02/2027' } },
+        { line: 2, problem: { code: 'ambiguousDate', field: 'viewingDate', cell: '01/02/2027' } },
       ],
     });
   });

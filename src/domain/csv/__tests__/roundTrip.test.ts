@@ -8,9 +8,9 @@ import Papa from 'papaparse';
 import { getCities } from '../../../../common/catalogs/cities';
 import { FIELD_RULES } from '../../../../common/records/fieldRules';
 import { validateFields, validateValue } from '../../../../common/records/validateFields';
-import { createCsvTemplate, formatListingsAsCsv } from '../formatCsv';
+import { createCsvTemplate } from '../formatCsv';
 import { getExportedMode } from '../import/ownExport';
-import { importText } from './importText';
+import { exportListings, importText } from './csvTestUtils';
 
 const AWKWARD_TEXTS = [
   '=1+1',
@@ -37,6 +37,7 @@ const AWKWARD_TEXTS = [
   '\uFEFF',
   '东风日产-轩逸',
   '浦东',
+  '合计',
   '2',
 ];
 
@@ -103,14 +104,6 @@ function generateListing(mode) {
       generateRecord('community', ['createdAt']),
     )
     .map(([fields, community]) => ({ type: 'home', fields: { ...fields, mode }, community }));
-}
-
-function exportListings(listings, mode, language = 'zh') {
-  return formatListingsAsCsv(
-    listings.map(listing => ({ listing, score: 80 })),
-    mode,
-    language,
-  );
 }
 
 function exportCar(fields) {

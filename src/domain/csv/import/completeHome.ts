@@ -25,6 +25,7 @@ export function completeHome(cells: HomeCells): HomeCells {
   const city = getCityByCode(cells.cityCode);
   return {
     ...cells,
+    communityName: communityName?.replace(/\s+/g, ' '),
     district: (city && district && findDistrict(city, district)) || district,
     street: street === communityName ? undefined : street,
     metroLine: metroLine?.replace(/^(\d+)(?:\.0)?$/, '$1号线'),

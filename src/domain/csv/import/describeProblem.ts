@@ -6,6 +6,10 @@ export function describeProblem(problem: RowProblem): string {
   switch (problem.code) {
     case 'brokenQuote':
       return 'a quoted cell is not closed';
+    case 'totalRow':
+      return 'the row is a total, not a listing';
+    case 'ambiguousDate':
+      return `${problem.field} "${problem.cell}" could be day-month or month-day; write YYYY-MM-DD`;
     case 'cellCount':
       return `cell count must be ${problem.headerCount}, received ${problem.cellCount}`;
     case 'unreadable':

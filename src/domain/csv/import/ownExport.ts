@@ -3,7 +3,8 @@ import { MODE_HEADER } from '../fields/modeFields';
 import { MODE_LABELS } from '../fields/valueLabels';
 import type { CsvTable } from '../table/readTable';
 
-function findModeColumn({ headers }: CsvTable): number {
+/** Returns -1 for a file that this app did not write. */
+export function findModeColumn({ headers }: CsvTable): number {
   const names = Object.values(MODE_HEADER).map(name => name.toLowerCase());
   return headers.findIndex(header => names.includes(header.toLowerCase()));
 }

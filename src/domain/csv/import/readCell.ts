@@ -5,7 +5,7 @@ import { SCIENTIFIC_NOTATION_PATTERN } from '../fields/homeFields';
 import { getFieldNames } from '../fields/matchHeader';
 import type { CsvField } from '../fields/types';
 import { findHeaderUnit, UNITS, type UnitKey } from '../fields/units';
-import type { RowProblem } from './types';
+import type { CellProblemCode, RowProblem } from './types';
 
 export interface CellResult {
   values: UntypedFields;
@@ -16,6 +16,7 @@ const BLANK_RESULT: CellResult = { values: {} };
 const CELL_LABEL_PATTERN = /^([\u4e00-\u9fff]{2,6})\s*(?:[:：]\s*|(?=[\d¥￥]))/;
 /** In a column of numbers or terms, these words say that there is no value. */
 const NO_VALUE_PATTERN = /^(?:无|没有|其[他它]|不限)$/i;
+const AMBIGUOUS_DATE_PATTERN = /^(?:(?:0?[1-9]|1[0-2])[-/.]){2}\d{4}/;
 const MAX_REPORTED_LENGTH = 40;
 
 /** A scraped amount can repeat its label, as in `新车指导价: 15.17万`. Any other label stays. */
@@ -31,6 +32,11 @@ export function findBareNumber(cell: string, field: CsvField): number | null {
   return typeof scaledValue === 'number' && scaledValue !== value
     ? scaledValue / TEN_THOUSAND
     : null;
+}
+
+function explainUnreadableCell(text: string): CellProblemCode {
+  if (SCIENTIFIC_NOTATION_PATTERN.test(text)) return 'roundedNumber';
+  return AMBIGUOUS_DATE_PATTERN.test(text) ? 'ambiguousDate' : 'unreadable';
 }
 
 /** Returns a function that reads one column's cells. Columns repeat their values, so it caches them. */
@@ -52,10 +58,7 @@ export function createCellReader(
     );
   }
 
-  function reportCell(
-    code: 'unclearUnit' | 'roundedNumber' | 'unreadable',
-    text: string,
-  ): CellResult {
+  function reportCell(code: CellProblemCode, text: string): CellResult {
     return {
       values: {},
       problem: { code, field: field.key, cell: text.slice(0, MAX_REPORTED_LENGTH) },
@@ -72,10 +75,7 @@ export function createCellReader(
       return hasUnclearUnit ? reportCell('unclearUnit', text) : { values };
     }
     if (NO_VALUE_PATTERN.test(text) || field.noValuePattern?.test(text)) return BLANK_RESULT;
-    return reportCell(
-      SCIENTIFIC_NOTATION_PATTERN.test(text) ? 'roundedNumber' : 'unreadable',
-      text,
-    );
+    return reportCell(explainUnreadableCell(text), text);
   }
 
   return cell => {

@@ -7,7 +7,7 @@ import { hasBrokenQuote, isBlank, type CsvRecord } from '../table/splitRecords';
 import { buildListing } from './buildListing';
 import { createCarCompleter, resolvePrices, type CarCells } from './completeCar';
 import { completeHome } from './completeHome';
-import { isOwnExport } from './ownExport';
+import { findModeColumn, isOwnExport } from './ownExport';
 import { createCellReader } from './readCell';
 import { REQUIREMENTS } from './requiredFields';
 import type { ImportedListing, ImportResult, ImportSettings, RowProblem } from './types';
@@ -18,6 +18,9 @@ export type RowOutcome = { line: number } & (
 
 /** If one of these is unreadable, the car's price would be wrong, not merely incomplete. */
 const PRICE_KEYS = ['salePrice', 'discount'];
+
+const TOTAL_LABEL_PATTERN =
+  /^\s*(?:[合总小共]\s*计|汇总|平均[值数]?|均值|(?:grand |sub)?totals?|sum|average)\s*[:：]?\s*$/i;
 
 function createCellsReader(table: CsvTable, { mode, columns }: ImportSettings) {
   const mappedColumns = columns.flatMap(({ fieldKey, unit }, columnIndex) => {
@@ -101,10 +104,16 @@ export function createRowReader(
   const { readCells, ownedKeys } = createCellsReader(table, settings);
   const completeValues = createCompleter(table, settings, ownedKeys);
   const headerCount = table.headers.length;
+  const modeColumnIndex = findModeColumn(table);
+  // A row that names its mode was exported, so it is a listing whatever it is called.
+  const isTotalRow = ({ cells }: CsvRecord) =>
+    isBlank(cells[modeColumnIndex] ?? '') &&
+    TOTAL_LABEL_PATTERN.test(cells.find(cell => !isBlank(cell)) ?? '');
 
   return row => {
     const { line, cells } = row;
     if (hasBrokenQuote(row)) return { line, problem: { code: 'brokenQuote' } };
+    if (isTotalRow(row)) return { line, problem: { code: 'totalRow' } };
     const { values, problems } = readCells(cells);
     // A missing or surplus blank cell is harmless at the end of a row. Elsewhere it shifts the values.
     const isShifted =

@@ -23,11 +23,13 @@ export interface ImportSettings {
   cityCode: string | null;
 }
 
+export type CellProblemCode = 'unreadable' | 'unclearUnit' | 'roundedNumber' | 'ambiguousDate';
+
 export type RowProblem =
-  | { code: 'brokenQuote' }
+  | { code: 'brokenQuote' | 'totalRow' }
   | { code: 'cellCount'; cellCount: number; headerCount: number }
   | ({ field: string; cell?: string } & (
-      ValueIssue | { code: 'unreadable' | 'unclearUnit' | 'roundedNumber' | 'priceAboveGuidePrice' }
+      ValueIssue | { code: CellProblemCode | 'priceAboveGuidePrice' }
     ));
 
 export interface RowReport {

@@ -3,6 +3,7 @@ import maxBy from 'lodash/maxBy';
 import { LIMITS } from '../../../../common/limits';
 import { CsvFileError } from '../CsvFileError';
 import { isKnownHeader } from '../fields/matchHeader';
+import { convertDecimalCommas } from './decimalCommas';
 import { hasBrokenQuote, isBlank, splitRecords, type CsvRecord } from './splitRecords';
 
 export interface CsvTable {
@@ -108,6 +109,7 @@ export function readTable(fileText: string): CsvTable {
       `Column count must be at most ${MAX_COLUMN_COUNT}, received ${headers.length}`,
     );
   }
-  const rows = splitRows(text, match.delimiter, match.header);
+  const records = splitRows(text, match.delimiter, match.header);
+  const rows = match.delimiter === ';' ? convertDecimalCommas(records) : records;
   return { headers: hasUnnamedIndexColumn(headers, rows) ? ['', ...headers] : headers, rows };
 }

@@ -1,3 +1,4 @@
+import { createCsvFormatter } from '../formatCsv';
 import { readRows } from '../import/readRows';
 import { suggestSettings } from '../import/suggestSettings';
 import { decodeCsv } from '../table/decodeCsv';
@@ -16,6 +17,12 @@ export function importText(text, mode = 'buy', userCityCode = null) {
 export function importRow(cells, mode = 'buy') {
   const formatLine = texts => texts.map(text => `"${text}"`).join(',');
   return importText([Object.keys(cells), Object.values(cells)].map(formatLine).join('\n'), mode);
+}
+
+export function exportListings(listings, mode, language = 'zh') {
+  const scoredListings = listings.map(listing => ({ listing, score: 80 }));
+  const { header, formatRows } = createCsvFormatter(scoredListings, mode, language);
+  return header + formatRows(scoredListings);
 }
 
 export function getErrorCode(action) {
