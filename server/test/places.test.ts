@@ -54,6 +54,12 @@ describe('GET /places', () => {
     expect(await searchNames('国贸')).toEqual(['国贸', '国贸大厦', '新国贸']);
   });
 
+  it('ranks a metro station before an area of the same name', async () => {
+    await loadPlaces(createPlace('中关村', 1, 0, 'area'), createPlace('中关村', 2, 0, 'metro'));
+    const response = await server.client.get('/places').query({ q: '中关村', ...CENTER });
+    expect(response.body.places.map(place => place.category)).toEqual(['metro', 'area']);
+  });
+
   it('ranks equal matches by distance', async () => {
     await loadPlaces(
       createPlace('国贸甲', 0, 5),

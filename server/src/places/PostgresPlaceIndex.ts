@@ -14,7 +14,7 @@ const MAX_RESULT_COUNT = 20;
 /** Above this radius, only the categories by which people describe a part of a city are landmarks. */
 const MAX_DETAIL_RADIUS_M = 2_500;
 const CITY_LANDMARK_CATEGORIES: PlaceCategory[] = ['metro', 'railway', 'area'];
-const LANDMARK_CELLS_PER_RADIUS = 5;
+const LANDMARK_CELLS_PER_RADIUS = 8;
 
 const CATEGORY_RANK = sql`array_position(${PLACE_CATEGORIES}::text[], category)`;
 
@@ -40,11 +40,15 @@ function buildTextFilter(text: string): RawBuilder<boolean> {
 export class PostgresPlaceIndex implements PlaceIndex {
   constructor(private readonly database: Database) {}
 
-  /** Exact names come first, then names that start with the query; the nearest first within each. */
+  /**
+   * Exact names come first, a metro station before the area around it, then names that start with
+   * the query. Within each group the nearest comes first.
+   */
   searchPlaces(query: string, center?: GeoPoint): Promise<Place[]> {
     const text = normalizeText(query);
+    const isExactMatch = buildTextFilter(NAME_DELIMITER + text + NAME_DELIMITER);
     const tieBreaker = center
-      ? sql`${buildEastOffset(center)} ^ 2 + ${buildNorthOffset(center)} ^ 2`
+      ? sql`point(${buildEastOffset(center)}, ${buildNorthOffset(center)}) <-> point(0, 0)`
       : sql`${CATEGORY_RANK}, length(name)`;
     return this.selectPlaces(sql`
       select name, category, lat, lng from places
@@ -52,7 +56,8 @@ export class PostgresPlaceIndex implements PlaceIndex {
         and ${buildTextFilter(text)}
         and ${center ? buildSquareFilter(center, SEARCH_RADIUS_M) : sql`true`}
       order by
-        ${buildTextFilter(NAME_DELIMITER + text + NAME_DELIMITER)} desc,
+        ${isExactMatch} desc,
+        category = 'metro' and ${isExactMatch} desc,
         ${buildTextFilter(NAME_DELIMITER + text)} desc,
         ${tieBreaker}
       limit ${MAX_RESULT_COUNT}

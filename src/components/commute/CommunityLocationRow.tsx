@@ -6,6 +6,7 @@ import {
   formatCoordinates,
   getLocationFields,
   type LocationFields,
+  type PickedLocation,
 } from '../../domain/commute/places';
 import { getCommunityPoint } from '../../domain/commute/routePairs';
 import { PickerRow } from '../form/PickerRow';
@@ -21,9 +22,9 @@ export function CommunityLocationRow({ community, onChange }: Props): ReactEleme
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const point = getCommunityPoint(community);
-  const applyFields = (fields: LocationFields) => {
+  const handlePick = (location: PickedLocation) => {
     setIsPickerOpen(false);
-    onChange(fields);
+    onChange(getLocationFields(location, community));
   };
 
   return (
@@ -33,14 +34,14 @@ export function CommunityLocationRow({ community, onChange }: Props): ReactEleme
         value={point ? formatCoordinates(point) : undefined}
         placeholder={t('commute.setLocation')}
         onPress={() => setIsPickerOpen(true)}
+        onClear={() => onChange({ lat: null, lng: null })}
       />
       {isPickerOpen && (
         <LocationPicker
           title={community.name || t('commute.setLocation')}
           community={community}
           initialLocation={point && { point }}
-          onPick={location => applyFields(getLocationFields(location, community))}
-          onClear={point ? () => applyFields({ lat: null, lng: null }) : undefined}
+          onPick={handlePick}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -1,5 +1,4 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -12,7 +11,6 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useStationOffer } from '../../hooks/useStationOffer';
 import { selectCityCenter } from '../../store/commute/commuteSelectors';
 import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
 import { PageSheet } from '../ui/PageSheet';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
@@ -27,7 +25,6 @@ interface Props {
   community?: CommunityValues;
   initialLocation: PickedLocation | null;
   onPick: (location: PickedLocation) => void;
-  onClear?: () => void;
   onClose: () => void;
 }
 
@@ -37,7 +34,6 @@ export function LocationPicker({
   community,
   initialLocation,
   onPick,
-  onClear,
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -70,11 +66,6 @@ export function LocationPicker({
     <PageSheet
       title={title}
       isScrollable={false}
-      actions={
-        onClear && (
-          <IconButton label={t('commute.picker.clear')} icon={MapPinOff} onPress={onClear} />
-        )
-      }
       footer={
         !isSearching && (
           <Button

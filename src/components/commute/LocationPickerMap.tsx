@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import type { GeoPoint } from '../../../common/records/types';
 import { colors, radii } from '../../constants/theme';
@@ -40,6 +40,7 @@ export function LocationPickerMap({
   const { links } = useDevice();
   const accent = useAccent();
   const firstSavedPoint = useAppSelector(selectFirstSavedPoint);
+  const [locateButtonFrame, setLocateButtonFrame] = useState<LayoutRectangle | null>(null);
   const markers: DiagramMarker[] = point
     ? [{ id: 'pin', kind: 'pin', point, label, color: accent.color }]
     : [];
@@ -61,10 +62,14 @@ export function LocationPickerMap({
         routes={[]}
         initialCenter={cityCenter ?? firstSavedPoint ?? DEFAULT_CENTER}
         isInteractive
+        coveredAreas={locateButtonFrame ? [locateButtonFrame] : []}
         onPressPoint={onDropPin}
         style={styles.map}
       />
-      <View style={styles.locateButton}>
+      <View
+        style={styles.locateButton}
+        onLayout={event => setLocateButtonFrame(event.nativeEvent.layout)}
+      >
         <CurrentLocationButton onResult={handleLocationResult} />
       </View>
     </View>

@@ -19,7 +19,8 @@ interface Props {
   anchor: GeoPoint;
   markers: readonly DiagramMarker[];
   routes: readonly MapRoute[];
-  controlsArea?: Rectangle;
+  /** Where controls cover the diagram, which labels avoid. */
+  coveredAreas: readonly Rectangle[];
 }
 
 const MAX_SCALE_LENGTH = 90;
@@ -31,7 +32,7 @@ export function DiagramCanvas({
   anchor,
   markers,
   routes,
-  controlsArea,
+  coveredAreas,
 }: Props): ReactElement {
   const { width, height } = viewport;
   const landmarks = useLandmarks(viewport);
@@ -43,7 +44,7 @@ export function DiagramCanvas({
 
   const scaleArea = { x: 0, y: height - 32, width: MAX_SCALE_LENGTH, height: 32 };
   const creditArea = { x: width - 180, y: height - 24, width: 180, height: 24 };
-  const reservedAreas = [scaleArea, creditArea, ...(controlsArea ? [controlsArea] : [])];
+  const reservedAreas = [scaleArea, creditArea, ...coveredAreas];
   const layout = layOutDiagram(viewport, { markers, routeLines, landmarks, reservedAreas });
 
   return (

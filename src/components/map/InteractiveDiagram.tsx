@@ -26,7 +26,7 @@ import { IconButton } from '../ui/IconButton';
 import { DiagramCanvas } from './DiagramCanvas';
 import { MAP_COLORS } from './mapColors';
 
-interface Props extends Omit<ComponentProps<typeof DiagramCanvas>, 'controlsArea'> {
+interface Props extends ComponentProps<typeof DiagramCanvas> {
   onPressPoint?: (point: GeoPoint) => void;
 }
 
@@ -81,7 +81,11 @@ export function InteractiveDiagram({
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={t('commute.map.label')} style={styles.surface}>
-          <DiagramCanvas {...canvasProps} viewport={viewport} controlsArea={controlsArea} />
+          <DiagramCanvas
+            {...canvasProps}
+            viewport={viewport}
+            coveredAreas={[...canvasProps.coveredAreas, controlsArea]}
+          />
         </View>
       </GestureDetector>
       <View style={styles.controls}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { GeoPoint } from '../../../common/records/types';
 import type { MapRoute } from '../../device/types';
 import type { DiagramMarker } from '../../domain/commute/diagramLayout';
+import type { Rectangle } from '../../domain/commute/labelLayout';
 import { fitViewport, zoomViewport, type Size } from '../../domain/commute/mapViewport';
 import { DiagramCanvas } from './DiagramCanvas';
 import { InteractiveDiagram } from './InteractiveDiagram';
@@ -14,6 +15,8 @@ interface Props {
   /** The centre while there is no marker. */
   initialCenter: GeoPoint;
   isInteractive: boolean;
+  /** Where the parent's own controls cover the map. */
+  coveredAreas?: readonly Rectangle[];
   onPressPoint?: (point: GeoPoint) => void;
 }
 
@@ -31,6 +34,7 @@ export function RouteDiagram({
   routes,
   initialCenter,
   isInteractive,
+  coveredAreas = [],
   onPressPoint,
 }: Props): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
@@ -45,7 +49,7 @@ export function RouteDiagram({
       points.length > 0
         ? fitViewport(points, measuredSize, padding)
         : zoomViewport(fitViewport([initialCenter], measuredSize, padding), CITY_ZOOM_FACTOR);
-    const canvasProps = { viewport, anchor: initialCenter, markers, routes };
+    const canvasProps = { viewport, anchor: initialCenter, markers, routes, coveredAreas };
     return isInteractive ? (
       <InteractiveDiagram {...canvasProps} onPressPoint={onPressPoint} />
     ) : (

@@ -34,6 +34,8 @@ export interface RoutePair {
   request: RouteRequest;
 }
 
+type Destinations = readonly StoredRecord<'destination'>[];
+
 export function getCommunityPoint({
   lat,
   lng,
@@ -87,20 +89,44 @@ export function getCommuteMinutes(
   return getManualMinutes(commute) ?? route?.durationMin ?? null;
 }
 
+function createCommunityPairs(
+  community: StoredRecord<'community'>,
+  destinations: Destinations,
+): RoutePair[] {
+  const origin = getCommunityPoint(community.fields);
+  if (!origin) return [];
+  return destinations.map(destination => ({
+    commuteId: getCommuteId(community.id, destination.id),
+    communityId: community.id,
+    destinationId: destination.id,
+    request: createRouteRequest(origin, destination.fields),
+  }));
+}
+
+// Editing one community then rebuilds its own pairs, not those of thousands of others.
+const pairCache = new WeakMap<
+  StoredRecord<'community'>,
+  { destinations: Destinations; pairs: RoutePair[] }
+>();
+
+function getCommunityPairs(
+  community: StoredRecord<'community'>,
+  destinations: Destinations,
+): RoutePair[] {
+  const cached = pairCache.get(community);
+  if (cached?.destinations === destinations) return cached.pairs;
+  const pairs = createCommunityPairs(community, destinations);
+  pairCache.set(community, { destinations, pairs });
+  return pairs;
+}
+
 /** The community edited last comes first, so that it does not wait behind a large import. */
 export function listRoutePairs(
   communities: readonly StoredRecord<'community'>[],
-  destinations: readonly StoredRecord<'destination'>[],
+  destinations: Destinations,
 ): RoutePair[] {
   if (destinations.length === 0) return [];
-  return orderBy(communities, community => community.updatedAt, 'desc').flatMap(community => {
-    const origin = getCommunityPoint(community.fields);
-    if (!origin) return [];
-    return destinations.map(destination => ({
-      commuteId: getCommuteId(community.id, destination.id),
-      communityId: community.id,
-      destinationId: destination.id,
-      request: createRouteRequest(origin, destination.fields),
-    }));
-  });
+  return orderBy(communities, community => community.updatedAt, 'desc').flatMap(community =>
+    getCommunityPairs(community, destinations),
+  );
 }

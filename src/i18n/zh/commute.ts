@@ -84,7 +84,6 @@ export const commute = {
     tapHint: '搜索地点，或点按地图放置图钉',
     pinnedPoint: '所选位置',
     confirm: '确定位置',
-    clear: '清除位置',
     searching: '正在搜索…',
     distanceNote: '距离从市中心算起',
     noMatches: '没有找到“{{query}}”',

@@ -7,7 +7,7 @@ import {
   createMapPhone,
   HOME_POINT,
 } from '../../../../dev/testing/mapTestSupport';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { findAndPressButton } from '../../../../dev/testing/findAndPressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { selectCommunity } from '../../../store/commute/commuteSelectors';
 
@@ -27,9 +27,9 @@ function findButton(name) {
 }
 
 async function typeMinutes(text) {
-  await pressButton(/^Office, /);
+  await findAndPressButton(/^Office, /);
   fireEvent.changeText(screen.getByLabelText('One way'), text);
-  await pressButton('Save');
+  await findAndPressButton('Save');
 }
 
 describe('the table', () => {
@@ -56,7 +56,7 @@ describe('the table', () => {
     await openDetail({ phone });
     await screen.findByText('No road connects the two places');
     restoreRoutes();
-    await pressButton('Retry the route to Office');
+    await findAndPressButton('Retry the route to Office');
     expect(await findButton(/^Office, Driving/)).toBeOnTheScreen();
   });
 });
@@ -73,8 +73,8 @@ describe('typed minutes', () => {
   it('give way to the route again', async () => {
     await openDetail();
     await typeMinutes('45');
-    await pressButton(/^Office, Typed in/);
-    await pressButton('Use the route’s estimate');
+    await findAndPressButton(/^Office, Typed in/);
+    await findAndPressButton('Use the route’s estimate');
     expect(await findButton(/^Office, Driving/)).toBeOnTheScreen();
   });
 
@@ -87,15 +87,15 @@ describe('typed minutes', () => {
 
 describe('Set location', () => {
   async function selectOwnSearchResult() {
-    await pressButton('Set location');
-    await pressButton(/^西溪云庐, Compound/);
+    await findAndPressButton('Set location');
+    await findAndPressButton(/^西溪云庐, Compound/);
     return screen.findByRole('checkbox', { name: /^Nearest metro: 蒋村/ });
   }
 
   it('saves the place with its nearest station, and computes the route', async () => {
     const getCommunity = await openDetail({ community: {} });
     await selectOwnSearchResult();
-    await pressButton('Use this location');
+    await findAndPressButton('Use this location');
     await findButton(/^Office, Driving/);
     expect(getCommunity()).toMatchObject({
       ...HOME_POINT,
@@ -107,14 +107,14 @@ describe('Set location', () => {
   it('keeps the station that the user entered', async () => {
     const getCommunity = await openDetail({ community: { metroStation: '文新' } });
     await selectOwnSearchResult();
-    await pressButton('Use this location');
+    await findAndPressButton('Use this location');
     expect(getCommunity()).toMatchObject({ ...HOME_POINT, metroStation: '文新' });
   });
 
   it('replaces that station when the user accepts the offer', async () => {
     const getCommunity = await openDetail({ community: { metroStation: '文新' } });
     fireEvent.press(await selectOwnSearchResult());
-    await pressButton('Use this location');
+    await findAndPressButton('Use this location');
     expect(getCommunity().metroStation).toBe('蒋村');
   });
 });

@@ -10,7 +10,7 @@ import {
   HOME_POINT,
   OFFICE_POINT,
 } from '../../../../dev/testing/mapTestSupport';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { findAndPressButton } from '../../../../dev/testing/findAndPressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { saveDestination } from '../../../store/commute/commuteThunks';
 import { selectDestinations } from '../../../store/records/recordSelectors';
@@ -30,8 +30,8 @@ async function openDestinations(records = [], phone = createMapPhone()) {
 
 async function openPicker(phone = createMapPhone()) {
   const app = await openDestinations([], phone);
-  await pressButton('Add destination');
-  await pressButton(/^Set location/);
+  await findAndPressButton('Add destination');
+  await findAndPressButton(/^Set location/);
   return app;
 }
 
@@ -40,24 +40,24 @@ function typeQuery(text) {
 }
 
 async function confirmAndSave() {
-  await pressButton('Use this location');
+  await findAndPressButton('Use this location');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Office');
-  await pressButton('Save');
+  await findAndPressButton('Save');
 }
 
 describe('setting the location', () => {
   it('names a new destination after the place that was found', async () => {
     const app = await openPicker();
     typeQuery('西溪软件');
-    await pressButton(/^西溪软件园/);
-    await pressButton('Use this location');
-    await pressButton('Save');
+    await findAndPressButton(/^西溪软件园/);
+    await findAndPressButton('Use this location');
+    await findAndPressButton('Save');
     expect(app.getDestinations()).toMatchObject([{ name: '西溪软件园', ...OFFICE_POINT }]);
   });
 
   it('uses the current location', async () => {
     const app = await openPicker();
-    await pressButton('Use current location');
+    await findAndPressButton('Use current location');
     await confirmAndSave();
     expect(app.getDestinations()).toMatchObject([FAKE_POSITION]);
   });
@@ -71,7 +71,7 @@ describe('setting the location', () => {
         ),
     };
     const app = await openPicker(phone);
-    await pressButton('Map');
+    await findAndPressButton('Map');
     await confirmAndSave();
     expect(app.getDestinations()).toMatchObject([HOME_POINT]);
   });
@@ -80,8 +80,8 @@ describe('setting the location', () => {
     const phone = createMapPhone();
     phone.adapters.location = { getCurrentPosition: async () => ({ status: 'denied' }) };
     await openPicker(phone);
-    await pressButton('Use current location');
-    await pressButton(/settings/i);
+    await findAndPressButton('Use current location');
+    await findAndPressButton(/settings/i);
     expect(phone.adapters.openedUrls).toEqual([APP_SETTINGS_URL]);
   });
 
@@ -114,8 +114,8 @@ describe('setting the location', () => {
   it('searches the whole map when nothing is near', async () => {
     const { store } = await openDestinations();
     await act(() => store.dispatch(saveSettings({ cityCode: '110000' })));
-    await pressButton('Add destination');
-    await pressButton(/^Set location/);
+    await findAndPressButton('Add destination');
+    await findAndPressButton(/^Set location/);
     typeQuery('西溪软件');
     expect(await screen.findByText('Offices · Hangzhou')).toBeOnTheScreen();
   });
@@ -124,47 +124,47 @@ describe('setting the location', () => {
 describe('the editor', () => {
   it('refuses a destination without a location', async () => {
     const app = await openDestinations();
-    await pressButton('Add destination');
+    await findAndPressButton('Add destination');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Office');
-    await pressButton('Save');
+    await findAndPressButton('Save');
     expect(screen.getByText('Set the location')).toBeOnTheScreen();
     expect(app.getDestinations()).toEqual([]);
   });
 
   it('keeps a field that a partner changed while it was open', async () => {
     const app = await openDestinations([buildDestination('office')]);
-    await pressButton(/^Office/);
+    await findAndPressButton(/^Office/);
     await act(() => app.store.dispatch(saveDestination('office', HOME_POINT)));
     fireEvent.press(screen.getByRole('radio', { name: 'Walking' }));
-    await pressButton('Save');
+    await findAndPressButton('Save');
     expect(app.getDestinations()).toMatchObject([{ ...HOME_POINT, travelMode: 'walking' }]);
   });
 
   it('keeps the typed name when the save fails', async () => {
     const app = await openDestinations([buildDestination('office')]);
-    await pressButton(/^Office/);
+    await findAndPressButton(/^Office/);
     fireEvent.changeText(screen.getByLabelText('Name'), 'Studio');
     app.adapters.storage.remainingWriteCount = 0;
-    await pressButton('Save');
+    await findAndPressButton('Save');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Studio');
   });
 
   it('asks before it discards changes', async () => {
     const app = await openDestinations();
-    await pressButton('Add destination');
+    await findAndPressButton('Add destination');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Studio');
-    await pressButton('Close');
+    await findAndPressButton('Close');
     expect(app.navigation.getCurrentRoute().name).toBe('DestinationEditor');
-    await pressButton('Discard');
+    await findAndPressButton('Discard');
     expect(app.navigation.getCurrentRoute().name).toBe('Destinations');
   });
 
   it('deletes a destination, with Undo', async () => {
     const app = await openDestinations([buildDestination('office')]);
-    await pressButton(/^Office/);
-    await pressButton('Delete destination');
+    await findAndPressButton(/^Office/);
+    await findAndPressButton('Delete destination');
     expect(app.getDestinations()).toEqual([]);
-    await pressButton('Undo');
+    await findAndPressButton('Undo');
     expect(app.getDestinations()).toHaveLength(1);
   });
 });
@@ -172,7 +172,7 @@ describe('the editor', () => {
 describe('the list', () => {
   it('names the limit instead of opening the editor for an eleventh destination', async () => {
     const app = await openDestinations(range(10).map(index => buildDestination(`office-${index}`)));
-    await pressButton('Add destination');
+    await findAndPressButton('Add destination');
     expect(await screen.findByText(/10/)).toBeOnTheScreen();
     expect(app.navigation.getCurrentRoute().name).toBe('Destinations');
   });
