@@ -10,8 +10,9 @@ import { normalizeCode } from './serverState';
 
 function parseEmail(text: string): string {
   const email = text.trim().toLowerCase();
-  if (!EMAIL_PATTERN.test(email))
+  if (!EMAIL_PATTERN.test(email)) {
     throw new ApiError('invalidRequest', 'email must be an email address');
+  }
   return email;
 }
 
@@ -60,8 +61,9 @@ export const accountRoutes: OperationRoutes = {
       for (const workspace of state.workspaces.values()) {
         workspace.members = workspace.members.filter(member => member.account.id !== account.id);
         if (workspace.members.length === 0) state.deleteWorkspace(workspace.id);
-        else if (workspace.ownerId === account.id)
+        else if (workspace.ownerId === account.id) {
           workspace.ownerId = workspace.members[0].account.id;
+        }
       }
       for (const [token, { id }] of state.accountsByToken) {
         if (id === account.id) state.accountsByToken.delete(token);
@@ -81,10 +83,12 @@ export const accountRoutes: OperationRoutes = {
     access: 'signedIn',
     handle({ state, account, body: { code, planId } }) {
       const activation = state.activationCodes.get(normalizeCode(code));
-      if (!activation)
+      if (!activation) {
         throw new ApiError('invalidActivationCode', 'code is not an activation code');
-      if (activation.isUsed)
+      }
+      if (activation.isUsed) {
         throw new ApiError('activationCodeUsed', 'code has already been redeemed');
+      }
       if (activation.planId !== planId) {
         throw new ApiError(
           'planMismatch',

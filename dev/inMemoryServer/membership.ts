@@ -57,7 +57,8 @@ export function addMember({ state, account }: Caller, workspace: Workspace): voi
 }
 
 export function removeMember(workspace: Workspace, accountId: string): void {
-  if (accountId === workspace.ownerId)
+  if (accountId === workspace.ownerId) {
     throw new ApiError('ownerCannotLeave', 'The owner cannot leave');
+  }
   workspace.members = workspace.members.filter(member => member.account.id !== accountId);
 }

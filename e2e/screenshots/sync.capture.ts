@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
 
+import { buildCar } from '../../dev/recordBuilders';
 import { generateEmail, setPro, signIn } from '../support/account';
 import { API_URL } from '../support/addresses';
 import {
@@ -13,20 +14,23 @@ import {
   openApp,
   openTab,
   pressButton,
+  reloadApp,
   setOnline,
 } from '../support/preview';
 import { test } from './captureTest';
 
 const matchStart = (text: string) => new RegExp(`^${escapeRegExp(text)}`);
 
-/** Resolves to a function that posts to the API as another account with Pro. */
+/** Resolves to a function that calls the API as another account with Pro. */
 async function createPartner(page: Page) {
   const response = await page.request.post(`${API_URL}/dev/sessions`, {
     data: { email: generateEmail(), isPro: true },
   });
   const headers = { Authorization: `Bearer ${(await response.json()).token}` };
-  return async (path: string, data = {}) =>
-    (await page.request.post(`${API_URL}${path}`, { headers, data })).json();
+  return async (path: string, data = {}, method = 'POST') => {
+    const result = await page.request.fetch(`${API_URL}${path}`, { method, headers, data });
+    return result.status() === 204 ? null : result.json();
+  };
 }
 
 /** Makes the server seem to refuse the two seeded records, and to lack them. */
@@ -70,12 +74,13 @@ test('workspaces', async ({ page, t, capture }) => {
   await getButton(page, matchStart(t('sync.status.synced'))).waitFor();
   await capture('sync-list');
 
-  const postAsPartner = await createPartner(page);
+  const callAsPartner = await createPartner(page);
   const id = randomUUID();
   const name = '爸妈的养老房：杭州城西和临安一带的两居室';
-  await postAsPartner('/workspaces', { id, name });
+  await callAsPartner('/workspaces', { id, name });
   await openWorkspaces();
   await pressButton(page, matchStart(t('sync.workspace.join.action')));
+  await capture('sync-join');
   await fillField(page, t('sync.workspace.join.code'), '7K2M-Q9XD-3F8A');
   await pressButton(page, t('sync.workspace.join.confirm'));
   await page.getByText(t('sync.errors.invalidInviteCode')).waitFor();
@@ -83,7 +88,7 @@ test('workspaces', async ({ page, t, capture }) => {
   await fillField(
     page,
     t('sync.workspace.join.code'),
-    (await postAsPartner(`/workspaces/${id}/invites`)).code,
+    (await callAsPartner(`/workspaces/${id}/invites`)).code,
   );
   await pressButton(page, t('sync.workspace.join.confirm'));
   await page.getByRole('radio', { name: matchStart(t('sync.workspace.defaultName')) }).click();
@@ -93,7 +98,7 @@ test('workspaces', async ({ page, t, capture }) => {
   await pressButton(page, t('sync.workspace.invite.action'));
   const code = await page.getByText(/^\w{4}-\w{4}-\w{4}$/).textContent();
   await capture('sync-invite');
-  await postAsPartner('/workspaces/join', { code });
+  await callAsPartner('/workspaces/join', { code });
   await pressButton(page, t('common.done'));
   await page.getByText(t('sync.workspace.members', { count: 2 }), { exact: true }).waitFor();
   await capture('sync-detail-owner');
@@ -104,13 +109,21 @@ test('workspaces', async ({ page, t, capture }) => {
   await capture('sync-detail-member-offline');
   await pressButton(page, t('sync.workspace.exit.leave.action'));
   await capture('sync-leave');
-  for (const label of [t('common.cancel'), t('common.back'), t('common.back')])
+  for (const label of [t('common.cancel'), t('common.back'), t('common.back')]) {
     await pressButton(page, label);
+  }
 
   await openTab(page, t('modes.buy'));
   await longPress(getListingCards(page).first());
   await pressButton(page, t('list.copyTo'));
   await capture('sync-copy');
+
+  await callAsPartner(`/workspaces/${id}`, {}, 'DELETE');
+  await reloadApp(page);
+  await openWorkspaces();
+  await pressButton(page, t('sync.workspace.manage', { name }));
+  await getButton(page, t('sync.exportCsv')).waitFor();
+  await capture('sync-detail-read-only');
 });
 
 test('sync status', async ({ page, t, capture }) => {
@@ -148,8 +161,22 @@ test('sync status', async ({ page, t, capture }) => {
   await page.getByText(t('sync.explanation.refused')).waitFor();
   await capture('sync-status-refused');
 
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await setPro(page, email, false);
   await pressButton(page, t('sync.refusals.retry'));
   await getButton(page, t('sync.renew')).waitFor();
   await capture('sync-status-paused');
+});
+
+test('sync progress', async ({ page, t, capture }) => {
+  await openApp(page, {
+    records: Array.from({ length: 1_200 }, (_, index) => buildCar(`car-${index}`)),
+  });
+  await signIn(page);
+  // The first push goes through, and the second gets no answer.
+  await page.route('**/records', () => {});
+  await page.route('**/records', route => route.continue(), { times: 1 });
+  await pressButton(page, t('sync.firstSync.accept'));
+  await pressButton(page, t('sync.progress.push', { completed: '500', total: '1,200' }));
+  await capture('sync-status-progress');
 });

@@ -227,8 +227,9 @@ describe.each([
 
     it('ends a page at the record limit', async () => {
       const { push, pull } = await createOwner();
-      for (const prefix of ['a', 'b'])
+      for (const prefix of ['a', 'b']) {
         await push(...range(500).map(index => createCar(prefix + index)));
+      }
       await push(createCar());
       expect(await pull()).toMatchObject({ cursor: LIMITS.pullRecordCount, hasMore: true });
     });

@@ -122,8 +122,9 @@ export class Simulation {
       { guidePrice: 200_000 + number, discount: number },
       { notes: `Note ${number}`, insurance: number },
     ];
-    if (id)
+    if (id) {
       await this.write(phone, { type: 'car', id, fields: variants[choice % variants.length] });
+    }
   }
 
   private editPreferences(phone: TestPhone, choice: number) {

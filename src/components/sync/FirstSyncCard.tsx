@@ -24,8 +24,8 @@ export function FirstSyncCard(): ReactElement | null {
   const getName = useWorkspaceName();
   const workspace = useAppSelector(selectActiveWorkspace);
   const isOffered = useAppSelector(selectIsFirstSyncOffered);
-  const acceptance = useProAction();
-  const refusal = useAsyncAction();
+  const upload = useProAction();
+  const decline = useAsyncAction();
   if (!isOffered || !workspace) return null;
 
   return (
@@ -43,15 +43,15 @@ export function FirstSyncCard(): ReactElement | null {
         <Button
           label={t('sync.firstSync.decline')}
           variant="secondary"
-          isDisabled={acceptance.isRunning}
-          onPress={() => refusal.runAction(() => dispatch(declineSync(workspace.id)))}
+          isDisabled={upload.isRunning}
+          onPress={() => decline.runAction(() => dispatch(declineSync(workspace.id)))}
           style={styles.item}
         />
         <Button
           label={t('sync.firstSync.accept')}
-          isLoading={acceptance.isRunning}
+          isLoading={upload.isRunning}
           onPress={() =>
-            acceptance.runAction(() => dispatch(createWorkspace(workspace.id, getName(workspace))))
+            upload.runAction(() => dispatch(createWorkspace(workspace.id, getName(workspace))))
           }
           style={styles.item}
         />

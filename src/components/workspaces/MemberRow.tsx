@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinParts } from '../../i18n/formatters';
 import type { ApiSchemas } from '../../services/api/types';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -28,13 +29,16 @@ export function MemberRow({
     <View style={styles.row}>
       <Monogram name={email} size={30} shape="circle" />
       <View accessible style={styles.labels}>
-        <AppText variant="strong" numberOfLines={2}>
-          {isCurrentAccount ? t('sync.workspace.memberList.you', { email }) : email}
+        <AppText variant="strong" numberOfLines={1} ellipsizeMode="middle">
+          {email}
         </AppText>
         <AppText variant="caption" color={colors.secondaryText}>
-          {isOwner
-            ? t('sync.workspace.owner')
-            : t('sync.workspace.memberList.joinedOn', { date: formatDate(joinedAt) })}
+          {joinParts([
+            isCurrentAccount && t('sync.workspace.memberList.you'),
+            isOwner
+              ? t('sync.workspace.owner')
+              : t('sync.workspace.memberList.joinedOn', { date: formatDate(joinedAt) }),
+          ])}
         </AppText>
       </View>
       {onRemove && (

@@ -30,8 +30,9 @@ export function WorkspaceNotice({ workspace }: Props): ReactElement | null {
   if (!status) return null;
 
   const icon = STATUS_ICONS[status];
-  if (workspace.hasFormerAccount)
+  if (workspace.hasFormerAccount) {
     return <Notice icon={icon} message={t('sync.workspace.formerAccount')} />;
+  }
   if (status === 'local') {
     return (
       <>

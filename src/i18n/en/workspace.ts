@@ -42,7 +42,7 @@ export const workspace = {
   memberList: {
     title: 'Members',
     loadFailed: 'Members not loaded',
-    you: '{{email}} (you)',
+    you: 'You',
     joinedOn: 'Joined {{date}}',
     remove: 'Remove {{email}}',
     removeTitle: 'Remove {{email}}?',

@@ -39,7 +39,7 @@ export const workspace = {
   memberList: {
     title: '成员',
     loadFailed: '成员加载失败',
-    you: '{{email}}（我）',
+    you: '我',
     joinedOn: '{{date}}加入',
     remove: '移除 {{email}}',
     removeTitle: '移除 {{email}}？',

@@ -27,9 +27,3 @@ export function hasApiErrorCode(error: unknown, ...codes: ApiErrorCode[]): error
 export function isConnectionError(error: unknown): error is ApiError {
   return hasApiErrorCode(error, ...CONNECTION_ERROR_CODES);
 }
-
-/** Whether the same request may succeed later without the user doing anything. */
-export function isRetryableError(error: unknown): error is ApiError {
-  if (!(error instanceof ApiError)) return false;
-  return error.status === undefined || error.status === 429 || error.status >= 500;
-}

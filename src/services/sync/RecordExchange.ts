@@ -56,8 +56,9 @@ export class RecordExchange {
     let completedCount = 0;
     while (completedCount < records.length) {
       const changes = buildBatch(records, completedCount);
-      if (changes.length < records.length)
+      if (changes.length < records.length) {
         onProgress({ phase: 'push', completedCount, totalCount: records.length });
+      }
       const response = await api.pushChanges(workspaceId, changes);
       if (!(await this.verifyEpoch(response))) return;
       const sentRecords = records.slice(completedCount, completedCount + changes.length);

@@ -25,8 +25,9 @@ async function sendPhotoFile(
     await api.uploadMedia(workspaceId, photo.id, photo.fields.mimeType, bytes);
     return undefined;
   } catch (error) {
-    if (!hasApiErrorCode(error, 'invalidImage', 'payloadTooLarge', 'mediaLimitReached'))
+    if (!hasApiErrorCode(error, 'invalidImage', 'payloadTooLarge', 'mediaLimitReached')) {
       throw error;
+    }
     return error.code as PhotoRefusalCode;
   }
 }

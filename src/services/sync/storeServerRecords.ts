@@ -25,8 +25,9 @@ async function recreateRecords(
     const id = createUuid();
     const originals = [];
     for (const photo of photosByListing.get(oldId) ?? []) {
-      if (await hasPhotoFile(photoFiles, photo))
+      if (await hasPhotoFile(photoFiles, photo)) {
         originals.push({ ...photo, uri: getPhotoUri(photoFiles, photo) });
+      }
     }
     const photos = await storePhotoFiles(photoFiles, originals);
     const photoEdits = photos.map((photo, position) => buildNewPhotoEdit(photo, id, position));

@@ -65,8 +65,9 @@ export function updateRecords(
           removed.push(...batch);
         }
       } finally {
-        if (stored.length + removed.length > 0)
+        if (stored.length + removed.length > 0) {
           dispatch(recordsUpdated({ workspaceId, stored, removed }));
+        }
       }
     });
 }

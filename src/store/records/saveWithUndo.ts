@@ -6,6 +6,7 @@ import { getTimestamp, saveRecords } from './recordThunks';
 /** Saves edits, and resolves to the function that reverses them in the same workspace. */
 export function saveWithUndo(
   getEdits: (records: WorkspaceRecords) => readonly RecordEdit[],
+ onProgress?: (fraction: number) => void,
 ): AppThunk<Promise<() => Promise<void>>> {
   return async (dispatch, getState) => {
     const workspaceId = getState().workspaces.activeWorkspaceId;
@@ -15,7 +16,7 @@ export function saveWithUndo(
       undoEdits = buildUndoEdits(records, edits, dispatch(getTimestamp()));
       return edits;
     };
-    await dispatch(saveRecords(recordEdits, { workspaceId }));
+    await dispatch(saveRecords(recordEdits, { workspaceId, onProgress }));
     return () => dispatch(saveRecords(undoEdits, { workspaceId }));
   };
 }

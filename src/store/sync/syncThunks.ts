@@ -21,7 +21,7 @@ import {
 import { saveSyncState } from './syncStorage';
 
 /** After a 403 or 404 the phone's copy stays, read-only. */
-function syncOrFreezeWorkspace({ id, name, isOwner }: LocalWorkspace, api: SyncApi): AppThunk {
+function syncAccountWorkspace({ id, name, isOwner }: LocalWorkspace, api: SyncApi): AppThunk {
   return async dispatch => {
     const context = await dispatch(createSyncContext(id, api));
     try {
@@ -41,8 +41,9 @@ function syncOrFreezeWorkspace({ id, name, isOwner }: LocalWorkspace, api: SyncA
           'workspaceNotFound',
           'workspaceIdTaken',
         )
-      )
+      ) {
         throw error;
+      }
       await dispatch(
         updateRegistry(registry => changeWorkspace(registry, id, { isReadOnly: true })),
       );
@@ -72,7 +73,7 @@ function runSync(accountId: string, api: SyncApi): AppThunk {
     const errors: unknown[] = [];
     for (const workspace of workspaces) {
       try {
-        if (await needsSync(workspace)) await dispatch(syncOrFreezeWorkspace(workspace, api));
+        if (await needsSync(workspace)) await dispatch(syncAccountWorkspace(workspace, api));
       } catch (error) {
         if (isConnectionError(error)) throw error;
         errors.push(error);

@@ -95,8 +95,9 @@ function endMembership(workspaceId: string, method: 'post' | 'delete', url: stri
   return async (dispatch, _getState, { apiClient }) => {
     await apiClient.request({ method, url }).catch(error => {
       // These mean that it has already ended, perhaps by an attempt whose response was lost.
-      if (!hasApiErrorCode(error, 'notMember', 'workspaceDeleted', 'workspaceNotFound'))
+      if (!hasApiErrorCode(error, 'notMember', 'workspaceDeleted', 'workspaceNotFound')) {
         throw error;
+      }
     });
     await dispatch(removeLocalCopy(workspaceId));
   };

@@ -68,8 +68,9 @@ async function runSimulation(seed: number, clock: TestClock, server: TestServer)
   };
   const inMemoryServer = server instanceof InMemoryServer ? server : undefined;
   const simulation = new Simulation({ phones, clock, inMemoryServer, readServerRecords });
-  for (const operation of generateOperations(seed, OPERATION_COUNT))
+  for (const operation of generateOperations(seed, OPERATION_COUNT)) {
     await simulation.perform(operation);
+  }
 
   for (const phone of phones) phone.adapters.connectivity.setOnline(true);
   await syncInOrder(...phones, ...phones);
