@@ -8,12 +8,12 @@ export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
-/** Returns the command's standard output. Throws with its standard error if it fails. */
+/** Returns the command's standard output. Its standard error goes to the terminal. */
 export function runCommand(command: string, args: string[]): string {
   return execFileSync(command, args, {
     cwd: PROJECT_DIRECTORY,
     encoding: 'utf8',
-    stdio: 'pipe',
+    stdio: ['ignore', 'pipe', 'inherit'],
     maxBuffer: MAX_OUTPUT_BYTES,
   });
 }
