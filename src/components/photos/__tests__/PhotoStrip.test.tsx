@@ -1,10 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Platform } from 'react-native';
 
 import { LIMITS } from '../../../../common/limits';
 import { APP_SETTINGS_URL, createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { openNotebook } from '../../../../dev/openNotebook';
+import { pressButton, pressMenuItem } from '../../../../dev/testing/interactions';
 import { testViews } from '../../../../dev/testing/testViews';
 import { photoDownloaded } from '../../../store/photos/photosSlice';
 import { AppProviders } from '../../app/AppProviders';
@@ -33,32 +33,30 @@ async function renderStrip(photoIds, pickResult = { status: 'picked', photos: [P
   return { adapters, store };
 }
 
-async function pressButtons(...names) {
-  for (const name of names)
-    await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+async function chooseFromMenu(buttonName, itemName) {
+  pressButton(buttonName);
+  await pressMenuItem(itemName);
 }
 
 const getShownFileNames = () =>
   screen.queryAllByTestId('photo').map(image => image.props.source.uri.split('/').pop());
 
-// On iOS a menu item waits for the native sheet's dismissal, which Jest does not simulate.
-beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
-
 test('shows a new photo from its copy in the photo directory', async () => {
   const { adapters } = await renderStrip([]);
-  await pressButtons('Add photos', 'Take a photo');
+  await chooseFromMenu('Add photos', 'Take a photo');
   expect(getShownFileNames()).toEqual([[...adapters.photoFiles.files.keys()][0]]);
 });
 
 test('moves the chosen cover to the front', async () => {
   await renderStrip(['a', 'b', 'c']);
-  await pressButtons('Photo 3 of 3', 'Set as cover');
+  await chooseFromMenu('Photo 3 of 3', 'Set as cover');
   expect(getShownFileNames()).toEqual(['c.jpg', 'a.jpg', 'b.jpg']);
 });
 
 test('deletes the file of a photo that is removed before it was saved', async () => {
   const { adapters } = await renderStrip([]);
-  await pressButtons('Add photos', 'Take a photo', 'Photo 1 of 1', 'Remove photo');
+  await chooseFromMenu('Add photos', 'Take a photo');
+  await chooseFromMenu('Photo 1 of 1', 'Remove photo');
   expect(adapters.photoFiles.files.size).toBe(0);
 });
 
@@ -66,7 +64,7 @@ test('deletes the files of a pick that ends after the editor closed', async () =
   const { adapters } = await renderStrip([]);
   let finishPick;
   adapters.photoPicker.pickPhotos = () => new Promise(resolve => (finishPick = resolve));
-  await pressButtons('Add photos', 'Choose from library');
+  await chooseFromMenu('Add photos', 'Choose from library');
   screen.unmount();
   await act(async () => finishPick({ status: 'picked', photos: [PICKED_PHOTO] }));
   expect(adapters.photoFiles.files.size).toBe(0);
@@ -74,7 +72,8 @@ test('deletes the files of a pick that ends after the editor closed', async () =
 
 test('links a denied permission to the system settings', async () => {
   const { adapters } = await renderStrip([], { status: 'denied' });
-  await pressButtons('Add photos', 'Take a photo', 'Open system settings');
+  await chooseFromMenu('Add photos', 'Take a photo');
+  await act(async () => pressButton('Open system settings'));
   expect(adapters.openedUrls).toEqual([APP_SETTINGS_URL]);
 });
 
@@ -83,7 +82,7 @@ test('names the size limit when a photo is too large', async () => {
     status: 'picked',
     photos: [{ ...PICKED_PHOTO, sizeBytes: LIMITS.photoBytes + 1 }],
   });
-  await pressButtons('Add photos', 'Choose from library');
+  await chooseFromMenu('Add photos', 'Choose from library');
   expect(screen.getByText('Photos over 20 MB were not added.')).toBeOnTheScreen();
 });
 
