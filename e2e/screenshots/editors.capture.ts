@@ -48,6 +48,7 @@ test('home editor', async ({ page, t, capture }) => {
     [t('fields.totalFloors')]: '18',
     [t('fields.price')]: '378万',
     [t('fields.areaSqm')]: '89',
+    [t('fields.taxFee')]: '113400',
   });
   await pressRow(page, t('fields.layout'));
   await chooseOption(page, t('fields.layoutRooms'), '3');
@@ -113,6 +114,7 @@ test('car editor', async ({ page, t, capture }) => {
   await fillFields(page, {
     [t('fields.downPaymentPct')]: '30',
     [t('fields.loanYears')]: '3',
+    [t('fields.annualRatePct')]: '3.5',
     [t('fields.guidePrice')]: '20万',
     [t('fields.discount')]: '20000',
     [t('fields.insurance')]: '5000',

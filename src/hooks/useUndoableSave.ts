@@ -10,14 +10,20 @@ import { useErrorToast } from './useAsyncAction';
 
 type GetEdits = (records: WorkspaceRecords, now: Timestamp) => readonly RecordEdit[];
 
+type UndoableSave = (
+  message: string,
+  getEdits: GetEdits,
+  onProgress?: (fraction: number) => void,
+) => Promise<void>;
+
 /** Returns a function that saves edits, then shows `message` with Undo. It rejects if the save fails. */
-export function useUndoableSave(): (message: string, getEdits: GetEdits) => Promise<void> {
+export function useUndoableSave(): UndoableSave {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
-  return async (message, getEdits) => {
+  return async (message, getEdits, onProgress) => {
     const undoSave = await dispatch(
-      saveWithUndo(records => getEdits(records, dispatch(getTimestamp()))),
+      saveWithUndo(records => getEdits(records, dispatch(getTimestamp())), onProgress),
     );
     showToast({
       message,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FLOOR_LEVELS } from '../../../common/records/enums';
-import { colors, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { CompactInput } from '../form/CompactInput';
 import { ControlRow } from '../form/ControlRow';
 import { useFormActions } from '../form/formContext';
@@ -52,7 +52,7 @@ export function FloorField(): ReactElement {
                   isSegmented
                   options={FLOOR_LEVELS.map(value => ({
                     value,
-                    label: t(`options.floorLevel.${value}`),
+                    label: t(`editor.floorLevels.${value}`),
                   }))}
                   selection={values.floorLevel}
                   onSelect={level =>
@@ -70,7 +70,7 @@ export function FloorField(): ReactElement {
 
 const styles = StyleSheet.create({
   inputs: { flexDirection: 'row', alignItems: 'center' },
-  input: { width: MIN_TOUCH_SIZE, textAlign: 'center' },
+  input: { width: 50, textAlign: 'center' },
   levels: {
     marginTop: -spacing.tightGap,
     paddingHorizontal: spacing.card,

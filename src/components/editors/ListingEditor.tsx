@@ -75,11 +75,11 @@ export function ListingEditor({
   };
   const showDetail = () => {
     showToast({ message: t('common.saved') });
-    if (isNew)
+    if (isNew) {
       navigation.dispatch(state =>
         replaceWithDetail(state, { mode, listingId: savedIdRef.current }),
       );
-    else navigation.goBack();
+    } else navigation.goBack();
   };
   const addAnother = () => {
     showToast({ message: t('editor.savedAddNext') });

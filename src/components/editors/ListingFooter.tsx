@@ -26,12 +26,17 @@ export function ListingFooter({ mode, onSaved, onAddAnother }: Props): ReactElem
           style={styles.secondaryButton}
         />
       )}
-      <SubmitButton label={t('common.save')} onSaved={onSaved} style={styles.saveButton} />
+      <SubmitButton
+        label={t('common.save')}
+        onSaved={onSaved}
+        style={mode === 'car' ? styles.carSaveButton : styles.saveButton}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   secondaryButton: { flexGrow: 1, flexShrink: 1 },
+  carSaveButton: { flex: 1 },
   saveButton: { flexGrow: 1, flexBasis: 80 },
 });

@@ -1,6 +1,7 @@
+import Calculator from 'lucide-react-native/icons/calculator';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { HomeValues } from '../../../common/records/types';
 import { spacing } from '../../constants/theme';
@@ -8,8 +9,10 @@ import { formatFieldTexts } from '../../domain/forms/formValues';
 import { parseHome } from '../../domain/forms/homeForm';
 import { TaxEstimateSheet } from '../costs/TaxEstimateSheet';
 import { useFormActions } from '../form/formContext';
+import { FormSlice } from '../form/FormSlice';
 import { NumberField } from '../form/NumberField';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 
 export function TaxField(): ReactElement {
   const { t } = useTranslation();
@@ -20,26 +23,37 @@ export function TaxField(): ReactElement {
     Keyboard.dismiss();
     setEstimatedHome(parseHome('buy', getValues()));
   };
-  const applyEstimate = (home: Partial<HomeValues>) => {
+  const applyEstimate = (home: Partial<HomeValues>) =>
     setValues(formatFieldTexts(home, getValues().priceScale));
-    setEstimatedHome(null);
-  };
 
-  return (
-    <>
-      <NumberField
-        name="taxFee"
-        label={t('fields.taxFee')}
-        placeholder={t('editor.optional')}
-        trailing={
+  // Beside an amount, the button shrinks to an icon so that the amount has room on a small phone.
+  const estimateButton = (
+    <FormSlice names={['taxFee']}>
+      {({ values }) =>
+        values.taxFee === '' ? (
           <Button
             label={t('costs.taxEstimate.action')}
             variant="text"
             onPress={openSheet}
             style={styles.button}
           />
-        }
-      />
+        ) : (
+          <View style={styles.iconButton}>
+            <IconButton
+              label={t('costs.taxEstimate.action')}
+              icon={Calculator}
+              isPlain
+              onPress={openSheet}
+            />
+          </View>
+        )
+      }
+    </FormSlice>
+  );
+
+  return (
+    <>
+      <NumberField name="taxFee" label={t('fields.taxFee')} trailing={estimateButton} />
       {estimatedHome && (
         <TaxEstimateSheet
           home={estimatedHome}
@@ -52,5 +66,6 @@ export function TaxField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  iconButton: { marginLeft: -spacing.tightGap, marginRight: -spacing.card },
   button: { marginLeft: spacing.tightGap },
 });

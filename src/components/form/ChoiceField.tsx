@@ -39,12 +39,13 @@ export function ChoiceField({ name, label, options, blankMeaning = '' }: Props):
             onSelect={selectOption}
           />
         );
-        if (options.length <= MAX_INLINE_OPTION_COUNT)
+        if (options.length <= MAX_INLINE_OPTION_COUNT) {
           return (
             <ControlRow label={label} {...status}>
               {chips}
             </ControlRow>
           );
+        }
         return (
           <>
             <PickerRow

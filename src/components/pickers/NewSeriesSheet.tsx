@@ -66,8 +66,9 @@ export function NewSeriesSheet({
     const listedSeries = allSeries.find(
       series => foldCarName(series.brand + series.name) === foldCarName(brand + name),
     );
-    if (!listedSeries)
+    if (!listedSeries) {
       await dispatch(saveRecords([{ type: 'carModel', id: createUuid(), fields }]));
+    }
     onAdd(listedSeries ?? { brand, name, bodyType, powerTypes: powerType ? [powerType] : [] });
   };
 

@@ -69,8 +69,9 @@ function findFailure(listing: Listing, changes: BatchChanges): BatchFailure | un
   }
   if (listing.type === 'car' && 'discount' in changes) {
     // A used car's discount is derived from its asking price, which a new discount would change.
-    if (listing.fields.isUsed)
+    if (listing.fields.isUsed) {
       return { listing, field: 'discount', issue: { code: 'usedCarDiscount' } };
+    }
     const [issue] = validateFields('car', {
       guidePrice: listing.fields.guidePrice,
       discount: changes.discount,

@@ -55,8 +55,9 @@ export function getFieldScale(name: FieldName, priceScale: number): number {
 }
 
 export function formatFieldText(name: FieldName, value: unknown, priceScale: number): string {
-  if (typeof value !== 'number' || FORM_FIELD_RULES[name].kind === 'year')
+  if (typeof value !== 'number' || FORM_FIELD_RULES[name].kind === 'year') {
     return String(value ?? '');
+  }
   return GROUPED_NUMBER_FORMAT.format(value / getFieldScale(name, priceScale));
 }
 

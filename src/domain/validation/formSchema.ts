@@ -47,8 +47,9 @@ export function parseText(
 export function findIssue(value: unknown, rule: FieldRule, scale: number): FormIssue | null {
   if (Number.isNaN(value)) return { code: 'notNumber' };
   const issue = validateValue(rule, value);
-  if (issue?.code === 'outOfRange')
+  if (issue?.code === 'outOfRange') {
     return { ...issue, min: issue.min / scale, max: issue.max / scale };
+  }
   return issue?.code === 'invalidValue' && rule === FORM_FIELD_RULES.sourceUrl
     ? { code: 'invalidLink' }
     : issue;

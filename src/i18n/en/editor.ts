@@ -45,6 +45,7 @@ export const editor = {
   sharedWith_one: 'Changes here apply to the {{count}} saved home in this community.',
   sharedWith_other: 'Changes here apply to all {{count}} saved homes in this community.',
   floor: 'Floor',
+  floorLevels: { low: 'Low', mid: 'Mid', high: 'High' },
   floorPlaceholder: 'No.',
   totalFloorsPlaceholder: 'Total',
   examples: {
@@ -137,6 +138,7 @@ export const editor = {
     title_other: 'Edit {{count}} listings',
     hint: 'Tick the fields to change. A ticked field that you leave blank is cleared.',
     blankClears: 'Blank clears it',
+    progress: 'Updating… {{percent}}%',
     newValue: 'Change to',
     apply_one: 'Apply to {{count}} listing',
     apply_other: 'Apply to {{count}} listings',

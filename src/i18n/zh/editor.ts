@@ -45,6 +45,7 @@ export const editor = {
   sharedWith_one: '这里的修改会用于该小区已保存的 {{count}} 套房源',
   sharedWith_other: '这里的修改会用于该小区已保存的 {{count}} 套房源',
   floor: '楼层',
+  floorLevels: { low: '低楼层', mid: '中楼层', high: '高楼层' },
   floorPlaceholder: '第几',
   totalFloorsPlaceholder: '共几',
   examples: {
@@ -137,6 +138,7 @@ export const editor = {
     title_other: '批量编辑 {{count}} 条',
     hint: '勾选要修改的项目。勾选后留空，会清除原来的内容。',
     blankClears: '留空则清除',
+    progress: '正在更新… {{percent}}%',
     newValue: '改为',
     apply_one: '应用到 {{count}} 条记录',
     apply_other: '应用到 {{count}} 条记录',

@@ -35,6 +35,7 @@ export function BatchEditScreen({ route, navigation }: RootScreenProps<'BatchEdi
   const store = useAppStore();
   const saveWithUndo = useUndoableSave();
   const [tickedFields, setTickedFields] = useState<BatchField[]>([]);
+  const [progress, setProgress] = useState<number | null>(null);
 
   // Read when needed, because a sync can change or delete a listing while the form is open.
   const getListings = () =>
@@ -56,7 +57,8 @@ export function BatchEditScreen({ route, navigation }: RootScreenProps<'BatchEdi
   };
   const saveChanges = (values: FormValues) => {
     const edits = buildBatchEdits(getListings(), parseFields(values, tickedFields));
-    return saveWithUndo(t('editor.batch.saved', { count: edits.length }), () => edits);
+    const message = t('editor.batch.saved', { count: edits.length });
+    return saveWithUndo(message, () => edits, setProgress).finally(() => setProgress(null));
   };
 
   return (
@@ -70,7 +72,11 @@ export function BatchEditScreen({ route, navigation }: RootScreenProps<'BatchEdi
       onSave={saveChanges}
       footer={
         <SubmitButton
-          label={t('editor.batch.apply', { count: listingIds.length })}
+          label={
+            progress === null
+              ? t('editor.batch.apply', { count: listingIds.length })
+              : t('editor.batch.progress', { percent: Math.round(progress * 100) })
+          }
           isDisabled={tickedFields.length === 0}
           onSaved={() => navigation.goBack()}
           style={styles.button}

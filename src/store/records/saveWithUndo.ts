@@ -6,7 +6,7 @@ import { getTimestamp, saveRecords } from './recordThunks';
 /** Saves edits, and resolves to the function that reverses them in the same workspace. */
 export function saveWithUndo(
   getEdits: (records: WorkspaceRecords) => readonly RecordEdit[],
- onProgress?: (fraction: number) => void,
+  onProgress?: (fraction: number) => void,
 ): AppThunk<Promise<() => Promise<void>>> {
   return async (dispatch, getState) => {
     const workspaceId = getState().workspaces.activeWorkspaceId;

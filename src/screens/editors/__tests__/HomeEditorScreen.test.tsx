@@ -107,6 +107,13 @@ describe('saving', () => {
     ]);
   });
 
+  it('fills the tax field from the estimate', async () => {
+    await openEditor({ listingId: 'home' }, { records: SAVED_HOME });
+    await pressControl('Estimate');
+    await pressControl('Use this estimate');
+    expect(getInput('Tax estimate')).toHaveDisplayValue('30,000');
+  });
+
   it('takes a price in 万 in Chinese', async () => {
     const adapters = { ...createFakeAdapters(), locale: { getLanguageTags: () => ['zh-CN'] } };
     const { listSaved } = await openEditor(
