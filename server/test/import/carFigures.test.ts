@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { extractLoan } from '../../src/import/car/loan';
+import { extractPerformance } from '../../src/import/car/performance';
+import { extractPowerType } from '../../src/import/car/powerType';
 import { extractCarPrices } from '../../src/import/car/prices';
-import { extractPerformance, extractPowerType, extractUsage } from '../../src/import/car/specs';
+import { extractUsage } from '../../src/import/car/usage';
 import { getValues } from './getValues';
 
 describe('extractCarPrices of a new car', () => {

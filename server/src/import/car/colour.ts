@@ -15,13 +15,19 @@ const OTHER_PART = anyOf(
 const NOT_ANOTHER_PART = `(?!(?:色?的?| (?=[a-z]))${OTHER_PART})`;
 const NOT_INTERIOR = `(?<!${OTHER_PART}(?:颜色|配色)?[是为选的了 :]{0,3}${HAN}{0,2})`;
 
-const LABELLED_COLOUR = regex`(?<=${NOT_INTERIOR}${labelOf('颜色 外观/内饰 外观/内饰颜色 外观色 车身色 车色 车漆 外观 外色')})${HAN}{0,4}?${COLOUR}(?:/${COLOUR})?色?(?=${TOKEN_END}|[外车配]|[^色]内)${NOT_ANOTHER_PART}`;
+const LABEL = labelOf('颜色 外观/内饰 外观/内饰颜色 外观色 车身色 车色 车漆 外观 外色');
+const PAINT = `${HAN}{0,4}?${COLOUR}(?:/${COLOUR})?色?`;
+const PAINT_END = `(?=${TOKEN_END}|[外车配]|[^色]内)`;
+const LABELLED_COLOUR = regex`(?<=${NOT_INTERIOR}${LABEL})${PAINT}${PAINT_END}${NOT_ANOTHER_PART}`;
 const PLAIN_COLOUR = regex`${NOT_INTERIOR}[深浅]?${COLOUR}色${NOT_ANOTHER_PART}`;
 const PAINT_NAME = regex`${NOT_INTERIOR}${HAN}{2,8}${PAINT_ENDING}(?=${TOKEN_END}|外观|车漆|车身|现车|配)${NOT_ANOTHER_PART}`;
 const COLOUR_PAIR = regex`${PAINT_ENDING}(?=外.{1,2}内)|(?<=外)${PAINT_ENDING}(?=内)`;
+const ENGLISH_SHADE = anyOf(
+  'pearl metallic midnight deep dark light matte alpine mineral obsidian',
+);
 const ENGLISH_PATTERNS = [
   regex`(?<=${labelOf('colour color exterior paint')}(?<=: ?))(?:[a-z]{3,12} )?${ENGLISH_COLOUR}`,
-  regex`(?:${anyOf('pearl metallic midnight deep dark light matte alpine mineral obsidian stealth')} )?${ENGLISH_COLOUR}${NOT_ANOTHER_PART}`,
+  regex`(?:${ENGLISH_SHADE} )?${ENGLISH_COLOUR}${NOT_ANOTHER_PART}`,
 ];
 
 const NAME_BOUNDARY = regex`${anyOf('现车 颜色 外观 车身 选的 选了 定的 订的 提的 一台 一辆 运动 皓夜')}|[的了是有要选款版型为]`;

@@ -8,7 +8,9 @@ import { anyOf, caseSensitiveRegex, HAN, labelOf, regex } from '../text/patterns
 const DEALER_SUFFIX = anyOf(`
   4s店 店 汽车 汽贸 车行 宝行 名车 二手车 汽车城 体验中心 交付中心 用户中心 销售中心 中心 汽车销售服务有限公司 汽车销售有限公司 有限公司
 `);
-const LABELLED_DEALER = regex`(?<=${labelOf('经销商 经销商名称 购车经销商 商家 门店 店名 车商 4s店 销售商')}(?<=: ?|(?:^|\n)\S{2,5}\s))(?!报价|参考)[\u4e00-\u9fffa-z\d()·]{3,24}`;
+const LABEL = labelOf('经销商 经销商名称 购车经销商 商家 门店 店名 车商 4s店 销售商');
+const COLON_OR_OWN_LINE = String.raw`(?<=: ?|(?:^|\n)\S{2,5}\s)`;
+const LABELLED_DEALER = regex`(?<=${LABEL}${COLON_OR_OWN_LINE})(?!报价|参考)[\u4e00-\u9fffa-z\d()·]{3,24}`;
 const DEALER_NAME = regex`${HAN}{2,16}${DEALER_SUFFIX}(?![里员长面]| ?>|直卖|检测|报价[ :]?\d)`;
 /** A city and a trade name, as the place of a purchase (上海利星订车) or as a signature. */
 const SHORT_NAME = regex`${HAN}{4,8}(?=[订提定买][车的])|(?<=— ?)${HAN}{4,8}(?!${HAN})`;
@@ -20,7 +22,11 @@ const ENGLISH_PATTERNS = [
 const NAME_BOUNDARY = regex`${anyOf(`
   在 去 从 到 跟 与 的 了 是 于 家 个 来 找 问 有 给 由 我 你 他 这 那 买 卖 台 辆 款 精品 个人 优质 坐标 编辑 近日 今天 昨天 当地 本地 附近 旁边 隔壁 欢迎 咨询 联系 感谢 最终 最后
 `)}`;
-const GENERIC_WORD = regex`${DEALER_SUFFIX}$|${anyOf('四儿子 新能源 电动 燃油 国产 合资 实体 直营 旗舰 官方 品牌 其他 别 进 门 本 该 到 全 外地 授权 二级 汽修 美容 贴膜 修理 一汽 上汽 广汽 东风 鸿蒙智行')}`;
+const KIND_OF_SHOP = anyOf(`
+  四儿子 新能源 电动 燃油 国产 合资 实体 直营 旗舰 官方 品牌 其他 别 进 门 本 该 到 全 外地 授权 二级
+  汽修 美容 贴膜 修理 一汽 上汽 广汽 东风 鸿蒙智行
+`);
+const GENERIC_WORD = regex`${DEALER_SUFFIX}$|${KIND_OF_SHOP}`;
 
 const TRADE_SUFFIX = regex`${anyOf('汽贸 车行 名车 二手车')}$`;
 

@@ -5,8 +5,10 @@ import { extractColour } from './colour';
 import { extractDealer } from './dealer';
 import { extractLoan } from './loan';
 import { extractModel } from './model';
+import { extractPerformance } from './performance';
+import { extractPowerType } from './powerType';
 import { extractCarPrices } from './prices';
-import { extractPerformance, extractPowerType, extractUsage } from './specs';
+import { extractUsage } from './usage';
 
 const CAR_TRADE_TERM = regex`裸车|落地|指导价|购置税|上牌|4s店|提车|车型|表显|车况|msrp|mileage`;
 const OFFER_KEYS: ImportKey[] = ['salePrice', 'guidePrice', 'discount'];

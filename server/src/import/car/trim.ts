@@ -1,6 +1,6 @@
 import { findAll, findFirst, hasMatch, keepToken, type Finding, type Span } from '../text/findings';
 import { trimNameEnd } from '../text/names';
-import { anyOf, HAN, labelOf, regex, TOKEN_START } from '../text/patterns';
+import { anyOf, HAN, separatedLabelOf, regex, TOKEN_START } from '../text/patterns';
 import { PAINT_ENDING } from './colour';
 import type { SeriesMention } from './series';
 
@@ -28,11 +28,14 @@ const NEXT_FIELD = anyOf(`
   买 提 订 怎么 多少 全款 贷款 首付 msrp price for at with in is from quote registered petrol
   electric black white grey gray silver blue red
 `);
-const NEXT_FIGURE = String.raw`(?<![a-z\d.])(?:[\d.]{1,7} ?(?:万(?!辆|纪念)|[元年月款]|公里|w(?![a-z]))|\d{4}[-/.]\d|\d{5}|\d{1,3},\d{3})`;
-const TRIM_END = regex`${NEXT_FIELD}|${NEXT_FIGURE}|\.(?: |$)| ${HAN}{1,3}(?:色|${PAINT_ENDING}(?!${HAN}))| (?:增程式|纯电动)`;
+const QUANTITY = String.raw`[\d.]{1,7} ?(?:万(?!辆|纪念)|[元年月款]|公里|w(?![a-z]))`;
+const DATE_OR_PRICE = String.raw`\d{4}[-/.]\d|\d{5}|\d{1,3},\d{3}`;
+const NEXT_FIGURE = String.raw`(?<![a-z\d.])(?:${QUANTITY}|${DATE_OR_PRICE})`;
+const NEXT_COLOUR = ` ${HAN}{1,3}(?:色|${PAINT_ENDING}(?!${HAN}))`;
+const TRIM_END = regex`${NEXT_FIELD}|${NEXT_FIGURE}|${NEXT_COLOUR}| 增程式| 纯电动|\.(?: |$)`;
 const TRAILING_POWER_TYPE = regex`(?:^| )(?:增程|纯电|混动) ?$`;
 const BARE_FIGURE = regex`^(?:\d{0,2}|[\d.]{4,9})$`;
-const TRIM_LABEL = regex`${labelOf('配置 版本 车款 款型 型号 trim variant')}(?<=[\s:])`;
+const TRIM_LABEL = regex`${separatedLabelOf('配置 版本 车款 款型 型号 trim variant')}`;
 const LONE_EDITION = regex`${TOKEN_START}(?=\d{3}(?:km)?${HAN}{2,4}[版型])`;
 const CONTINUED_NAME = regex`^(?:[a-z\d]| ?\d{3})`;
 

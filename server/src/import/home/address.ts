@@ -6,6 +6,7 @@ import {
   caseSensitiveRegex,
   HAN,
   labelOf,
+  separatedLabelOf,
   regex,
   TOKEN_END,
   TOKEN_START,
@@ -17,7 +18,7 @@ const MIN_NAME_LENGTH = 3;
 
 const ROAD = `${HAN}{2,7}?(?:大道|大街|路|(?<!天)街(?![道坊区]))`;
 const HOUSE_NUMBER = String.raw`[甲乙]?\d{1,5}[号弄](?![院线楼])`;
-const LABELLED_SUBDISTRICT = regex`(?<=${TOKEN_START}${labelOf('所属街道 所在街道 街道')}(?<=[\s:]))(?!暂无)${HAN}{2,8}${TOKEN_END}`;
+const LABELLED_SUBDISTRICT = regex`(?<=${TOKEN_START}${separatedLabelOf('所属街道 所在街道 街道')})(?!暂无)${HAN}{2,8}${TOKEN_END}`;
 const STREET_PATTERNS = [
   regex`${ROAD}${HOUSE_NUMBER}`,
   // The text has its district masked, so this finds the road that follows the district.

@@ -12,7 +12,10 @@ const OTHER_SPACE = anyOf(`
   套内 使用 实用 实得 得房 赠送 送 占地 公摊 露台 阳台 院子 小院 地下室 储藏室 储藏间 车库 车位 阁楼 客厅 厨房 卫生间 绿化 商业
   balcony terrace usable
 `);
-const NOT_AFTER_OTHER_SPACE = String.raw`(?<!${OTHER_SPACE}(?:面积)?[ :约有了近]{0,3}|(?:^|\n)(?:客厅|厨房|阳台|卫生间|卧室)[a-d]?\n|[带送]花园|${RANGE_START}|/)`;
+/** A page lists each room's area under the room's name. */
+const ROOM_LIST_ENTRY = String.raw`(?:^|\n)(?:客厅|厨房|阳台|卫生间|卧室)[a-d]?\n`;
+const OTHER_SPACE_LABEL = `${OTHER_SPACE}(?:面积)?[ :约有了近]{0,3}|[带送]花园`;
+const NOT_AFTER_OTHER_SPACE = `(?<!${OTHER_SPACE_LABEL}|${ROOM_LIST_ENTRY}|${RANGE_START}|/)`;
 const NOT_BEFORE_OTHER_SPACE = `(?!米?的?大?(?:露台|阳台|花园|院子|小院|地下室|储藏|车库|阁楼|客厅|以[上下内])| (?:balcony|terrace))`;
 const FIGURE = String.raw`(${NUMBER})(?! ?[-~至到] ?\d)`;
 const AREA = `${NOT_AFTER_OTHER_SPACE}${FIGURE}多? ?`;

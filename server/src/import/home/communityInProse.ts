@@ -47,7 +47,13 @@ const AREA_PREFIX = regex`(?<=...)(?<=[桥门庄营口路街])(?=[^东南西北�
 const DEVELOPER_NAME = regex`^${DEVELOPER}.`;
 const DEVELOPER_ALONE = regex`^${DEVELOPER}$`;
 const WEAK_NAME = regex`.${WEAK_COMMUNITY_SUFFIX}$`;
-const NOT_A_COMMUNITY = regex`${LANDMARK}$|(?<!天)[路街线站]$|^.?(?:家园|小区|社区|公寓|花园|别墅|大厦|广场)$|^${COMMUNITY_PART}$|^[^\u4e00-\u9fff]*$`;
+const NOT_A_COMMUNITY = [
+  regex`${LANDMARK}$`,
+  regex`(?<!天)[路街线站]$`,
+  regex`^.?${anyOf('家园 小区 社区 公寓 花园 别墅 大厦 广场')}$`,
+  regex`^${COMMUNITY_PART}$`,
+  regex`^[^\u4e00-\u9fff]{1,30}$`,
+];
 const PARTS = regex`^(?:${COMMUNITY_PART}){1,3}$`;
 
 // In each table the first pattern that matches gives the score.
@@ -120,7 +126,7 @@ function trimRun(run: Finding<string>): Finding<string> {
 function isPossibleName({ value }: Finding<string>): boolean {
   const isProse = hasMatch(value, PROSE_REMAINDER) && !hasMatch(value, DEVELOPER_NAME);
   const hasNameLength = value.length >= MIN_NAME_LENGTH && value.length <= MAX_NAME_LENGTH;
-  return hasNameLength && !isProse && !hasMatch(value, NOT_A_COMMUNITY);
+  return hasNameLength && !isProse && !NOT_A_COMMUNITY.some(pattern => hasMatch(value, pattern));
 }
 
 function standsAlone(text: string, name: Span): boolean {

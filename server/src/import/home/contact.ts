@@ -35,7 +35,9 @@ const PLATFORM = regex`(?<!出入|进出|收放|比|非|不是|备注)${PLATFORM
 const LISTING_NUMBER_LABEL = labelOf(
   '编号 房源号 房源编码 房屋编码 房源id 房源码 listing_no. listing_no listing_id ref ref.',
 );
-const LISTING_NUMBER = regex`(?<!经纪人|备案|证书|执照|机构|信息卡|核验|合同|订单)${LISTING_NUMBER_LABEL}#?((?=[a-z_-]{0,12}\d)[a-z\d][a-z\d_-]{3,31})`;
+const OTHER_NUMBER = anyOf('经纪人 备案 证书 执照 机构 信息卡 核验 合同 订单');
+const CODE_WITH_DIGIT = String.raw`(?=[a-z_-]{0,12}\d)[a-z\d][a-z\d_-]{3,31}`;
+const LISTING_NUMBER = regex`(?<!${OTHER_NUMBER})${LISTING_NUMBER_LABEL}#?(${CODE_WITH_DIGIT})`;
 
 const MOBILE_NUMBER = String.raw`(?<![a-z\d](?<!v|vx|wx|tel|86))1[3-9]\d[ -]?\d{4}[ -]?\d{4}(?!\d)`;
 const PHONE_PATTERNS = [
@@ -61,6 +63,9 @@ const CONTACT_LABEL = anyOf(
 const CONTACT_VERB = anyOf('联系 找 我是 我叫 咨询 致电 call');
 const BEFORE_PHONE = String.raw`(?=[^\d\u4e00-\u9fff]{0,4}(?:(?:联系)?(?:电话|手机|微信)[ :]{0,2})?1[3-9]\d[ -]?\d{4})`;
 const NOT_A_GREETING = '(?![ ,，]?[您你]好)';
+const ENGLISH_LEAD_IN = anyOf(`
+  Contact contact Call call Agent agent Text text ask_for This_is this_is I'm I_am
+`);
 const ENGLISH_NAME = '[A-Z][a-z]{1,15}';
 
 const AGENT_PATTERNS = [
@@ -73,7 +78,7 @@ const AGENT_PATTERNS = [
   regex`(?<=\d{4}[ (]{1,2})${FAMILIAR_NAME}${TOKEN_END}`,
   regex`(?<=经纪人 )${FULL_NAME}${TOKEN_END}`,
   caseSensitiveRegex`\b(?:Mr|Mrs|Ms|Miss)\.? ${ENGLISH_NAME}`,
-  caseSensitiveRegex`(?<=\b(?:[Cc]ontact|[Cc]all|[Aa]gent|[Tt]ext|[Aa]sk for|[Tt]his is|I'm|I am):? )(?!Agent|WeChat)${ENGLISH_NAME}(?: ${ENGLISH_NAME})?\b`,
+  caseSensitiveRegex`(?<=${ENGLISH_LEAD_IN}:? )(?!Agent|WeChat)${ENGLISH_NAME}(?: ${ENGLISH_NAME})?\b`,
 ];
 
 /** An English name stays as written. A host name or a Chinese phrase gives the platform's name. */

@@ -6,7 +6,7 @@ import {
 } from '../../../../common/parsers/words';
 import type { Findings } from '../fields';
 import { findFirst, findFirstCue } from '../text/findings';
-import { anyOf, labelOf, regex, TOKEN_END, TOKEN_START } from '../text/patterns';
+import { anyOf, labelOf, separatedLabelOf, regex, TOKEN_END, TOKEN_START } from '../text/patterns';
 
 const DECORATION = anyOf(`
   毛坯 毛胚 清水房 未装修 简装 简装修 简单装修 普装 普通装修 精装 精装修 豪装 豪华装修 renovated basic_decoration unfinished bare_shell
@@ -18,7 +18,7 @@ const DECORATION_PATTERNS = [
   regex`(luxury) (?:decor|renovat|fit-?out|finish)`,
 ];
 
-const ELEVATOR_ANSWER = regex`(?<![有带没]|(?<!有)无)${labelOf('电梯 elevator lift')}(?<=[\s:])(有|无|没有|是|否|yes|no)${TOKEN_END}`;
+const ELEVATOR_ANSWER = regex`(?<![有带没]|(?<!有)无)${separatedLabelOf('电梯 elevator lift')}(有|无|没有|是|否|yes|no)${TOKEN_END}`;
 const NO_ELEVATOR = anyOf(`
   无电梯 没电梯 没有电梯 不带电梯 非电梯 步梯 楼梯房 步行梯 爬楼梯 no_elevator no_lift walk-up without_elevator without_lift
   without_an_elevator without_a_lift

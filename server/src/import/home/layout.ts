@@ -2,7 +2,13 @@ import { parseLayout, type Layout } from '../../../../common/parsers/layout';
 import { parseNumber } from '../../../../common/parsers/number';
 import type { Findings } from '../fields';
 import { findAll, findFirst, hasMatch, withValue, type Finding } from '../text/findings';
-import { convertEnglishCount, COUNT, ENGLISH_COUNT, labelOf, regex } from '../text/patterns';
+import {
+  convertEnglishCount,
+  COUNT,
+  ENGLISH_COUNT,
+  separatedLabelOf,
+  regex,
+} from '../text/patterns';
 
 // 满五房本, 唯一房产 and 可改5房 have a number before 房, but state no layout.
 const NOT_A_ROOM_COUNT = `(?<![满唯统第周期过]|[可能]改成?|[可能]做|\\d[-~])`;
@@ -17,10 +23,10 @@ const ENGLISH_LAYOUT = regex`(?:${COUNT}|${ENGLISH_COUNT})[ -]?(?:bed(?:room)?s?
 
 /** In Sichuan and Qingdao, 套二 is a flat with two bedrooms. */
 const REGIONAL_ROOM_COUNT = regex`(?<![一这那整全配首两二每])套([一二三四五])(?![十百千万楼层年个直共口期区])`;
-const LABELLED_ROOM_COUNT = regex`${labelOf('卧室数 室数 房间数 bedrooms')}(?<=[\s:])(\d)(?![\d.])`;
+const LABELLED_ROOM_COUNT = regex`${separatedLabelOf('卧室数 室数 房间数 bedrooms')}(\d)(?![\d.])`;
 const BATHROOM_COUNTS = [
   regex`(?<!家)((?:${COUNT}|[双单]))个?(?:卫生间|卫(?![生视星]))`,
-  regex`${labelOf('卫生间数 卫数 bathrooms')}(?<=[\s:])(\d)(?![\d.])`,
+  regex`${separatedLabelOf('卫生间数 卫数 bathrooms')}(\d)(?![\d.])`,
   regex`(${COUNT}|${ENGLISH_COUNT})[ -]?bath(?:room)?s?\b`,
 ];
 

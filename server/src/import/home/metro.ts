@@ -10,6 +10,7 @@ import {
   HAN,
   IN_CLAUSE,
   labelOf,
+  separatedLabelOf,
   NUMBER,
   RANGE_START,
   regex,
@@ -30,7 +31,7 @@ const DISTANCE = String.raw`${NUMBER}多? ?(?:米|公里|千米|km|m(?![a-z²2])
 
 /** Each match is a run of characters that ends with the station's name. */
 const STATION_END_PATTERNS = [
-  regex`(?<=${labelOf('地铁站 最近地铁 地铁')}(?<=[\s:]))(?<!${HAN}{3}地铁站? )${NAME}?(?=站|地铁站)`,
+  regex`(?<=${separatedLabelOf('地铁站 最近地铁 地铁')})(?<!${HAN}{3}地铁站? )${NAME}?(?=站|地铁站)`,
   regex`${AFTER_LINE}${NAME}?(?=地铁|换乘站|${NOT_A_STATION}站(?!点|地))`,
   regex`${NAME}?(?=地铁[站口])`,
   regex`(?<!${HAN})${HAN}{2,4}(?= 地铁[站口])`,
@@ -45,20 +46,28 @@ const STATION_START_PATTERNS = [
   regex`(?<=${LINE})${HAN}{2,6}(?!${HAN})`,
   regex`(?<=${LINE}[ ，,])${HAN}{2,4}(?<![园苑里区寓城])(?=[ ，,])`,
 ];
+const TRANSIT = '(?:[Mm]etro|[Ss]ubway|Railway)';
+const STATION = String.raw`(?:[Mm]etro |[Ss]ubway )?(?:[Ss]tation|stop)\b`;
 const ENGLISH_STATION_PATTERNS = [
-  caseSensitiveRegex`(?!Metro|Subway|Nearest|Line|The )${ENGLISH_NAME}(?<!Metro|Subway|Railway)(?= (?:[Mm]etro |[Ss]ubway )?(?:[Ss]tation|stop)\b)`,
+  caseSensitiveRegex`(?!${TRANSIT}|Nearest|Line|The )${ENGLISH_NAME}(?<!${TRANSIT})(?= ${STATION})`,
   caseSensitiveRegex`(?<=(?:to|from|[Nn]ear) )${ENGLISH_NAME}(?= (?:[Mm]etro|[Ss]ubway)| ?(?:\(|on )[Ll]ine)`,
   caseSensitiveRegex`(?<=(?:Metro|Subway|[Ss]tation): )(?!Line)${ENGLISH_NAME}`,
 ];
 
 const STATION_BOUNDARY = regex`${PROSE_WORD}|${LINE}|小区|双线|[东南西北]段|[到至靠临离]|(?<=..)站`;
-const GENERIC_NAME = regex`^(?:[一二两三四五六七八九十几双多]{1,2}条?|.?[东南西北]?[段侧边]|家门|正?对|换乘|起始|始发|终点|首发|未来|规划|在建|最|零|过去|出来|交汇|出口|口)$|[网我你他她们这那很也就没不无找看租售卖买出坐乘个走]`;
+const GENERIC_WORD = anyOf(
+  '家门 对 正对 换乘 起始 始发 终点 首发 未来 规划 在建 过去 出来 交汇 出口',
+);
+const COUNT_OR_SIDE = '[一二两三四五六七八九十几双多]{1,2}条?|.?[东南西北]?[段侧边]';
+const PROSE_CHARACTER = '[网我你他她们这那很也就没不无找看租售卖买出坐乘个走]';
+const GENERIC_NAME = regex`^(?:${GENERIC_WORD}|${COUNT_OR_SIDE})$|${PROSE_CHARACTER}`;
 
 const METRO = `(?:地铁|号线|轻轨|${NOT_A_STATION}站)`;
 const OTHER_TARGET = anyOf('公交 商场 超市 医院 学校 小学 公园 万达 菜场');
 const WALK = `(?:[，,] ?(?:步行|走路|距离|直线|大概|大约|约|只有|仅|出站|也就)${HAN}{0,4})?`;
+const AFTER_METRO = `${METRO}(?:(?!${OTHER_TARGET})${IN_CLAUSE}){0,12}${WALK}`;
 const DISTANCE_PATTERNS = [
-  regex`(?<=${METRO}(?:(?!${OTHER_TARGET})${IN_CLAUSE}){0,12}${WALK})(?<!${RANGE_START})${DISTANCE}(?!${HAN}{0,2}${OTHER_TARGET})`,
+  regex`(?<=${AFTER_METRO})(?<!${RANGE_START})${DISTANCE}(?!${HAN}{0,2}${OTHER_TARGET})`,
   regex`(?<!${RANGE_START})${DISTANCE}(?=(?:左右)?(?:即?可?[到至达]|就是)${IN_CLAUSE}{0,10}${METRO})`,
   regex`${DISTANCE}(?= (?:walk |away )?(?:to|from) [^.,]{0,40}(?:station|metro|subway|line \d))`,
   regex`(?<=(?:station|metro|subway)[^.\n]{0,30})${DISTANCE}`,

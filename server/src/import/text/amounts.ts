@@ -32,8 +32,11 @@ const MAGNITUDE = `(?:[百千]万|[万千亿]|[wk](?![a-z]))`;
 const REMAINDER = String.raw`(?<!\.\d{1,4} ?${MAGNITUDE})(?:\d{1,4}|${HAN_DIGIT})(?:千\d?${HAN_DIGIT}?)?(?!\.?\d|[万w房口])`;
 // A distance in metres has no decimals, so 4.28m is money.
 const MILLION = String.raw`(?:${anyOf('million mil')}|(?<=\.\d{1,3})m(?![a-z\d²]))`;
-const ARABIC_AMOUNT = String.raw`(?<![\d_@#]|\d[./:]|[a-z](?<!rmb|cny))${DIGITS}(?:多? ?${MAGNITUDE}(?:${REMAINDER})?| ?${MILLION})?`;
+// Digits after a letter, a colon or a slash belong to a code, a time or a date.
+const NOT_IN_CODE = String.raw`(?<![\d_@#]|\d[./:]|[a-z](?<!rmb|cny))`;
+const ARABIC_AMOUNT = `${NOT_IN_CODE}${DIGITS}(?:多? ?${MAGNITUDE}(?:${REMAINDER})?| ?${MILLION})?`;
 const HAN_AMOUNT = `(?<!${HAN_NUMERAL}|[万几])${HAN_NUMERAL}{1,6}(?:点${HAN_DIGIT}{1,2})?(?:多?万(?:${HAN_NUMERAL}{1,4})?)?`;
+// Stops the pattern from backtracking to the start of a longer figure, as to the 3 of 3万公里.
 const AMOUNT_END = String.raw`(?!多? ?${MAGNITUDE}|${HAN_NUMERAL}(?<=${HAN_NUMERAL}{2})(?!口|个月|年|[室房居])|[/:]\d|几)`;
 const AMOUNT = regex`(?:(?:¥|rmb|cny) ?)?(${ARABIC_AMOUNT}|${HAN_AMOUNT})${AMOUNT_END}(?: ?多?${CURRENCY_SUFFIX}|${NOT_BEFORE_UNIT})`;
 

@@ -74,3 +74,15 @@ export function convertEnglishCount(token: string): string {
 export function startsWithHan(text: string): boolean {
   return /^[\u4e00-\u9fff]/.test(text);
 }
+
+/** Like `labelOf`, for a label that is also an ordinary word and so needs a colon or a space. */
+export function separatedLabelOf(vocabulary: string): string {
+  return String.raw`${labelOf(vocabulary)}(?<=[\s:】])`;
+}
+
+/** The source that matches the unit of a table's label: the `(kW) ` of `最大功率(kW) 150`. */
+export function columnUnitOf(unit: string): string {
+  return String.raw`\(${unit}\)[\s:]{0,2}`;
+}
+
+export const KILOMETRES = '(?:公里|千米|km(?![a-z/])|kms|kilomet(?:er|re)s)';
