@@ -73,3 +73,12 @@ test('keeps the notebook on the phone after the account is deleted', async ({ pa
   await openTab(page, 'Car');
   await expect(getListingCards(page)).toHaveCount(1);
 });
+
+test('grants Pro to the running app from the dev panel', async ({ page }) => {
+  await page.setViewportSize({ width: 1000, height: 900 });
+  await openApp(page);
+  await signIn(page, { isPro: false });
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Grant Pro');
+  await expect(getButton(page, /^Subscription, Pro, Until/)).toBeVisible();
+});

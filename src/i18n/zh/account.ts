@@ -30,7 +30,7 @@ export const account = {
   signOut: {
     action: '退出登录',
     title: '退出登录？',
-    message: '本机将停止同步，已同步的内容仍在账号中。',
+    message: '本机将停止同步，云端数据不受影响。',
     done: '已退出登录',
   },
   deleteAccount: {
@@ -71,11 +71,11 @@ export const account = {
   benefits: {
     title: '专业版权益',
     import: 'AI 导入',
-    importDescription: '粘贴房源或报价文字，自动填好表单',
+    importDescription: '粘贴房源或报价，自动填好表单',
     sync: '云同步',
-    syncDescription: '房源、车辆、小区和照片，多台手机同步',
+    syncDescription: '记录和照片在多台手机间同步',
     sharing: '共享工作区',
-    sharingDescription: '和家人一起挑，最多 {{count}} 位专业版用户',
+    sharingDescription: '最多 {{count}} 位专业版用户一起挑',
   },
   paywall: {
     title: '住行记专业版',
