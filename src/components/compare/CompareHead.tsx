@@ -30,7 +30,7 @@ export function CompareHead({
   return (
     <View style={styles.backdrop}>
       <View style={styles.head}>
-        <View style={{ width: layout.labelWidth }}>{corner}</View>
+        <View style={[styles.corner, { width: layout.labelWidth }]}>{corner}</View>
         <View style={styles.viewport}>
           <Animated.View
             style={[
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  corner: { borderRightWidth: 1, borderRightColor: colors.border },
   viewport: { flex: 1, overflow: 'hidden' },
   columns: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', paddingHorizontal: 4, paddingVertical: 9 },

@@ -43,8 +43,9 @@ export function ComparePicker({ mode, comparedListings, onConfirm, onClose }: Pr
   const toggleListing = (listingId: string) => {
     const nextIds = xor(selectedIds, [listingId]);
     if (nextIds.length <= MAX_COMPARED_COUNT) setSelectedIds(nextIds);
-    else
+    else {
       showToast({ tone: 'info', message: t('compare.picker.limit', { max: MAX_COMPARED_COUNT }) });
+    }
   };
   const lackingCount = MIN_COMPARED_COUNT - selectedIds.length;
   const confirmLabel =

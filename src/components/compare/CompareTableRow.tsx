@@ -65,6 +65,7 @@ export function CompareTableRow({ row, columns, layout, scrollX }: Props): React
               isNumeric={isNumeric}
               isCentered
               numberOfLines={MAX_CELL_LINE_COUNT}
+              style={!isNumeric && styles.text}
             >
               {text ?? BLANK_CELL}
             </AppText>
@@ -81,8 +82,11 @@ const styles = StyleSheet.create({
     zIndex: 1,
     justifyContent: 'center',
     paddingLeft: 10,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
     paddingVertical: 6,
     backgroundColor: colors.surface,
   },
+  text: { paddingHorizontal: 4 },
   cell: { justifyContent: 'center', paddingHorizontal: 2, paddingVertical: 6 },
 });

@@ -47,8 +47,9 @@ export function ReliefPeriodSheet({
       dateIssue ||
       reliefPct == null ||
       reliefCap == null
-    )
+    ) {
       return;
+    }
     await onSave({ startDate, endDate, reliefPct, reliefCap });
   };
 

@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** The workspace's preferences that affect the scores and costs of `mode`. */
-export const PreferencesPanel = memo(function PreferencesPanel({ mode }: Props): ReactElement {
+export const PreferencesPanel = memo(function PreferencesPanelView({ mode }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasRentBudget = useAppSelector(state => selectPreferences(state).budgetRent !== null);

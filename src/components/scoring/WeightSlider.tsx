@@ -19,7 +19,7 @@ interface Props {
 
 const LABEL_WIDTH = 102;
 
-export const WeightSlider = memo(function WeightSlider({
+export const WeightSlider = memo(function WeightSliderView({
   factorKey,
   weight,
   onPreview,
@@ -43,10 +43,9 @@ export const WeightSlider = memo(function WeightSlider({
         {label}
       </AppText>
       <Slider
-        role="slider"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={MAX_WEIGHT}
+        // Only React Native's own components translate `aria-*` props for the phone.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: String(weight) }}
         aria-valuenow={weight}
         value={weight}
         maximumValue={MAX_WEIGHT}

@@ -54,10 +54,7 @@ function getAgeYears(
 }
 
 /** The minutes that count under `rule`, over the destinations that have a result. */
-export function getCountedCommute(
-  { commuteMinutes }: HomeListing,
-  rule: CommuteRule,
-): number | null {
+function getCountedCommute({ commuteMinutes }: HomeListing, rule: CommuteRule): number | null {
   const durations = Object.values(commuteMinutes);
   if (durations.length === 0) return null;
   switch (rule) {

@@ -40,7 +40,7 @@ export const compare = {
   picker: {
     openShort: 'Change',
     open: 'Add or remove listings',
-    title: 'Choose what to compare',
+    title: 'Choose listings',
     hint: 'Choose {{min}} to {{max}}. Your shortlist comes first.',
     search: 'Search by name or pinyin',
     needsMore_one: 'Choose {{count}} more',

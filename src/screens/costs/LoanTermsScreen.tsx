@@ -28,8 +28,9 @@ export function LoanTermsScreen({ navigation, route }: RootScreenProps<'LoanTerm
 
   const saveTerms = async () => {
     Keyboard.dismiss();
-    if (!form.validate())
+    if (!form.validate()) {
       return showToast({ tone: 'error', message: t('costs.loanTerms.checkFields') });
+    }
     await dispatch(savePreferences(form.changes));
     guard.allowLeaving();
     navigation.goBack();

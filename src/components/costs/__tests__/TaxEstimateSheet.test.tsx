@@ -24,7 +24,7 @@ describe('TaxEstimateSheet', () => {
 
   it("saves the home's ordinal for the workspace", async () => {
     const { store } = await openEstimate({ listingId: 'home' });
-    fireEvent.press(screen.getByRole('radio', { name: 'Second' }));
+    fireEvent.press(screen.getByRole('radio', { name: '2nd' }));
     pressButton('Use this estimate');
     await screen.findByDisplayValue('60,000');
     expect(selectPreferences(store.getState()).homeOrdinal).toBe('second');

@@ -150,8 +150,9 @@ describe('a lead, checked against the scorer', () => {
     assertForEveryLead(({ leader, runnerUp, missingFactors }, _listings, weights) => {
       const sharedWeights = { ...weights };
       for (const factorKey of MODE_FACTORS[leader.mode]) {
-        if ([leader, runnerUp].some(listing => getValue(listing, factorKey) === null))
+        if ([leader, runnerUp].some(listing => getValue(listing, factorKey) === null)) {
           sharedWeights[factorKey] = 0;
+        }
       }
       const hasSharedLead = getScore(leader, sharedWeights) > getScore(runnerUp, sharedWeights);
       expect(missingFactors.length > 0).toBe(!hasSharedLead);

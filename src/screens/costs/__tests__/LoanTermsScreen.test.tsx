@@ -29,7 +29,7 @@ describe('LoanTermsScreen', () => {
   it('follows the provident fund rate of a second home until one is typed', async () => {
     const { store } = await openLoanTerms();
     pressChip('Provident fund');
-    pressChip('Second');
+    pressChip('2nd');
     await saveTerms();
     expect(selectPreferences(store.getState()).providentFundRatePct).toBe(3.075);
   });
