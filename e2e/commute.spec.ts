@@ -120,3 +120,16 @@ test('confirming proposed locations computes their routes', async ({ page }) => 
   await pressButton(page, 'Done');
   await expect(getVisibleText(page, '1 route is up to date')).toBeVisible();
 });
+
+test('a location set in the editor of a community gives its homes a commute', async ({ page }) => {
+  await openApp(page, { records: UNLOCATED_HOME });
+  await openListing(page, '西溪云庐');
+  await pressButton(page, /^西溪云庐, .*Community$/);
+  await pressButton(page, 'Edit');
+  await pressButton(page, /^Location/);
+  await selectPlace(page, '西溪云庐');
+  await expect(page.getByRole('checkbox', { name: /^Nearest metro: 蒋村/ })).toBeChecked();
+  await pressButton(page, 'Use this location');
+  await pressButton(page, 'Save');
+  await expect(getButton(page, OK_ROW)).toBeVisible();
+});

@@ -5,13 +5,16 @@ import { isSameStation, type MetroStation } from '../domain/commute/places';
 import { findNearestMetroStation } from '../store/commute/placeThunks';
 import { useMapQuery, type MapQuery } from './useMapQuery';
 
-export interface StationOffer {
-  station: MetroStation;
-  /** The other station that the community has now. */
-  replacedName?: string;
-  isAccepted: boolean;
-  toggle: () => void;
-}
+export type StationOffer =
+  | { status: 'loading' | 'none' | 'failed' }
+  | {
+      status: 'found';
+      station: MetroStation;
+      /** The other station that the community has now. */
+      replacedName?: string;
+      isAccepted: boolean;
+      toggle: () => void;
+    };
 
 /** The metro station nearest to `point`. It starts accepted only if it overwrites nothing. */
 export function useStationOffer(
@@ -24,12 +27,20 @@ export function useStationOffer(
     () => (point && isOffered ? signal => findNearestMetroStation(point, signal) : null),
     [point, isOffered],
   );
-  const { data: station, isLoading } = useMapQuery(query);
-  if (!community || !station || isLoading) return null;
+  const { data: station, error, isLoading } = useMapQuery(query);
+  if (!community || !point) return null;
+  if (isLoading) return { status: 'loading' };
+  if (!station) return { status: error ? 'failed' : 'none' };
 
   const { metroStation, metroDistanceM } = community;
   const replacedName =
     metroStation && !isSameStation(metroStation, station.name) ? metroStation : undefined;
   const isAccepted = userChoice ?? (!replacedName && metroDistanceM == null);
-  return { station, replacedName, isAccepted, toggle: () => setUserChoice(!isAccepted) };
+  return {
+    status: 'found',
+    station,
+    replacedName,
+    isAccepted,
+    toggle: () => setUserChoice(!isAccepted),
+  };
 }

@@ -7,6 +7,7 @@ import { colors } from '../../constants/theme';
 import type { MapRoute } from '../../device/types';
 import { getRowMinutes, type CommuteRow } from '../../domain/commute/commuteRows';
 import type { DiagramMarker } from '../../domain/commute/diagramLayout';
+import type { Rectangle } from '../../domain/commute/labelLayout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinQuantity } from '../../i18n/formatters';
 import { RouteMap } from '../map/RouteMap';
@@ -18,6 +19,7 @@ interface Props {
   rows: readonly CommuteRow[];
   /** Can be panned and zoomed, and has room for longer labels. */
   isFullScreen?: boolean;
+  coveredAreas?: readonly Rectangle[];
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,6 +36,7 @@ export function CommuteMap({
   origin,
   rows,
   isFullScreen = false,
+  coveredAreas,
   style,
 }: Props): ReactElement {
   const { formatMinutes } = useFormatters();
@@ -65,6 +68,7 @@ export function CommuteMap({
       routes={routes}
       initialCenter={origin}
       isInteractive={isFullScreen}
+      coveredAreas={coveredAreas}
       style={style}
     />
   );

@@ -25,6 +25,8 @@ interface Props {
   communityId: string;
 }
 
+const EXPAND_BADGE_AREA = { x: 0, y: 0, width: 36, height: 36 };
+
 export function CommuteSection({ communityId }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -58,6 +60,7 @@ export function CommuteSection({ communityId }: Props): ReactElement | null {
             communityName={community.fields.name}
             origin={origin}
             rows={rows}
+            coveredAreas={[EXPAND_BADGE_AREA]}
             style={styles.map}
           />
           <View style={styles.expandBadge}>

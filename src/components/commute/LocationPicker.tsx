@@ -58,9 +58,9 @@ export function LocationPicker({
     selectPoint(point);
     setMapViewKey(mapViewKey + 1);
   };
-  const handleConfirm = () =>
-    location &&
-    onPick({ ...location, station: stationOffer?.isAccepted ? stationOffer.station : undefined });
+  const station =
+    stationOffer?.status === 'found' && stationOffer.isAccepted ? stationOffer.station : undefined;
+  const handleConfirm = () => location && onPick({ ...location, station });
 
   return (
     <PageSheet

@@ -12,7 +12,7 @@ import { useDevice } from '../../hooks/useDevice';
 import { selectFirstSavedPoint } from '../../store/commute/commuteSelectors';
 import { MAP_COLORS } from '../map/mapColors';
 import { RouteMap } from '../map/RouteMap';
-import { showToast } from '../ui/ToastHost';
+import { Notice } from '../ui/Notice';
 import { CurrentLocationButton } from './CurrentLocationButton';
 
 interface Props {
@@ -41,38 +41,52 @@ export function LocationPickerMap({
   const accent = useAccent();
   const firstSavedPoint = useAppSelector(selectFirstSavedPoint);
   const [locateButtonFrame, setLocateButtonFrame] = useState<LayoutRectangle | null>(null);
+  const [locationFailure, setLocationFailure] = useState<'denied' | 'unavailable' | null>(null);
   const markers: DiagramMarker[] = point
     ? [{ id: 'pin', kind: 'pin', point, label, color: accent.color }]
     : [];
 
   const handleLocationResult = (result: LocationResult) => {
-    if (result.status === 'located') return onLocate(result.point);
-    const action =
-      result.status === 'denied'
-        ? { label: t('common.openSettings'), onPress: () => links.openAppSettings() }
-        : undefined;
-    showToast({ tone: 'error', message: t(`commute.picker.${result.status}`), action });
+    setLocationFailure(result.status === 'located' ? null : result.status);
+    if (result.status === 'located') onLocate(result.point);
+  };
+  const handlePressPoint = (pressedPoint: GeoPoint) => {
+    setLocationFailure(null);
+    onDropPin(pressedPoint);
+  };
+  const settingsAction = {
+    label: t('common.openSettings'),
+    onPress: () => links.openAppSettings(),
   };
 
   return (
-    <View style={styles.frame}>
-      <RouteMap
-        key={viewKey}
-        markers={markers}
-        routes={[]}
-        initialCenter={cityCenter ?? firstSavedPoint ?? DEFAULT_CENTER}
-        isInteractive
-        coveredAreas={locateButtonFrame ? [locateButtonFrame] : []}
-        onPressPoint={onDropPin}
-        style={styles.map}
-      />
-      <View
-        style={styles.locateButton}
-        onLayout={event => setLocateButtonFrame(event.nativeEvent.layout)}
-      >
-        <CurrentLocationButton onResult={handleLocationResult} />
+    <>
+      <View style={styles.frame}>
+        <RouteMap
+          key={viewKey}
+          markers={markers}
+          routes={[]}
+          initialCenter={cityCenter ?? firstSavedPoint ?? DEFAULT_CENTER}
+          isInteractive
+          coveredAreas={locateButtonFrame ? [locateButtonFrame] : []}
+          onPressPoint={handlePressPoint}
+          style={styles.map}
+        />
+        <View
+          style={styles.locateButton}
+          onLayout={event => setLocateButtonFrame(event.nativeEvent.layout)}
+        >
+          <CurrentLocationButton onResult={handleLocationResult} />
+        </View>
       </View>
-    </View>
+      {locationFailure && (
+        <Notice
+          tone="warning"
+          message={t(`commute.picker.${locationFailure}`)}
+          action={locationFailure === 'denied' ? settingsAction : undefined}
+        />
+      )}
+    </>
   );
 }
 
@@ -89,6 +103,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 10,
     left: 10,
+    maxWidth: '74%',
     paddingHorizontal: 12,
     borderRadius: radii.button,
     borderWidth: 1,

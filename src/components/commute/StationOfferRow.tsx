@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PLACE_CATEGORY_ICONS } from '../../constants/commuteIcons';
+import { colors } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { StationOffer } from '../../hooks/useStationOffer';
 import { formatDistance } from '../../i18n/formatDistance';
@@ -12,11 +13,22 @@ interface Props {
   offer: StationOffer;
 }
 
-export function StationOfferRow({
-  offer: { station, replacedName, isAccepted, toggle },
-}: Props): ReactElement {
+export function StationOfferRow({ offer }: Props): ReactElement {
   const { t } = useTranslation();
-  const distance = formatDistance(useFormatters(), station.distanceM);
+  const formatters = useFormatters();
+  if (offer.status !== 'found') {
+    return (
+      <Row
+        icon={PLACE_CATEGORY_ICONS.metro}
+        color={colors.secondaryText}
+        label={t('commute.picker.stationTitle')}
+        description={t(`commute.picker.stationStates.${offer.status}`)}
+      />
+    );
+  }
+
+  const { station, replacedName, isAccepted, toggle } = offer;
+  const distance = formatDistance(formatters, station.distanceM);
   return (
     <Row
       role="checkbox"

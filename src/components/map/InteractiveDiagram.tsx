@@ -18,6 +18,7 @@ import type { GeoPoint } from '../../../common/records/types';
 import { colors, MIN_TOUCH_SIZE, radii } from '../../constants/theme';
 import {
   panViewport,
+  resizeViewport,
   unprojectPoint,
   zoomViewport,
   type Viewport,
@@ -41,10 +42,12 @@ export function InteractiveDiagram({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [userViewport, setUserViewport] = useState<Viewport | null>(null);
-  const { width, height } = fittedViewport;
-  const viewport = { ...(userViewport ?? fittedViewport), width, height };
+  const { width } = fittedViewport;
+  const viewport = userViewport ? resizeViewport(userViewport, fittedViewport) : fittedViewport;
   const updateViewport = (update: (current: Viewport) => Viewport) =>
-    setUserViewport(current => update(current ?? fittedViewport));
+    setUserViewport(current =>
+      update(current ? resizeViewport(current, fittedViewport) : fittedViewport),
+    );
 
   // The diagram is laid out again for every viewport, so the gestures run on the JavaScript thread.
   const pan = usePanGesture({

@@ -75,6 +75,16 @@ export function panViewport(viewport: Viewport, offset: ScreenPoint): Viewport {
   return { ...viewport, center };
 }
 
+/** Keeps the content where it is, measured from the top left corner. */
+export function resizeViewport(viewport: Viewport, { width, height }: Size): Viewport {
+  return {
+    ...viewport,
+    width,
+    height,
+    center: unprojectPoint(viewport, { x: width / 2, y: height / 2 }),
+  };
+}
+
 /** Enlarges the map's content by `factor` around the centre. */
 export function zoomViewport(viewport: Viewport, factor: number): Viewport {
   const metresPerPoint = clamp(

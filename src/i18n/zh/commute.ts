@@ -92,6 +92,12 @@ export const commute = {
     searchFailedHint: '{{cause}}仍然可以在地图上选点，或使用当前位置。',
     denied: '未开启定位权限，也可以搜索或在地图上选点',
     unavailable: '没能获取当前位置，请重试，或搜索、在地图上选点。',
+    stationTitle: '最近的地铁站',
+    stationStates: {
+      loading: '正在查找…',
+      none: '10 公里内没有地铁站',
+      failed: '暂时查不到，不影响保存位置',
+    },
     nearestStation: '最近的地铁站：{{name}}',
     stationDistance: '直线 {{distance}}，一并填入小区信息',
     stationReplacement: '直线 {{distance}}，替换已填写的“{{name}}”',

@@ -6,6 +6,7 @@ import {
   getScaleDistanceM,
   panViewport,
   projectPoint,
+  resizeViewport,
   unprojectPoint,
   zoomViewport,
 } from '../mapViewport';
@@ -52,6 +53,14 @@ it('fits every point inside the padding', () => {
 it('moves the content with the finger', () => {
   const { x, y } = projectPoint(panViewport(VIEWPORT, { x: 30, y: -20 }), VIEWPORT.center);
   expect([Math.round(x), Math.round(y)]).toEqual([205, 80]);
+});
+
+it('keeps the content in position when the view gets shorter', () => {
+  const { x, y } = projectPoint(
+    resizeViewport(VIEWPORT, { width: 350, height: 140 }),
+    VIEWPORT.center,
+  );
+  expect([Math.round(x), Math.round(y)]).toEqual([175, 100]);
 });
 
 it('stops zooming in at one metre a point', () => {

@@ -81,7 +81,7 @@ describe('setting the location', () => {
     phone.adapters.location = { getCurrentPosition: async () => ({ status: 'denied' }) };
     await openPicker(phone);
     await findAndPressButton('Use current location');
-    await findAndPressButton(/settings/i);
+    await findAndPressButton('Open system settings');
     expect(phone.adapters.openedUrls).toEqual([APP_SETTINGS_URL]);
   });
 
