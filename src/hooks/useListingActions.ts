@@ -29,8 +29,15 @@ export function useListingActions(): ListingActions {
       });
     },
     async duplicateWithToast(carIds) {
-      const copyIds = await dispatch(duplicateCars(carIds));
-      showToast({ message: t('list.duplicated', { count: copyIds.length }) });
+      const { copyIds, missingPhotoCount } = await dispatch(duplicateCars(carIds));
+      showToast(
+        missingPhotoCount > 0
+          ? {
+              tone: 'info',
+              message: t('list.duplicatedWithoutPhotos', { count: missingPhotoCount }),
+            }
+          : { message: t('list.duplicated', { count: copyIds.length }) },
+      );
       return copyIds;
     },
   };

@@ -96,6 +96,9 @@ export const list = {
   duplicate: 'Duplicate',
   duplicated_one: 'Car duplicated',
   duplicated_other: '{{count}} cars duplicated',
+  duplicatedWithoutPhotos_one: 'Duplicated, without one photo that is not on this phone yet',
+  duplicatedWithoutPhotos_other:
+    'Duplicated, without {{count}} photos that are not on this phone yet',
   copyTo: 'Copy to',
   deleted_one: 'Listing deleted',
   deleted_other: '{{count}} listings deleted',

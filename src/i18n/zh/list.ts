@@ -82,6 +82,8 @@ export const list = {
   duplicate: '复制',
   duplicated_one: '已复制 {{count}} 辆车',
   duplicated_other: '已复制 {{count}} 辆车',
+  duplicatedWithoutPhotos_one: '已复制，不含 {{count}} 张还没下载的照片',
+  duplicatedWithoutPhotos_other: '已复制，不含 {{count}} 张还没下载的照片',
   copyTo: '转存',
   deleted_one: '已删除 {{count}} 条记录',
   deleted_other: '已删除 {{count}} 条记录',

@@ -5,8 +5,14 @@ import type { RecordEdit, WorkspaceRecords } from '../../domain/records/types';
 import { saveWithCopiedPhotos } from '../photos/photoThunks';
 import type { AppThunk } from '../types';
 
-/** Resolves to the ids of the copies. Each copy has its own photo files. */
-export function duplicateCars(carIds: readonly string[]): AppThunk<Promise<string[]>> {
+export interface Duplication {
+  copyIds: string[];
+  /** Photos left out because they have not been downloaded yet. */
+  missingPhotoCount: number;
+}
+
+/** Each copy has its own photo files. */
+export function duplicateCars(carIds: readonly string[]): AppThunk<Promise<Duplication>> {
   return async dispatch => {
     const copyIdsBySourceId = new Map(carIds.map(carId => [carId, createUuid()]));
     const createCopies = (records: WorkspaceRecords) =>
@@ -14,7 +20,7 @@ export function duplicateCars(carIds: readonly string[]): AppThunk<Promise<strin
         const source = records.car.get(sourceId);
         return source ? [{ type: 'car', id, fields: getCopyableFields(source) }] : [];
       });
-    await dispatch(saveWithCopiedPhotos(createCopies, copyIdsBySourceId));
-    return [...copyIdsBySourceId.values()];
+    const missingPhotoCount = await dispatch(saveWithCopiedPhotos(createCopies, copyIdsBySourceId));
+    return { copyIds: [...copyIdsBySourceId.values()], missingPhotoCount };
   };
 }

@@ -67,7 +67,9 @@ test('a duplicate has the fields of its original', async () => {
   const store = await openNotebook(createFakeAdapters(), [
     buildCar('car', { dealer: '滨江店', discount: 20_000 }),
   ]);
-  const [copyId] = await store.dispatch(duplicateCars(['car']));
+  const {
+    copyIds: [copyId],
+  } = await store.dispatch(duplicateCars(['car']));
   expect(selectListing(store.getState(), 'car', copyId).fields).toMatchObject({
     dealer: '滨江店',
     discount: 20_000,
@@ -76,12 +78,20 @@ test('a duplicate has the fields of its original', async () => {
 
 test('a duplicate keeps its photo after the original is purged', async () => {
   const { adapters, store } = await openWithPhotographedCar();
-  const [copyId] = await store.dispatch(duplicateCars(['car']));
+  const {
+    copyIds: [copyId],
+  } = await store.dispatch(duplicateCars(['car']));
   await store.dispatch(deleteListings(['car']));
   await store.dispatch(purgeListings(['car']));
 
   const [photo] = selectListingPhotos(store.getState(), copyId);
   expect(await adapters.photoFiles.readFile(`${photo.id}.jpg`)).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+test('a duplicate reports a photo that has not been downloaded', async () => {
+  const { adapters, store } = await openWithPhotographedCar();
+  await adapters.photoFiles.removeFile('photo.jpg');
+  expect(await store.dispatch(duplicateCars(['car']))).toMatchObject({ missingPhotoCount: 1 });
 });
 
 test('an edit of one home keeps the identity of the others', async () => {
