@@ -17,6 +17,7 @@ describe('car names', () => {
       '轩逸  2023款 1.6L\tCVT',
       { brand: '日产', series: '轩逸', modelYear: 2023, trim: '1.6L CVT' },
     ],
+    ['众泰T600 2016款 1.5T', { brand: '众泰', series: '众泰T600' }],
     [
       '标致2008 2020款 230THP',
       { brand: '标致', series: '标致2008', modelYear: 2020, trim: '230THP' },
@@ -108,6 +109,14 @@ describe('car figures', () => {
       mileageKm: 28_000,
       isUsed: true,
     });
+  });
+
+  it('takes a small mileage for kilometres if the header says km', () => {
+    expect(importCar({ ...CAR, mileageKm: '10' }).values[0].mileageKm).toBe(10);
+  });
+
+  it('does not take a down payment amount for a percentage', () => {
+    expect(importCar({ ...CAR, 首付: '5.4' }).values[0].downPaymentPct).toBeUndefined();
   });
 
   it('does not take a range or a warranty for the mileage', () => {

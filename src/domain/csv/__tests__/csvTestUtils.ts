@@ -19,6 +19,13 @@ export function importRow(cells, mode = 'buy') {
   return importText([Object.keys(cells), Object.values(cells)].map(formatLine).join('\n'), mode);
 }
 
+export const HOME = { 小区: '文澜府', 总价: '452', 面积: '98' };
+
+/** Imports one home that has the required cells and `cells`. */
+export function importHome(cells) {
+  return importRow({ ...HOME, ...cells });
+}
+
 export function exportListings(listings, mode, language = 'zh') {
   const scoredListings = listings.map(listing => ({ listing, score: 80 }));
   const { header, formatRows } = createCsvFormatter(scoredListings, mode, language);

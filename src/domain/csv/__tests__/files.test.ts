@@ -42,7 +42,7 @@ describe('files as people save them', () => {
     ['title rows', `看房记录,,\n导出时间,2027-01-10,\n\n${CLEAN_TEXT}`],
     ['blank rows', `\n${LINES.join('\n,,\n  \n')}\n\n`],
     ['a repeated header', [LINES[0], LINES[1], `\uFEFF${LINES[0]}`, LINES[2]].join('\n')],
-    ['trailing delimiters', `${LINES[0]}\n${LINES[1]},,\n${LINES[2]},`],
+    ['trailing delimiters', `${LINES[0]}\n${LINES[1]},\n${LINES[2]},`],
     ['spaces around cells', CLEAN_TEXT.replaceAll(',', ' , ')],
     ['quotes after spaces', CLEAN_TEXT.replace(/([^,\n]+)/g, '"$1"').replaceAll(',', ', ')],
     ['an index column without a header', `${LINES[0]}\n1,${LINES[1]}\n2,${LINES[2]}`],
@@ -109,8 +109,22 @@ describe('malformed rows', () => {
     ]);
   });
 
+  it.each([
+    ['a stray comma', '翠苑,1,200,60,'],
+    ['a missing cell', '翠苑,60,2010'],
+  ])('skips a row with %s even though its shifted values are valid', (_name, line) => {
+    const text = `小区,总价,面积,备注\n文澜府,452,98,\n江畔里,296,76,\n${line}`;
+    expect(importText(text).skipped).toMatchObject([{ line: 4, problem: { code: 'cellCount' } }]);
+  });
+
+  it('reads short rows in a file that never writes trailing blank cells', () => {
+    expect(
+      importText('小区,总价,面积,备注\n文澜府,452,98,采光好\n江畔里,296,76').rows,
+    ).toHaveLength(2);
+  });
+
   it('skips a row that a missing cell has shifted', () => {
-    const text = '小区,总价,面积,朝向,备注\n文澜府,452,98,南,\n江畔里,296,76,可议价';
+    const text = '小区,总价,面积,朝向,备注\n文澜府,452,98,南,安静\n江畔里,296,76,可议价';
     expect(importText(text).skipped).toMatchObject([{ line: 3, problem: { code: 'cellCount' } }]);
   });
 });

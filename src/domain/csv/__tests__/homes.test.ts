@@ -1,126 +1,4 @@
-import { readRows } from '../import/readRows';
-import { findMissingFields } from '../import/requiredFields';
-import { assignField } from '../import/suggestSettings';
-import { importRow, importText } from './csvTestUtils';
-
-const HOME = { 小区: '文澜府', 总价: '452', 面积: '98' };
-const importHome = cells => importRow({ ...HOME, ...cells });
-const getFieldKeys = ({ settings }) => settings.columns.map(column => column.fieldKey);
-
-describe('column mapping', () => {
-  it('follows the values where the headers mislead', () => {
-    const cells = {
-      zone: '2室1厅1卫',
-      area: '海淀',
-      meters: '50㎡',
-      xiaoqu: '西木',
-      house_price: '5000',
-      directon: '南  ',
-    };
-    expect(importRow(cells, 'rent').values).toEqual([
-      {
-        mode: 'rent',
-        name: '西木',
-        cityCode: '110000',
-        district: '海淀区',
-        price: 5_000,
-        areaSqm: 50,
-        layoutRooms: 2,
-        layoutHalls: 1,
-        layoutBathrooms: 1,
-        orientation: 'S',
-      },
-    ]);
-  });
-
-  it('takes the gross area, not the interior area', () => {
-    expect(
-      importRow({ 小区: '文澜府', 总价: '452', 套内面积: '80㎡', 建筑面积: '98' }).values[0]
-        .areaSqm,
-    ).toBe(98);
-  });
-
-  it.each([
-    ['单价', '46000'],
-    ['价格(元/㎡)', '46000'],
-    ['price', '46000'],
-    ['price', '4.6万/平'],
-    ['首付', '130万'],
-  ])('does not take %s = %s for the total price', (header, cell) => {
-    const result = importRow({ 小区: '文澜府', 面积: '98', [header]: cell });
-    expect(findMissingFields('buy', getFieldKeys(result))).toEqual(['price']);
-  });
-
-  it('leaves two unnamed prices for the user to choose from', () => {
-    const result = importRow({ 小区: '文澜府', 面积: '98', a: '452万', b: '470万' });
-    expect(getFieldKeys(result)).not.toContain('price');
-  });
-
-  it('ignores unknown columns', () => {
-    expect(importHome({ 产权年限: '70年', 挂牌时间: '2018-03-31', 关注人数: '16' })).toMatchObject({
-      values: importHome({}).values,
-      warnings: [],
-    });
-  });
-
-  it('does not import coordinates from another source, even if they are mapped', () => {
-    const { table, settings } = importHome({ '纬度(WGS-84)': '31.2', '经度(WGS-84)': '121.5' });
-    const mappedSettings = assignField(table, assignField(table, settings, 3, 'lat'), 4, 'lng');
-    expect(readRows(table, mappedSettings).rows[0].community).toEqual({ name: '文澜府' });
-  });
-
-  it('moves a field to the column that the user assigns it to', () => {
-    const { table, settings } = importHome({ 心理价位: '430' });
-    expect(assignField(table, settings, 3, 'price').columns).toMatchObject([
-      {},
-      { fieldKey: null },
-      {},
-      { fieldKey: 'price', unit: 'tenThousandYuan' },
-    ]);
-  });
-
-  it('names a home by its title if the file has no community', () => {
-    expect(importRow({ 标题: '近地铁，随时看房', 总价: '452', 面积: '98' }).values[0].name).toBe(
-      '近地铁，随时看房',
-    );
-  });
-});
-
-describe('units', () => {
-  it.each([
-    ['总价', '452'],
-    ['总价', '4520000'],
-    ['总价', '452万'],
-    ['总价', '¥4,520,000'],
-    ['总价（万元）', '452'],
-    ['总价(元)', '452万'],
-    ['总价', '452(可谈)'],
-    ['总价', '总价452-480(万/套)'],
-  ])('reads %s = %s as the same price', (header, cell) => {
-    expect(importRow({ 小区: '文澜府', 面积: '98', [header]: cell }).values[0].price).toBe(
-      4_520_000,
-    );
-  });
-
-  it('takes the unit in the header over the size of the number', () => {
-    expect(importRow({ 小区: '车位', 面积: '12', '总价(元)': '9000' }).values[0].price).toBe(9_000);
-  });
-
-  it('reports a bare number that is evidently in the other unit', () => {
-    const { skipped } = importText(
-      '小区,总价,面积\n文澜府,4520000,98\n江畔里,2960000,76\n翠苑,300,60',
-    );
-    expect(skipped).toEqual([
-      { line: 4, problem: { code: 'unclearUnit', field: 'price', cell: '300' } },
-    ]);
-  });
-
-  it('reads the lower bound of a rent range', () => {
-    expect(
-      importRow({ 小区: '文澜府', 租金: '2758-2858/月', 面积: '20-25㎡' }, 'rent').values[0],
-    ).toMatchObject({ price: 2_758, areaSqm: 20 });
-  });
-});
+import { HOME, importHome, importRow, importText } from './csvTestUtils';
 
 describe('cells with several values', () => {
   it.each([
@@ -138,6 +16,14 @@ describe('cells with several values', () => {
       { 标签: '近地铁,满五唯一,精装' },
       { ownershipYears: 'over5', isSellersOnlyHome: true, decoration: 'renovated' },
     ],
+    [
+      { 交通: '距10号线巴沟站500米' },
+      { metroLine: '10号线', metroStation: '巴沟', metroDistanceM: 500 },
+    ],
+    [
+      { other: '中区租房/高楼层(共19层)/2006年建塔楼' },
+      { floorLevel: 'high', totalFloors: 19, buildYear: 2006 },
+    ],
     [{ 区域: '江干-闸弄口' }, { district: '江干', street: '闸弄口' }],
     [{ Region: '怀柔雁栖京加线' }, { district: '怀柔区', street: '雁栖京加线' }],
   ])('splits %j', (cells, expected) => {
@@ -151,6 +37,10 @@ describe('cells with several values', () => {
     ['positionInfo', '文澜府 - 申花'],
     ['title', '整租·文澜府 2室1厅 南/北'],
     ['title', '文澜府 3室2厅 452万'],
+    ['标题', '整租·文澜府'],
+    ['标题', '合租·文澜府4居室-南卧'],
+    ['flood', '文澜府 -申花'],
+    ['where', '文澜府  3室1厅  98平米  东'],
   ])('finds the community in %s = %s', (header, cell) => {
     expect(importRow({ [header]: cell, 总价: '452', 面积: '98' }).values[0].name).toBe('文澜府');
   });

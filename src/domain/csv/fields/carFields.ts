@@ -21,7 +21,7 @@ import { BODY_TYPE_LABELS, POWER_TYPE_LABELS } from './valueLabels';
 
 const MODEL_YEAR_PATTERN = /((?:19|20)\d{2}|(?<![\da-z])\d{2}) ?年?款/i;
 const NAME_HEADER_PATTERN =
-  /^(?:车型|型号|车名|名称|名字|标题|车辆|汽车|车|model|name|title|car|vehicle|type|full)$/;
+  /^(?:车型|型号|车名|名称|名字|标题|车辆|汽车|车|model|name|title|car|vehicle|full)$/;
 const KILOMETRES = createLabel('公里', 'km');
 
 /** Splits `奔驰GLC 2022款 GLC 300 L` into what precedes the model year, the year and the trim. */
@@ -43,10 +43,12 @@ function parseCarName(text: string): {
 }
 
 /** Names such as 001 and 911 are digits alone. */
-function isModelName(cell: string): boolean {
+function isModelName(cell: string, isNamed: boolean): boolean {
   const isBodyType = /^(?:[微小中大紧凑型]+(?:车|suv|mpv)?|suv|mpv|轿车|[两三]厢车?)$/i.test(cell);
   return (
-    (isShortText(cell) || /^\d{1,3}$/.test(cell)) && !isBodyType && !MODEL_YEAR_PATTERN.test(cell)
+    (isShortText(cell) || (isNamed ? /^\d{1,4}$/ : /^\d{3}$/).test(cell)) &&
+    !isBodyType &&
+    !MODEL_YEAR_PATTERN.test(cell)
   );
 }
 
@@ -69,7 +71,7 @@ export const CAR_NAME_FIELDS: readonly CsvField[] = [
     key: 'brand',
     label: createLabel('品牌', 'Brand'),
     names: 'make marque pinpai',
-    isTypical: cell => isModelName(cell) && cell.length <= 15,
+    isTypical: cell => isModelName(cell, false) && cell.length <= 15,
     isSignature: cell => findCarBrand(cell) !== undefined,
   }),
   defineTextField({
@@ -156,7 +158,7 @@ export const CAR_SPECIFICATION_FIELDS: readonly CsvField[] = [
     {
       key: 'isUsed',
       label: createLabel('二手车', 'Used'),
-      names: '是否二手 是否二手车 isused',
+      names: '是否二手 是否二手车',
       hint: /^(?:新旧|车况|condition)$/,
     },
     parseIsUsed,
@@ -166,7 +168,7 @@ export const CAR_SPECIFICATION_FIELDS: readonly CsvField[] = [
       key: 'mileageKm',
       label: createLabel('表显里程', 'Mileage'),
       exportUnit: KILOMETRES,
-      names: '行驶里程 里程 里程数 公里数 行驶公里数 行驶距离 mileagekm odometer licheng',
+      names: '行驶里程 里程 里程数 公里数 行驶公里数 行驶距离 odometer licheng',
       hint: /^(?!.*(?:续航|保|range)).*(?:里程|公里|mileage|^miles?$|^kms?|kilomet)/,
       isSignature: cell => /(?:^|[|/／丨]\s*)[\d.]+万公里/.test(cell),
       units: {
@@ -183,7 +185,7 @@ export const CAR_SPECIFICATION_FIELDS: readonly CsvField[] = [
       label: createLabel('最大功率', 'Power'),
       exportUnit: createLabel('kW', 'kW'),
       names:
-        '功率 powerkw maxpower 系统综合功率 电动机总功率 电机总功率 最大马力 马力 horsepower maxhorsepower',
+        '功率 maxpower 系统综合功率 电动机总功率 电机总功率 最大马力 马力 horsepower maxhorsepower',
       units: { stored: 'kilowatt', other: 'horsepower', isOther: () => false },
     },
     parsePowerCell,
@@ -193,7 +195,7 @@ export const CAR_SPECIFICATION_FIELDS: readonly CsvField[] = [
       key: 'accel0to100',
       label: createLabel('零百加速', 'Acceleration to 100'),
       exportUnit: createLabel('秒', 's'),
-      names: '百公里加速 百公里加速时间 零百 accel0to100 acceleration',
+      names: '百公里加速 百公里加速时间 零百 acceleration',
       hint: /加速|^0100|accel/,
     },
     parseSeconds,
@@ -203,7 +205,7 @@ export const CAR_SPECIFICATION_FIELDS: readonly CsvField[] = [
       key: 'rangeKm',
       label: createLabel('纯电续航', 'Electric range'),
       exportUnit: KILOMETRES,
-      names: '纯电续航里程 续航里程 续航 rangekm range',
+      names: '纯电续航里程 续航里程 续航 range',
       hint: /^(?!.*综合).*续航/,
     },
     parseRange,

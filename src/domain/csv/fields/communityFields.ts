@@ -18,14 +18,17 @@ import {
 import {
   isCommunityName,
   isDistrictName,
+  isLocation,
   parseHomeTitle,
   parseJoinedLocation,
   parseLocation,
+  parseMetro,
 } from './homeText';
 import { createLabel, type CsvField } from './types';
 
 const WGS_84 = createLabel('WGS-84', 'WGS-84');
-const PLACE_HEADER_PATTERN = /区|地[址段点]|位置|area|region|zone|city|dis|addr|loc|pos|place|qu$/;
+const PLACE_HEADER_PATTERN =
+  /^(?!.*[小社学]区$).*(?:区|地[址段点]|位置|area|region|zone|city|dis|addr|loc|pos|place)/;
 const CITY_CODE_PATTERN = /^\d{6}$/;
 
 /** A county-level city such as 义乌 is a district of its prefecture. */
@@ -49,8 +52,13 @@ function parseAnyLocation(cell: string): object | null {
   return parseLocation(cell) ?? parseJoinedLocation(cell);
 }
 
-function isSinglePlace(cell: string): boolean {
-  return isShortText(cell) && !isDistrictName(cell) && parseLocation(cell) === null;
+function isSinglePlace(cell: string, isNamed: boolean): boolean {
+  return (
+    isShortText(cell) &&
+    !/^\d+室/.test(cell) &&
+    !isLocation(cell) &&
+    (isNamed || !isDistrictName(cell))
+  );
 }
 
 export const COMMUNITY_NAME_FIELD = defineTextField({
@@ -59,8 +67,8 @@ export const COMMUNITY_NAME_FIELD = defineTextField({
   names:
     '楼盘 所在小区 社区 公寓 项目 xiaoqu loupan complex compound estate residence resblock village residential',
   hint: /^(?!.*(?:[价介址型率]|链接|位置|url|link|id$|addr)).*(?:小区|楼盘|communit|xiaoqu)/,
-  isTypical: cell => isSinglePlace(cell) && parseHomeTitle(cell) === null,
-  isSignature: cell => isCommunityName(cell) && isSinglePlace(cell),
+  isTypical: (cell, isNamed) => isSinglePlace(cell, isNamed) && parseHomeTitle(cell) === null,
+  isSignature: cell => isCommunityName(cell) && isSinglePlace(cell, false),
 });
 
 export const COMMUNITY_FIELDS: readonly CsvField[] = [
@@ -68,7 +76,7 @@ export const COMMUNITY_FIELDS: readonly CsvField[] = [
     {
       key: 'cityCode',
       label: createLabel('城市', 'City'),
-      names: '市 citycode chengshi',
+      names: '市 chengshi',
       isTypical: cell => findCityByName(cell) !== undefined,
     },
     parseCity,
@@ -86,13 +94,14 @@ export const COMMUNITY_FIELDS: readonly CsvField[] = [
     key: 'street',
     label: createLabel('街道', 'Street'),
     names: '地址 详细地址 小区地址 address addr road 商圈 板块 地段 区内地段 bizcircle',
-    isTypical: isSinglePlace,
+    // Whatever the header says, a column of districts is the district.
+    isTypical: cell => isSinglePlace(cell, false),
   }),
   defineTextField({
     key: 'metroStation',
     label: createLabel('地铁站', 'Metro station'),
     names: '邻近地铁站 最近地铁站 附近地铁站 subwaystation station',
-    hint: /^(?:地铁|metro|subway)$/,
+    hint: /^(?!.*(?:线|line)).*(?:地铁|metro|subway)/,
     isTypical: cell =>
       isShortText(cell) && cell.length > 1 && !/\d|地铁$|^(?:yes|no|true|false)$/i.test(cell),
   }),
@@ -106,11 +115,22 @@ export const COMMUNITY_FIELDS: readonly CsvField[] = [
       key: 'metroDistanceM',
       label: createLabel('距地铁', 'Metro distance'),
       exportUnit: createLabel('米', 'm'),
-      names: 'metrodistancem 地铁距离 距地铁站 地铁站距离',
-      hint: /地铁.*距|距.*地铁|(?:metro|subway).*dist|dist.*(?:metro|subway)/,
+      names: '地铁距离 距地铁站 地铁站距离',
+      hint: /地铁.*距|[距离].*地铁|(?:metro|subway).*dist|dist.*(?:metro|subway)/,
       units: { stored: 'metre', other: 'thousandMetres', isOther: median => median < 10 },
     },
     parseDistance,
+  ),
+  defineCombinedField(
+    {
+      key: 'metro',
+      label: createLabel('地铁信息', 'Metro line, station and distance'),
+      example: '距10号线巴沟站500米',
+      hint: /交通|地铁|metro|subway|traffic/,
+      isSignature: cell => /^(?:小区)?距/.test(cell) && parseMetro(cell) !== null,
+      owns: [],
+    },
+    parseMetro,
   ),
   defineTextField({
     key: 'schoolDistrict',
@@ -156,10 +176,9 @@ export const COMMUNITY_FIELDS: readonly CsvField[] = [
       key: 'location',
       label: createLabel('区域与小区', 'District and community'),
       example: '朝阳-管庄-朗廷',
-      hint: /^(?!.*[小社]区$).*(?:区|地[址段点]|位置|area|region|zone|dis|addr|loc|pos|place)/,
+      hint: PLACE_HEADER_PATTERN,
       isTypical: cell => !isDistrictName(cell) && parseAnyLocation(cell) !== null,
-      isSignature: cell =>
-        cell.length < 60 && /[-\s/]/.test(cell) && parseLocation(cell)?.district !== undefined,
+      isSignature: cell => cell.length < 60 && isLocation(cell),
       owns: [],
     },
     parseAnyLocation,

@@ -1,13 +1,13 @@
 import { parseFloor, parseFloorLevel } from '../../../../common/parsers/floor';
 import { defineCombinedField, defineEnumField, defineParsedField } from './defineField';
-import { findBuildYear } from './homeText';
+import { findBuildYear, findFloorText } from './homeText';
 import { createLabel, type CsvField } from './types';
 import { FLOOR_LEVEL_LABELS } from './valueLabels';
 
 const FLOOR_HEADER_PATTERN = /^(?!.*层高).*(?:楼层|层数|楼高|flo|storey|louceng|level)/;
 
 function hasLevelAndTotal(cell: string): boolean {
-  const floorInfo = cell.length < 50 && !cell.includes('|') ? parseFloor(cell) : null;
+  const floorInfo = cell.length < 50 && !/[|室]/.test(cell) ? parseFloor(cell) : null;
   return floorInfo?.floorLevel !== undefined && floorInfo.totalFloors !== undefined;
 }
 
@@ -22,6 +22,7 @@ export const FLOOR_FIELDS: readonly CsvField[] = [
         names: '层 第几层 floornumber',
         hint: /^(?!.*(?:总|层[高数]|total|sum|all|max)).*(?:楼层|flo|louceng)/,
         isTypical: cell => parseFloor(cell)?.floor !== undefined,
+        isSignature: cell => /^\d+\/\d+[层楼]$/.test(cell),
         owns: ['floor'],
       },
       parseFloor,
@@ -62,12 +63,13 @@ export const FLOOR_FIELDS: readonly CsvField[] = [
       names: '楼层 floor',
       hint: FLOOR_HEADER_PATTERN,
       isTypical: hasLevelAndTotal,
-      isSignature: cell => /^[低中高]楼?层/.test(cell) && hasLevelAndTotal(cell),
+      isSignature: cell => /(?:^|\/)[低中高](?:楼?层|区)/.test(cell) && hasLevelAndTotal(cell),
       owns: [],
     },
     cell => {
       // Lianjia gives a low building no level, only its height: 3层2001年建.
-      const floorInfo = parseFloor(cell, 'totalFloors');
+      const hasOtherFacts = cell.split('/').length > 2;
+      const floorInfo = parseFloor((hasOtherFacts && findFloorText(cell)) || cell, 'totalFloors');
       const buildYear = findBuildYear(cell);
       return buildYear === null ? floorInfo : { ...floorInfo, buildYear };
     },

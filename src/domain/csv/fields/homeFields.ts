@@ -26,8 +26,20 @@ function isLayout(cell: string): boolean {
   return /^(?:[\d一二两三四五六七八九]{1,2} ?(?:居室|房间|[室房居厅厨卫]) ?)+$/.test(cell);
 }
 
+/** A slogan can mention a layout and an area too, but it has punctuation or no separators. */
+function isSummaryLine(cell: string): boolean {
+  const isList =
+    /[|/丨㎡]|(?:^|\s)\d+室(?:\d[厅卫厨])*\s*[\d.]+平/.test(cell) && !/[，。！]/.test(cell);
+  return (
+    cell.length < 150 &&
+    isList &&
+    /\d(?:室|房间)/.test(cell) &&
+    parseHomeDetails(cell)?.areaSqm !== undefined
+  );
+}
+
 function isSiteTitle(cell: string): boolean {
-  return cell.length < 80 && parseHomeTitle(cell) !== null;
+  return cell.length < 80 && parseHomeTitle(cell) !== null && !isSummaryLine(cell);
 }
 
 export const SIZE_FIELDS: readonly CsvField[] = [
@@ -36,7 +48,7 @@ export const SIZE_FIELDS: readonly CsvField[] = [
       key: 'areaSqm',
       label: createLabel('建筑面积', 'Floor area'),
       exportUnit: createLabel('㎡', 'm²'),
-      names: '面积 建面 areasqm area size sqm square mianji acreage',
+      names: '面积 建面 area size sqm square mianji acreage',
       hint: /^(?!.*(?:价|公摊|占地|price|ft|feet)).*(?:面积|大小|平米|平方|area|size|square|meter|space|m2)/,
       isSignature: cell => /^[\d.]+ ?(?:㎡|平|m[2²])/.test(cell) && parseArea(cell) !== null,
     },
@@ -45,18 +57,17 @@ export const SIZE_FIELDS: readonly CsvField[] = [
   defineCountField({
     key: 'layoutRooms',
     label: createLabel('室', 'Bedrooms'),
-    names:
-      '室数 卧室 卧室数 卧室数量 房间数 居室 layoutrooms bedroom bedroomnum rooms room roomnum beds',
+    names: '室数 卧室 卧室数 卧室数量 房间数 居室 bedroom bedroomnum rooms room roomnum beds',
   }),
   defineCountField({
     key: 'layoutHalls',
     label: createLabel('厅', 'Living rooms'),
-    names: '厅数 客厅 客厅数 客厅数量 layouthalls livingroom livingroomnum halls hall hallnum',
+    names: '厅数 客厅 客厅数 客厅数量 livingroom livingroomnum halls hall hallnum',
   }),
   defineCountField({
     key: 'layoutBathrooms',
     label: createLabel('卫', 'Bathrooms'),
-    names: '卫数 卫生间 卫生间数 卫生间数量 layoutbathrooms bathroom bathroomnum baths toilet',
+    names: '卫数 卫生间 卫生间数 卫生间数量 bathroom bathroomnum baths toilet',
   }),
   defineCombinedField(
     {
@@ -101,7 +112,7 @@ export const FEATURE_FIELDS: readonly CsvField[] = [
     {
       key: 'hasElevator',
       label: createLabel('电梯', 'Lift'),
-      names: '配备电梯 是否配备电梯 有无电梯 是否有电梯 haselevator elevator dianti',
+      names: '配备电梯 是否配备电梯 有无电梯 是否有电梯 elevator dianti',
       isSignature: cell => /^[有无]电梯$/.test(cell),
     },
     parseHasElevator,
@@ -112,18 +123,16 @@ export const SOURCE_FIELDS: readonly CsvField[] = [
   defineTextField({
     key: 'platform',
     label: createLabel('平台', 'Platform'),
-    names: '来源平台 信息来源 来源 渠道 source site',
+    names: '来源平台 信息来源 来源 渠道 source',
     isTypical: isShortText,
   }),
   defineTextField(
     {
       key: 'listingNo',
       label: createLabel('房源编号', 'Listing number'),
-      names:
-        '链家编号 贝壳编号 房源编码 房源id 房源号 房屋编号 listingno listingid houseid housecode',
+      names: '链家编号 贝壳编号 房源编码 房源id 房源号 房屋编号 listingid houseid housecode',
       hint: /^(?:编号|(?:lianjia|beike|lj)?id|code|number)$/,
-      isTypical: cell =>
-        /^[a-z]{0,6}\d{6,}(?:\.0)?$/i.test(cell) || SCIENTIFIC_NOTATION_PATTERN.test(cell),
+      isTypical: (cell, isNamed) => isNamed || /^[a-z]{0,6}\d{6,}(?:\.0)?$/i.test(cell),
     },
     parseIdentifier,
   ),
@@ -150,11 +159,7 @@ export const DESCRIPTION_FIELDS: readonly CsvField[] = [
       key: 'details',
       label: createLabel('房源概况', 'Summary line'),
       example: '3室2厅 | 89平米 | 南 | 精装',
-      isSignature: cell =>
-        cell.length < 150 &&
-        /\d室|\d房间/.test(cell) &&
-        /[|/丨]|㎡|^\d+室\S*\s+\d/.test(cell) &&
-        parseHomeDetails(cell)?.areaSqm !== undefined,
+      isSignature: isSummaryLine,
       owns: [],
     },
     parseHomeDetails,

@@ -1,5 +1,5 @@
-import { parseMoney, parsePaymentTerms, parseRent } from '../../../../common/parsers/money';
-import { takeLowerBound } from '../../../../common/parsers/quantity';
+import { parsePaymentTerms, parseRent } from '../../../../common/parsers/money';
+
 import {
   parseIsOnlyHome,
   parseOwnershipYears,
@@ -29,9 +29,7 @@ export const SALE_PRICE_FIELDS: readonly CsvField[] = [
       '总价格 总售价 售价 挂牌价 挂牌价格 pricetotal askingprice saleprice zongjia 成交价 成交价格',
     hint: /^(?:价格|价钱|房价|报价|现价|price|total|money|jiage)$/,
     // Between these amounts, a bare number is a price a square metre or a rent.
-    isTypical: (cell, isNamed) =>
-      parseMoney(takeLowerBound(cell)) !== null &&
-      (isNamed || !/^(?:[4-9],?\d{3}|\d{2},?\d{3})(?:\.\d+)?元?$/.test(cell)),
+    isTypical: (cell, isNamed) => isNamed || !/^(?:[4-9]|\d{2}),?\d{3}(?:\.\d+)?元?$/.test(cell),
     units: SALE_PRICE_UNITS,
   }),
   defineMoneyField({
@@ -48,6 +46,7 @@ export const RENT_PRICE_FIELDS: readonly CsvField[] = [
       label: createLabel('月租金', 'Monthly rent'),
       exportUnit: YUAN,
       names: '租金 月租 房租 rent rental rentprice zujin 价格 price',
+      hint: /^(?!.*(?:area|size|unit|面积|押|方式)).*(?:租金|月租|rent)/,
       isSignature: cell => /^[\d,]+ ?元?\/月$/.test(cell),
       units: RENT_UNITS,
     },
@@ -69,7 +68,7 @@ export const SALE_TERM_FIELDS: readonly CsvField[] = [
     key: 'taxFee',
     label: createLabel('税费', 'Taxes and fees'),
     modes: ['buy'],
-    names: '税费估算 预估税费 taxfee tax taxes',
+    names: '税费估算 预估税费 tax taxes',
     units: defineMoneyUnits(300),
   }),
   defineEnumField(
@@ -77,7 +76,7 @@ export const SALE_TERM_FIELDS: readonly CsvField[] = [
       key: 'ownershipYears',
       label: createLabel('房屋年限', 'Years held'),
       modes: ['buy'],
-      names: '房本年限 ownershipyears',
+      names: '房本年限',
       isSignature: cell => cell.length < 8 && parseOwnershipYears(cell) !== null,
     },
     OWNERSHIP_LABELS,
@@ -88,7 +87,7 @@ export const SALE_TERM_FIELDS: readonly CsvField[] = [
       key: 'isSellersOnlyHome',
       label: createLabel('唯一住房', 'Only home of seller'),
       modes: ['buy'],
-      names: '是否唯一 唯一 issellersonlyhome',
+      names: '是否唯一 唯一',
     },
     parseIsOnlyHome,
   ),

@@ -4,7 +4,7 @@ import omitBy from 'lodash/omitBy';
 import { findCitiesByDistrict, findCityByName } from '../../../../common/catalogs/cities';
 import { parseFloor } from '../../../../common/parsers/floor';
 import { parseLayout } from '../../../../common/parsers/layout';
-import { parseArea } from '../../../../common/parsers/measures';
+import { parseArea, parseDistance } from '../../../../common/parsers/measures';
 import { parsePaymentTerms } from '../../../../common/parsers/money';
 import { parseOrientation } from '../../../../common/parsers/orientation';
 import { takeLowerBound } from '../../../../common/parsers/quantity';
@@ -20,11 +20,16 @@ import type { UntypedFields } from '../../../../common/records/types';
 
 const COMMUNITY_SUFFIX_PATTERN =
   /(?:[园苑城府里村湾庭期院居庄邸寓厦坊郡墅都阁轩岸界际境舍座弄]|小区|社区|[东南西北一二三四五六A-Z]区|公馆|广场|中心|人家|世家|[一壹]号)(?:[(（].*[)）])?$/;
-const ADVERTISEMENT_PATTERN =
-  /[，,。！!+|\s]|[\d一二两三四五][室房居厅]|精装|地铁|拎包|急[售租]|出[售租]|[整合]租/;
+const SLOGAN_PATTERN = /[，,。！!+|\s]|精装|地铁|拎包|急[售租]|出[售租]|[整合]租/;
+const LAYOUT_PATTERN = /[\d一二两三四五][室房居厅]/;
+/** Lianjia's `community - neighbourhood`. */
+const SPACED_PAIR_PATTERN = /^([^\s-]*[\u4e00-\u9fff][^\s-]*)\s+-\s*([\u4e00-\u9fff][^\s-]*)$/;
+const METRO_PATTERN =
+  /^(?:小区)?距?离?(?:地铁)?(\d{1,2}号线(?:\([^)]*\))?|[\u4e00-\u9fff]{2,4}线)? ?(\D+?)(?:地铁)?站? ?(?:步行)?约?([\d.]+ ?(?:米|m|公里|km))$/;
 const CHAIN_START_PATTERN = /(?:^|\s)([\u4e00-\u9fff]{2}[区县]?)-[\u4e00-\u9fff]/;
 const LOCATION_SEPARATOR_PATTERN = /[\s\-–—/|>,，[\]]+/;
-const LEASE_TITLE_PATTERN = /^[整合]租\s*[·•・]\s*(.+?)\s*(?:\d{1,2}(?:居室?|室|房)|未知室|开间)/;
+const LEASE_TITLE_PATTERN =
+  /^(?:[整合直]租|友家)\s*[·•・]\s*(?:(.+?)(?:(?:\s+\d{1,2}|\d)(?:居|室|房)|\s*(?:未知室|开间))|([^\s，,！!]{2,12})$)/;
 const SALE_TITLE_PATTERN = /^(\S+)\s+\d{1,2}室\d厅/;
 const AREA_PATTERN = /(?<![\d.]|套内\D{0,3})\d+(?:\.\d+)?(?:-[\d.]+)? ?(?:m2|平)/;
 const ORIENTATION_PATTERN =
@@ -50,9 +55,16 @@ export function isCommunityName(text: string): boolean {
   return (
     text.length <= 30 &&
     COMMUNITY_SUFFIX_PATTERN.test(text) &&
-    !ADVERTISEMENT_PATTERN.test(text) &&
+    !SLOGAN_PATTERN.test(text) &&
+    !LAYOUT_PATTERN.test(text) &&
     !isDistrictName(text)
   );
+}
+
+/** Whether `text` is several place names, as opposed to one name with a dash or a space in it. */
+export function isLocation(text: string): boolean {
+  const parts = text.split(LOCATION_SEPARATOR_PATTERN);
+  return (parts.length > 1 && parts.some(isDistrictName)) || SPACED_PAIR_PATTERN.test(text);
 }
 
 /** The catalog lacks abolished districts such as 江干, but sites put the district first in a chain. */
@@ -72,8 +84,8 @@ export function parseLocation(text: string): UntypedFields | null {
   const parts = city ? allParts.slice(1) : allParts;
   const districtIndex = findDistrictIndex(text, parts);
   if (districtIndex === -1) {
-    const [communityName, street, ...otherParts] = text.split(/\s+-\s+/);
-    return street && otherParts.length === 0 ? { communityName, street } : null;
+    const [, communityName, street] = SPACED_PAIR_PATTERN.exec(text) ?? [];
+    return street ? { communityName, street } : null;
   }
   const leadingName = parts.slice(0, districtIndex).join(' ');
   const [street, ...trailingParts] = parts.slice(districtIndex + 1);
@@ -97,18 +109,35 @@ export function parseJoinedLocation(text: string): UntypedFields | null {
 
 /** Reads a title that a site generated, such as `整租·美立方 1室1厅 西`. A seller's slogan gives null. */
 export function parseHomeTitle(text: string): UntypedFields | null {
+  const [, nameBeforeLayout, soleName] = LEASE_TITLE_PATTERN.exec(text) ?? [];
   const saleName = SALE_TITLE_PATTERN.exec(text)?.[1];
   const communityName =
-    LEASE_TITLE_PATTERN.exec(text)?.[1] ??
-    (saleName && isCommunityName(saleName) ? saleName : null);
+    nameBeforeLayout ?? soleName ?? (saleName && isCommunityName(saleName) ? saleName : null);
   if (communityName === null) return null;
   const description = text.slice(text.indexOf(communityName) + communityName.length);
   return omitBlanks({
     communityName,
     ...parseLayout(description),
-    orientation: parseOrientation(/[东南西北][东南西北/ ]*$/.exec(description)?.[0] ?? ''),
+    orientation: parseOrientation(/[东南西北][东南西北卧/ ]*$/.exec(description)?.[0] ?? ''),
     rentalType: parseRentalType(text.slice(0, 2)),
   });
+}
+
+/** Reads `距10号线巴沟站500米`. */
+export function parseMetro(text: string): UntypedFields | null {
+  const [, metroLine, metroStation, distance] = METRO_PATTERN.exec(foldText(text)) ?? [];
+  if (!distance) return null;
+  const isNamed = !/^(?:距?离?|地铁站?|距离?地铁站?)$/.test(metroStation);
+  return omitBlanks({
+    metroLine,
+    metroStation: isNamed ? metroStation : null,
+    metroDistanceM: parseDistance(distance),
+  });
+}
+
+/** The floor in a longer text, in which a name such as 中区 could pass for a level. */
+export function findFloorText(text: string): string | undefined {
+  return FLOOR_PATTERN.exec(foldText(text))?.[0];
 }
 
 export function findBuildYear(text: string): number | null {
@@ -119,15 +148,19 @@ export function findBuildYear(text: string): number | null {
 /** Reads a list of facts, such as `3室2厅 | 89.73平米 | 南 | 毛坯 | 低楼层(共17层) | 2003年建`. */
 export function parseHomeDetails(text: string): UntypedFields | null {
   const foldedText = foldText(text);
-  const [firstPart, secondPart = ''] = text.split(/[|/丨]/).map(part => part.trim());
+  const [firstPart = '', secondPart = ''] = text
+    .split(/[|/丨]|\s+(?=\d+室)/)
+    .map(part => part.trim())
+    .filter(part => part !== '');
   const startsWithCommunity =
-    /^\d+室|别墅$/.test(secondPart) && !/^\d|[㎡楼层]|平米|[整合]租/.test(firstPart);
-  const floorText =
-    FLOOR_PATTERN.exec(foldedText)?.[0] ?? BARE_TOTAL_FLOORS_PATTERN.exec(foldedText)?.[1];
+    /^\d+室|别墅$/.test(secondPart) &&
+    !/^\d+[室平]|[㎡层]|平米/.test(firstPart) &&
+    !SLOGAN_PATTERN.test(firstPart);
+  const floorText = findFloorText(text) ?? BARE_TOTAL_FLOORS_PATTERN.exec(foldedText)?.[1];
   // A community's name can contain 一居 or 南, so it is not searched for facts.
   const facts = startsWithCommunity ? foldText(text.slice(firstPart.length)) : foldedText;
   return omitBlanks({
-    communityName: startsWithCommunity && firstPart !== '' ? firstPart : null,
+    communityName: startsWithCommunity ? firstPart : null,
     ...parseLayout(facts),
     ...parseFloor(floorText ?? '', 'totalFloors'),
     areaSqm: parseArea(takeLowerBound(AREA_PATTERN.exec(facts)?.[0] ?? '')),

@@ -48,7 +48,7 @@ export const LISTING_FIELDS: readonly CsvField[] = [
     {
       key: 'userRating',
       label: createLabel('我的评分', 'My rating'),
-      names: 'userrating 个人评分 自评',
+      names: '个人评分 自评',
     },
     parseRating,
   ),
@@ -61,7 +61,7 @@ export const LISTING_FIELDS: readonly CsvField[] = [
     {
       key: 'sourceUrl',
       label: createLabel('来源链接', 'Source link'),
-      names: 'sourceurl 详情链接 详情页 detailurl',
+      names: '详情链接 详情页 detailurl',
       hint: /^(?!.*(?:图|img|image|pic|start|小区|community)).*(?:链接|网址|详情|url|link|href)/,
       isTypical: cell => parseUrl(cell) !== null && !IMAGE_URL_PATTERN.test(cell),
     },

@@ -4,7 +4,7 @@ import { foldText } from '../../../../common/parsers/text';
 import { MODE_FIELDS } from './modeFields';
 import type { CsvField } from './types';
 
-const MAX_HEADER_LENGTH = 60;
+export const MAX_HEADER_LENGTH = 60;
 const UNIT_PATTERN =
   /[([【].*[)\]】]|[/_ ](?:万|元|平|m2|米|公里|(?:k?m|kw|w|wan|yuan|cny|rmb|sqm)\b).*$|(?<=价格?|金)万?元?$|(?<=面积)(?:m2|平方?米)$/g;
 const PREFIX_PATTERN =
@@ -36,6 +36,8 @@ export function getHeaderForms(header: string): string[] {
 export const getFieldNames = memoize((field: CsvField): string[] => [
   ...[field.label.zh, field.label.en].map(foldHeader),
   ...(field.names?.split(' ') ?? []),
+  // The stored name counts too, except `price`, which many files use for the unit price.
+  ...(field.format && field.key !== 'price' ? [field.key.toLowerCase()] : []),
 ]);
 
 const getKnownNames = memoize(

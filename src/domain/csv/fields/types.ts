@@ -29,8 +29,8 @@ export interface CsvField {
   /** Whether only this field would have `cell`, whatever the header. */
   isSignature?: (cell: string) => boolean;
   /**
-   * Whether `cell` is typical of the field. The default is that `read` succeeds. `isNamed` says that
-   * the header is one of `names`, which makes an unusual cell credible.
+   * Whether a readable `cell` is also typical of the field. `isNamed` says that the header is one of
+   * `names`, which makes an unusual cell credible.
    */
   isTypical?: (cell: string, isNamed: boolean) => boolean;
 

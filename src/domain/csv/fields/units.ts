@@ -6,9 +6,9 @@ import { foldText } from '../../../../common/parsers/text';
 export const UNITS = {
   yuan: { scale: 1, headerPattern: /[(/_ ](?:元|¥|cny|rmb|yuan)|[^万]元$/ },
   tenThousandYuan: { scale: TEN_THOUSAND, headerPattern: /万|[(/_ ](?:w|wan|10k)\b/ },
-  kilometre: { scale: 1, headerPattern: /[(/_ ](?:km|公里|千米)/ },
+  kilometre: { scale: 1, headerPattern: /km|[(/_ ](?:公里|千米)/ },
   tenThousandKilometres: { scale: TEN_THOUSAND, headerPattern: /万|[(/_ ](?:w|wan|10k)/ },
-  metre: { scale: 1, headerPattern: /[(/_ ](?:m|米)\)?$/ },
+  metre: { scale: 1, headerPattern: /(?:[(/_ ]|distance)[m米]\)?$/ },
   thousandMetres: { scale: 1_000, headerPattern: /km|公里|千米/ },
   kilowatt: { scale: 1, headerPattern: /kw|千瓦/ },
   horsepower: {

@@ -26,6 +26,9 @@ interface CarModel {
 const MAX_BRAND_LENGTH = 14;
 /** A new car has a few delivery kilometres. */
 const MIN_USED_MILEAGE_KM = 100;
+/** Brands of used cars that the catalog, which lists what is sold today, leaves out. */
+const OTHER_BRAND_PATTERN =
+  /^(?:众泰|中华|海马|江铃|金杯|宝沃|陆风|猎豹|力帆|观致|纳智捷|菲亚特|道奇|克莱斯勒|双龙|东南|福田|依维柯|五十铃|欧宝|悍马|迈凯伦|阿斯顿.马丁|知豆|汉腾|华泰|昌河|开瑞|高合|爱驰|思皓|极越|创维|合创|北汽(?:新能源|幻速|威旺|绅宝))/;
 const ELECTRIFIED_PATTERN = /新能源|[混电擎]|增程|ev|dm|hybrid|e-tron/i;
 
 /** Uses the catalog's spelling for a variant of it, such as 吉利汽车 or 奥迪A6L, so that filters see one brand. */
@@ -68,7 +71,12 @@ function resolveModel(
   const { prefix, series } = splitSeries(name, [brandCell, maker]);
   const writtenBrand = brandCell ?? findLeadingBrand(series) ?? prefix ?? findLeadingBrand(name);
   const catalogSeries = findCarSeries(series, writtenBrand ?? (maker && findCarBrand(maker)?.name));
-  const brand = writtenBrand ?? catalogSeries?.brand ?? maker;
+  const brand =
+    writtenBrand ??
+    catalogSeries?.brand ??
+    findCarBrand(series)?.name ??
+    OTHER_BRAND_PATTERN.exec(name)?.[0] ??
+    maker;
   return { brand: brand && normalizeBrand(brand), series, catalogSeries };
 }
 

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { UntypedFields } from '../../../../common/records/types';
 import { findField } from '../fields/modeFields';
+import { createCellCountCheck } from '../table/cellCounts';
 import type { CsvTable } from '../table/readTable';
 import { hasBrokenQuote, isBlank, type CsvRecord } from '../table/splitRecords';
 import { buildListing } from './buildListing';
@@ -10,7 +11,13 @@ import { completeHome } from './completeHome';
 import { findModeColumn, isOwnExport } from './ownExport';
 import { createCellReader } from './readCell';
 import { REQUIREMENTS } from './requiredFields';
-import type { ImportedListing, ImportResult, ImportSettings, RowProblem } from './types';
+import type {
+  ColumnSetting,
+  ImportedListing,
+  ImportResult,
+  ImportSettings,
+  RowProblem,
+} from './types';
 
 export type RowOutcome = { line: number } & (
   { listing: ImportedListing; warnings: RowProblem[] } | { problem: RowProblem }
@@ -25,16 +32,9 @@ const TOTAL_LABEL_PATTERN =
 function createCellsReader(table: CsvTable, { mode, columns }: ImportSettings) {
   const mappedColumns = columns.flatMap(({ fieldKey, unit }, columnIndex) => {
     const field = findField(mode, fieldKey);
-    const isAllowed = field !== undefined && (!field.isOwnExportOnly || isOwnExport(table));
-    return isAllowed
-      ? [
-          {
-            columnIndex,
-            field,
-            readCell: createCellReader(field, table.headers[columnIndex], unit),
-          },
-        ]
-      : [];
+    if (!field || (field.isOwnExportOnly && !isOwnExport(table))) return [];
+    const readCell = createCellReader(field, table.headers[columnIndex], unit);
+    return [{ columnIndex, field, readCell }];
   });
   // The first column to give a value that no column owns wins, and a location is the least certain.
   const orderedColumns = sortBy(mappedColumns, ({ field }) => field.key === 'location');
@@ -51,8 +51,8 @@ function createCellsReader(table: CsvTable, { mode, columns }: ImportSettings) {
       const result = readCell(cells[columnIndex] ?? '');
       if (result.problem) problems.push(result.problem);
       for (const key in result.values) {
-        if (field.owns.includes(key) || (!ownedKeys.has(key) && !(key in values)))
-          values[key] = result.values[key];
+        const fillsGap = !ownedKeys.has(key) && !(key in values);
+        if (fillsGap || field.owns.includes(key)) values[key] = result.values[key];
       }
     }
     return { values, problems };
@@ -65,11 +65,10 @@ function createCompleter(
   settings: ImportSettings,
   ownedKeys: ReadonlySet<string>,
 ): (values: UntypedFields) => UntypedFields {
-  const isLiteral =
-    isOwnExport(table) &&
-    !settings.columns.some(
-      ({ fieldKey }) => fieldKey && !findField(settings.mode, fieldKey)?.format,
-    );
+  // An export is complete as it is, unless the user has added a column that is not a stored field.
+  const isStoredOrIgnored = ({ fieldKey }: ColumnSetting) =>
+    fieldKey === null || findField(settings.mode, fieldKey)?.format !== undefined;
+  const isLiteral = isOwnExport(table) && settings.columns.every(isStoredOrIgnored);
   if (settings.mode !== 'car') {
     const addCity = (values: UntypedFields) => ({ cityCode: settings.cityCode, ...values });
     return isLiteral ? addCity : values => completeHome(addCity(values));
@@ -104,6 +103,7 @@ export function createRowReader(
   const { readCells, ownedKeys } = createCellsReader(table, settings);
   const completeValues = createCompleter(table, settings, ownedKeys);
   const headerCount = table.headers.length;
+  const hasPlausibleCellCount = createCellCountCheck(table);
   const modeColumnIndex = findModeColumn(table);
   // A row that names its mode was exported, so it is a listing whatever it is called.
   const isTotalRow = ({ cells }: CsvRecord) =>
@@ -115,12 +115,9 @@ export function createRowReader(
     if (hasBrokenQuote(row)) return { line, problem: { code: 'brokenQuote' } };
     if (isTotalRow(row)) return { line, problem: { code: 'totalRow' } };
     const { values, problems } = readCells(cells);
-    // A missing or surplus blank cell is harmless at the end of a row. Elsewhere it shifts the values.
-    const isShifted =
-      cells.length !== headerCount &&
-      (problems.length > 0 || !cells.slice(headerCount).every(isBlank));
-    if (isShifted)
+    if (!hasPlausibleCellCount(row) || (cells.length !== headerCount && problems.length > 0)) {
       return { line, problem: { code: 'cellCount', cellCount: cells.length, headerCount } };
+    }
 
     const priceProblem = problems.find(
       problem => 'field' in problem && PRICE_KEYS.includes(problem.field),

@@ -2,6 +2,7 @@ import { cleanCell } from '../cellText';
 import type { CsvTable } from '../table/readTable';
 
 const SAMPLE_SIZE = 60;
+const MAX_SAMPLED_LENGTH = 500;
 const EXAMPLE_COUNT = 3;
 const EXAMPLE_LENGTH = 60;
 
@@ -23,7 +24,7 @@ export function sampleEvenly<Item>(items: readonly Item[]): Item[] {
 export function sampleColumn({ rows }: CsvTable, columnIndex: number): ColumnSample {
   const sampledRows = sampleEvenly(rows);
   const cells = sampledRows
-    .map(row => cleanCell(row.cells[columnIndex] ?? ''))
+    .map(row => cleanCell((row.cells[columnIndex] ?? '').slice(0, MAX_SAMPLED_LENGTH)))
     .filter(cell => cell !== null);
   return { cells, filledFraction: cells.length / sampledRows.length };
 }

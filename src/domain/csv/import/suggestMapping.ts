@@ -3,7 +3,7 @@ import orderBy from 'lodash/orderBy';
 import { foldText } from '../../../../common/parsers/text';
 import type { Mode } from '../../../../common/records/enums';
 import { isShortText } from '../fields/defineField';
-import { getFieldNames, getHeaderForms } from '../fields/matchHeader';
+import { getFieldNames, getHeaderForms, MAX_HEADER_LENGTH } from '../fields/matchHeader';
 import { findField, getExportHeader, isUsualInMode, MODE_FIELDS } from '../fields/modeFields';
 import type { CsvField } from '../fields/types';
 import type { CsvTable } from '../table/readTable';
@@ -22,14 +22,22 @@ const EVIDENCE = { nameAndValues: 40, hintAndValues: 30, valuesAlone: 20, nameAl
 const MIN_FIT = { name: 0.3, hint: 0.5, signature: 0.4 };
 const MIN_CONTRADICTING_COUNT = 5;
 
-/** Headers of numbers that resemble a field and are not it, such as a unit price or a down payment. */
+/** Headers of numbers that resemble a field and are not it, such as a unit price or a warranty. */
 const DECOY_HEADER_PATTERN =
-  /单价|均价|每平|[元万]\/(?:平|m2)|首付(?!比例)(?!.*%)|月供|物业|落地|[质保]保|保修|unit.?price|price.?per|per.?price|avg|average|mean|^上牌(?!费)/;
+  /单价|均价|每平|[元万]\/(?:平|m2)|月供|物业|落地|质保|保修|unit.?price|price.?per.?[sm][q2e]|per.?price|avg|average|mean/;
+/** Units that no field has. Their numbers would be read as if they were in the field's unit. */
+const FOREIGN_UNIT_PATTERN =
+  /[年日]租|\/[年季天日]|美元|港[元币]|英[尺里]|\$|usd|hkd|sq.?ft|feet|\(miles\)|per.?(?:year|week|day)/;
 /** A description can resemble anything, so its values alone map it to no field. */
 const PROSE_HEADER_PATTERN = /描述|介绍|卖点|desc|intro/;
-const PRICE_HEADER_PATTERN = /价|租金|金额|pri|money|cost|amount|^total(?!.*(?:count|num|view))/;
+const PRICE_HEADER_PATTERN = /价|金额|pri|money|cost|amount|^total(?!.*(?:count|num|view))/;
+const OTHER_AMOUNT_HEADER_PATTERN = /首付|押金|定金|贷|税|费|down|deposit|loan|tax|fee/;
 const TITLE_HEADER_PATTERN =
   /^(?:名称|名字|标题|房源|房屋|位置|地址|name|title|location|position|address|property)$/;
+
+function isDecoy({ header }: Column): boolean {
+  return DECOY_HEADER_PATTERN.test(header) || FOREIGN_UNIT_PATTERN.test(header);
+}
 
 function measureFit(cells: string[], isMatch: (cell: string) => boolean): number {
   return cells.length === 0 ? 0 : cells.filter(isMatch).length / cells.length;
@@ -40,7 +48,7 @@ function measureTypicalFit(column: Column, field: CsvField, isNamed: boolean): n
     const text = removeCellLabel(cell, field);
     return (
       field.noValuePattern?.test(text) ||
-      (field.isTypical?.(text, isNamed) ?? field.read(text, 1) !== null)
+      (field.read(text, 1) !== null && (field.isTypical?.(text, isNamed) ?? true))
     );
   });
 }
@@ -57,8 +65,9 @@ function findEvidence(column: Column, field: CsvField): { strength: number; fit:
       : 0;
   if (signatureFit >= MIN_FIT.signature)
     return { strength: EVIDENCE.valuesAlone, fit: signatureFit };
-  // A few bad values are mistakes to report. Many, and no good one, mean that the header misleads.
-  const isMisnamed = column.cells.length >= MIN_CONTRADICTING_COUNT && fit === 0;
+  // Bad values are mistakes to report, unless there are only bad ones under a vague word like `area`.
+  const isMisnamed =
+    fit === 0 && column.cells.length >= MIN_CONTRADICTING_COUNT && /^[a-z]+$/.test(column.header);
   return isNamed && !isMisnamed ? { strength: EVIDENCE.nameAlone, fit } : null;
 }
 
@@ -74,7 +83,7 @@ function scorePairing(column: Column, field: CsvField): number {
 
 function assignBestPairings(columns: Column[], fields: CsvField[]): (string | null)[] {
   const pairings = columns.flatMap((column, columnIndex) =>
-    DECOY_HEADER_PATTERN.test(column.header)
+    isDecoy(column)
       ? []
       : fields.map(field => ({
           columnIndex,
@@ -83,13 +92,9 @@ function assignBestPairings(columns: Column[], fields: CsvField[]): (string | nu
         })),
   );
   const fieldKeys: (string | null)[] = columns.map(() => null);
-  for (const { columnIndex, fieldKey } of orderBy(
-    pairings.filter(({ score }) => score > 0),
-    'score',
-    'desc',
-  )) {
-    if (fieldKeys[columnIndex] === null && !fieldKeys.includes(fieldKey))
-      fieldKeys[columnIndex] = fieldKey;
+  for (const { columnIndex, fieldKey, score } of orderBy(pairings, 'score', 'desc')) {
+    const isAvailable = fieldKeys[columnIndex] === null && !fieldKeys.includes(fieldKey);
+    if (score > 0 && isAvailable) fieldKeys[columnIndex] = fieldKey;
   }
   return fieldKeys;
 }
@@ -107,7 +112,8 @@ function assignPriceFallback(
     return (
       fieldKeys[index] === null &&
       hasPriceLook &&
-      !DECOY_HEADER_PATTERN.test(column.header) &&
+      !isDecoy(column) &&
+      !OTHER_AMOUNT_HEADER_PATTERN.test(column.header) &&
       measureTypicalFit(column, field, false) >= MIN_FIT.hint
     );
   });
@@ -142,11 +148,12 @@ function findExportedField(header: string, mode: Mode): string | null {
 
 /** Suggests a field key for each column, from its header and a sample of its values. */
 export function suggestMapping(table: CsvTable, mode: Mode): (string | null)[] {
+  const isExport = isOwnExport(table);
   const exportedKeys = table.headers.map(header =>
-    isOwnExport(table) ? findExportedField(header, mode) : null,
+    isExport ? findExportedField(header, mode) : null,
   );
   const columns = table.headers.map((header, index): Column => ({
-    header: foldText(header),
+    header: foldText(header.slice(0, MAX_HEADER_LENGTH)),
     headerForms: getHeaderForms(header),
     ...sampleColumn(table, index),
   }));
