@@ -10,7 +10,6 @@ import { TextPromptSheet, type PromptProps } from './TextPromptSheet';
 
 type Props = Pick<PromptProps, 'onSubmit' | 'onClose'>;
 
-const CODE_PLACEHOLDER = 'XXXX-XXXX-XXXX';
 const MAX_CODE_LENGTH = 40;
 
 export function JoinSheet({ onSubmit, onClose }: Props): ReactElement {
@@ -29,7 +28,7 @@ export function JoinSheet({ onSubmit, onClose }: Props): ReactElement {
       onClose={onClose}
       input={{
         label: t('sync.workspace.join.code'),
-        placeholder: CODE_PLACEHOLDER,
+        placeholder: t('sync.workspace.join.placeholder'),
         isNumeric: true,
         inputMode: 'text',
         autoCapitalize: 'characters',

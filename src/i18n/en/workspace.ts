@@ -30,10 +30,11 @@ export const workspace = {
   },
   join: {
     action: 'Join with a code',
-    description: 'Use the invite code that someone sent you',
+    description: 'Use a code that you were sent',
     message:
       'Type the code, or paste the whole invitation. Your own listings are not added to the workspace.',
     code: 'Invite code',
+    placeholder: '12 characters',
     paste: 'Paste',
     confirm: 'Join',
     joined: 'Joined {{name}}',

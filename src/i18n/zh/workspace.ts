@@ -31,6 +31,7 @@ export const workspace = {
     description: '加入家人或朋友的工作区',
     message: '输入邀请码，或直接粘贴整段邀请。你自己的记录不会被带入。',
     code: '邀请码',
+    placeholder: '12 位字母或数字',
     paste: '粘贴',
     confirm: '加入',
     joined: '已加入「{{name}}」',

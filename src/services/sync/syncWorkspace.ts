@@ -4,9 +4,10 @@ import { getQueuedRecords, requiresUpload } from '../../domain/sync/queue';
 import { hasApiErrorCode } from '../api/errors';
 import { downloadPhoto, findMissingPhotos, uploadPhoto, type PhotoRecord } from './photoTransfer';
 import { RecordExchange } from './RecordExchange';
-import type { SyncContext, SyncProgress } from './types';
+import type { SyncContext } from './types';
 
-const CONCURRENT_TRANSFER_COUNT = 3;
+/** Originals are large, and sharing a slow uplink would make each of them time out. */
+const CONCURRENT_TRANSFER_COUNTS = { upload: 1, download: 3 };
 
 /** Waits for every transfer even if one fails, so that none outlives the run. */
 async function settleTransfers(transfers: Promise<unknown>[]): Promise<void> {
@@ -19,12 +20,12 @@ async function settleTransfers(transfers: Promise<unknown>[]): Promise<void> {
 async function transferPhotos(
   context: SyncContext,
   exchange: RecordExchange,
-  phase: SyncProgress['phase'],
+  phase: keyof typeof CONCURRENT_TRANSFER_COUNTS,
   photos: PhotoRecord[],
   transferPhoto: (photo: PhotoRecord) => Promise<void>,
 ): Promise<void> {
   let completedCount = 0;
-  for (const group of chunk(photos, CONCURRENT_TRANSFER_COUNT)) {
+  for (const group of chunk(photos, CONCURRENT_TRANSFER_COUNTS[phase])) {
     context.onProgress({ phase, completedCount, totalCount: photos.length });
     try {
       await settleTransfers(group.map(transferPhoto));
