@@ -20,6 +20,8 @@ describe('the figure of an amount', () => {
     ['9.8 million', 9_800_000],
     ['4.28M', 4_280_000],
     ['350万3室', 3_500_000],
+    ['280万户型方正', 2_800_000],
+    ['2300 楼层好', 2_300],
   ])('reads %s as %d', (text, expected) => {
     expect(findAmounts(text).map(amount => amount.value)).toEqual([expected]);
   });

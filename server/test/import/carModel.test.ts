@@ -74,6 +74,7 @@ describe('extractDealer', () => {
     ['Offered by Harbour Motors', 'Harbour Motors'],
     ['去大众4S店看车', undefined],
     ['新能源汽车', undefined],
+    ['2025 Li Auto L7', undefined],
   ])('reads %s as %s', (text, expected) => {
     expect(extractDealer(text).dealer?.value).toBe(expected);
   });

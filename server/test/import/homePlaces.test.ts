@@ -18,6 +18,8 @@ describe('findCity and findDistrictName', () => {
     ['Xuhui District, Shanghai', ['Shanghai', 'Xuhui']],
     ['in Chaoyang, Beijing.', ['Beijing', 'Chaoyang']],
     ['南京西路', [undefined, undefined]],
+    ['您看的普陀区那套', [undefined, '普陀']],
+    ['主卧是朝阳的', [undefined, undefined]],
     ['滨江壹号', [undefined, undefined]],
     ['户型 方正', [undefined, undefined]],
     ['金色家园新城东区', [undefined, undefined]],

@@ -32,7 +32,7 @@ const ENGLISH_PATTERNS = [
 
 const NAME_BOUNDARY = regex`${anyOf('现车 颜色 外观 车身 选的 选了 定的 订的 提的 一台 一辆 运动 皓夜')}|[的了是有要选款版型为]`;
 const NOT_A_PAINT = regex`(?:明白|小白|坦白|直白|空白|网红|分红|眼红|很红|拉黑|天黑|太黑|真黑|收银|吃灰|落灰|圈粉|[米迪果]粉|长青|年青|[不很太挺都也还内])`;
-const MAX_PAINT_NAME_LENGTH = 4;
+const MAX_PAINT_NAME_LENGTH = 5;
 
 function findPaintName(text: string, pattern: RegExp): Finding<string> | undefined {
   return findAll(text, pattern, keepToken)

@@ -20,7 +20,7 @@ const ENGLISH_PATTERNS = [
 ];
 
 const NAME_BOUNDARY = regex`${anyOf(`
-  在 去 从 到 跟 与 的 了 是 于 家 个 来 找 问 有 给 由 我 你 他 这 那 买 卖 台 辆 款 精品 个人 优质 坐标 编辑 近日 今天 昨天 当地 本地 附近 旁边 隔壁 欢迎 咨询 联系 感谢 最终 最后
+  在 去 从 到 跟 与 的 了 是 于 家 个 来 找 问 有 给 由 我 你 他 这 那 买 卖 台 辆 款 精品 个人 优质 坐标 编辑 近日 今天 昨天 当地 本地 附近 旁边 隔壁 欢迎 咨询 联系 感谢 最终 最后 经过
 `)}`;
 const KIND_OF_SHOP = anyOf(`
   四儿子 新能源 电动 燃油 国产 合资 实体 直营 旗舰 官方 品牌 其他 别 进 门 本 该 到 全 外地 授权 二级
@@ -53,6 +53,6 @@ export function extractDealer(text: string): Findings {
       findNames(SHORT_NAME).find(
         name => startsWithCity(name) && !hasMatch(name.value, /[刚才已全贷市月年]/),
       ) ??
-      findFirst(text, ENGLISH_PATTERNS, keepToken),
+      findFirst(text, ENGLISH_PATTERNS, name => (findCarBrand(name) ? null : name)),
   };
 }

@@ -21,9 +21,11 @@ const TERM_PATTERNS = [
   regex`(?<![前满])(${YEARS})期?[，, ]?(?:年化|年?利率|年?费率|月供)`,
   regex`${LOAN}[^，,。\n]{0,12}[，, ](?:分|贷|做)?(${YEARS})(?=[，,。 ]|$|还清|期)`,
   regex`分(${YEARS})还`,
+  // 两年利息 is often the interest up to an early repayment, so only a longer span is the term.
+  regex`([三四五345]年)(?:总|总共)?的?利息`,
   regex`期数[ :]{0,2}(\d{2})(?!\d)`,
   regex`(?:over|for|term:?) (\d{1,2}[ -](?:months?|years?))(?! or| warranty)`,
-  regex`(\d{1,2}[ -](?:months?|years?))(?= at |, interest| loan| financ| term| interest)`,
+  regex`(\d{1,2}[ -](?:months?|years?))(?= at |, interest|, [\d.]{1,5}%| loan| financ| term| interest)`,
 ];
 const MAX_TERM_IN_YEARS = 10;
 

@@ -16,6 +16,7 @@ const INSURANCE_RANGE = { min: 1_500, max: 80_000 };
 const PLATE_FEE_RANGE = { min: 50, max: 20_000 };
 /** No new car sells for less than this share of its guide price. */
 const MIN_NEW_CAR_SHARE = 1 / 3;
+const MAX_BARE_PRICE_IN_TEN_THOUSANDS = 200;
 const MIN_HAGGLED_SHARE = 0.6;
 
 const LABELS = createWordTable({
@@ -27,7 +28,7 @@ const LABELS = createWordTable({
   `,
   bare: '裸车 裸车到手 裸车价 净车价 净车',
   asking: `
-    本店价 店内价 终端价 参考价 车价 车款 售价 报价 车主报价 一口价 卖价 标价 要价 特价 秒杀价 活动价 会员价 购入价 转让价 卖 售 出
+    本店价 店内价 终端价 参考价 车价 车款 售价 报价 车主报价 一口价 卖价 标价 要价 特价 秒杀价 活动价 会员价 购入价 转让价 卖 仅售 只售 拿走
     price asking sale_price selling_for offer offered
   `,
   unspecified: '价格 总价',
@@ -36,7 +37,7 @@ const LABELS = createWordTable({
     '优惠 现金优惠 直降 下调 立减 让利 让 减 少了 您少 你少 再少 能少 直接少 可以少 现金少 便宜 降 降了 降幅 折扣 discount off',
   insurance: '保险 保险花了 保费 交强险+商业险 全险 车险 首保险 insurance',
   plateFee:
-    '上牌 上牌服务费 上牌费 上牌花了 上户 牌照 牌照费 挂牌 挂牌费 代上牌 registration plate plates',
+    '上牌 上牌服务费 上牌费 上牌花了 上户 车牌 牌照 牌照费 挂牌 挂牌费 代上牌 registration plate plates',
   other: `
     落地 落地价 上路 到手 包牌 全款 合计 总计 总共 一共 共计 总花费 办完 办下来 算下来 购置税 购车税 税 稅 税费 车船税 交强险 商业险 商业保险 三者 车损
     首付 首期 月供 贷 贷款 尾款 利息 息 分期 手续费 服务费 金融 出库 杂费 装潢 装饰 精品 加装 选装 保养 延保 双保 套餐 礼包 油卡 车衣 贴膜 膜
@@ -73,6 +74,11 @@ function applyHaggling(
   const isPlausible = ({ value }: Finding<number>): boolean =>
     !quote || (value <= quote.value && value >= quote.value * MIN_HAGGLED_SHARE);
   return finals.findLast(isPlausible) ?? quote;
+}
+
+/** A bare 29.4 is a price in 万, but a bare 460 is some other expense and not 460万. */
+function isPriceFigure({ value, hasUnit }: CarAmount): boolean {
+  return hasUnit || value < MAX_BARE_PRICE_IN_TEN_THOUSANDS || value >= CAR_PRICE_RANGE.min;
 }
 
 function findSalePrice(
@@ -134,7 +140,9 @@ export function extractCarPrices(text: string, isUsed: boolean): Findings {
     selectAmounts(amounts, 'guide', CAR_PRICE_RANGE).at(0) ??
     selectAmounts(newCarAmounts, 'original', CAR_PRICE_RANGE).at(0) ??
     findPriceBeforeDiscount(amounts, statedDiscount);
-  const otherAmounts = amounts.filter(amount => amount.start !== guidePrice?.start);
+  const otherAmounts = amounts.filter(
+    amount => isPriceFigure(amount) && amount.start !== guidePrice?.start,
+  );
   const salePrice = findSalePrice(otherAmounts, isUsed, guidePrice?.value);
   return {
     guidePrice,

@@ -76,6 +76,13 @@ function createMention(text: string, { start, end }: Span, brand?: string): Seri
   return { start, end, name, brand, trimStart: end };
 }
 
+/** Whether the rest of a title is part of the series (`Q3 Sportback`), and not a trim (`ES 300h`). */
+function continuesToYear(text: string, title: Finding<string>, nameLength: number): boolean {
+  const rest = title.value.slice(nameLength);
+  const hasTrimAfterYear = !hasMatch(getTextAfter(text, title, 7), YEAR_AT_LINE_END);
+  return hasTrimAfterYear && rest.length <= MAX_UNKNOWN_SUFFIX_LENGTH && !/^ \d/.test(rest);
+}
+
 /** A title gives the whole name, also of a series that the catalog lacks. */
 function findSeriesInTitle(text: string, mainBrand?: string): SeriesMention | undefined {
   const title = findFirst(text, TITLE_PATTERNS, keepToken);
@@ -83,11 +90,7 @@ function findSeriesInTitle(text: string, mainBrand?: string): SeriesMention | un
   const [known] = findCarSeriesMentions(title.value, mainBrand);
   const mention = known ?? findCarSeriesMentions(title.value).at(0);
   if (mention) {
-    // Where no trim follows the year, the trim is what stands between the series and the year.
-    const isNameToEnd =
-      title.value.length - mention.end <= MAX_UNKNOWN_SUFFIX_LENGTH &&
-      !hasMatch(getTextAfter(text, title, 7), YEAR_AT_LINE_END);
-    const end = isNameToEnd ? title.end : title.start + mention.end;
+    const end = continuesToYear(text, title, mention.end) ? title.end : title.start + mention.end;
     return createMention(text, { start: title.start + mention.start, end }, mention.series.brand);
   }
   const brand = findCarBrandMentions(title.value).at(-1);

@@ -12,7 +12,7 @@ const YEAR_LABEL = labelOf(`
   建筑年代 建造年代 建成年代 建筑年份 建造年份 建成年份 建筑时间 建造时间 建成时间 竣工时间 竣工日期 交房时间 交付时间
   建成于 建于 年代 年份 房龄 楼龄 建成 竣工 year_built built_in completed_in built completed
 `);
-const BUILT = anyOf('建 竣工 交付 交房 盖 落成 封顶');
+const BUILT = anyOf('建 竣工 交付 交房 交的房 盖 落成 封顶');
 const BUILDING = anyOf(
   '房 小区 楼 次新 新房 新小区 老房 老小区 老公房 电梯房 社区 商品房 板楼 塔楼 公房 盘 一手',
 );
@@ -23,6 +23,7 @@ const YEAR_PATTERNS = [
   regex`(${YEAR}) ?年?[底初]?${BUILT}[成造的]?`,
   regex`(?<![满住了用龄])(${YEAR})年的?${BUILDING}(?![本产贷租东主]|(?<=[^\d]\d\d年的?[房楼])龄)子?`,
   regex`(?:小区|房子|楼)是?(${YEAR})年的`,
+  regex`${TOKEN_START}(${YEAR})年的${TOKEN_END}`,
   regex`(?<!${OTHER_DATE_LABEL}[\s:]{0,2})${TOKEN_START}(${FULL_YEAR})年${TOKEN_END}(?! ?\d{1,2} ?月)`,
 ];
 

@@ -33,14 +33,14 @@ export const AMBIGUOUS_REGION_NAMES = new Set(
 
 export const CITY = anyOf(getCities().map(city => city.shortName));
 export const REGION_LEAD_IN = anyOf(
-  '在 于 有 是 坐标 省 市 自治区 出售 出租 急售 转租 整租 合租 推荐 城市 区域',
+  '在 于 有 是 的 套 坐标 省 市 自治区 出售 出租 急售 转租 整租 合租 推荐 城市 区域',
 );
 
 const LANDMARK_ENDING = anyOf(`
   地铁 公园 大学 医院 机场 火车站 客运站 科技园 北苑 黄庄 像素 实验 外国语 小学 中学 银行 户口
 `);
 /** What makes a region's name the start of a road's or a landmark's: 南京西路, 朝阳公园. */
-export const LANDMARK_CONTINUATION = regex`^(?:[东南西北中]?(?:[路街站门桥线]|大[道街])|${LANDMARK_ENDING}|[一二三四五六七八九十]{1,2}[中小])`;
+export const LANDMARK_CONTINUATION = regex`^(?:[东南西北中]?(?:[路街站门桥线村]|大[道街])|${LANDMARK_ENDING}|[一二三四五六七八九十]{1,2}[中小])`;
 /** What makes it the start of a community's name: 上海花园, 滨江壹号. */
 export const COMMUNITY_CONTINUATION = regex`^(?![果梨]园|园区).?(?:${COMMUNITY_SUFFIX}|${WEAK_COMMUNITY_SUFFIX}${TOKEN_END})`;
 

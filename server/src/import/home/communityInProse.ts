@@ -38,12 +38,12 @@ const NOT_NAME_PATTERNS = [
   regex`\d{3,}(?![\d号弄])(?<!100)`,
   regex`${HAN}{2,4}街道|[东南西北]?[二三四五六内中外]环[内外边]?(?![\u4e00-\u9fff]?[苑园城湾])|第.套|胡同里`,
 ];
-const NAME_RUN = regex`${NAME_CHARACTER}{2,30}`;
+const NAME_RUN = regex`(?![·+])${NAME_CHARACTER}{2,30}`;
 const NAME_WITH_SUFFIX = `^.{1,14}(?:${COMMUNITY_SUFFIX}(?:${COMMUNITY_PART}){0,3}|.${COMMUNITY_PART})`;
 const NAME_IN_RUN = regex`${NAME_WITH_SUFFIX}`;
 const PROSE_REMAINDER = regex`${PROSE_CHARACTER}`;
 /** A business area directly before a full name: the 立水桥 of 立水桥合立方小区. */
-const AREA_PREFIX = regex`(?<=...)(?<=[桥门庄营口路街])(?=[^东南西北中\d一二三四五六七八九甲乙]...)`;
+const AREA_PREFIX = regex`(?<=...)(?<=[桥门庄营口路街])(?=[^东南西北中内外\d一二三四五六七八九甲乙]...)`;
 const DEVELOPER_NAME = regex`^${DEVELOPER}.`;
 const DEVELOPER_ALONE = regex`^${DEVELOPER}$`;
 const WEAK_NAME = regex`.${WEAK_COMMUNITY_SUFFIX}$`;
@@ -68,7 +68,7 @@ const NEARBY = anyOf(
 const LEAD_IN = anyOf('出售 出租 急售 转租 整租 合租 推荐 在 的 一套 附近');
 /** `MASK` stands for the district, the station or the street. */
 const SCORES_OF_TEXT_BEFORE = [
-  [regex`(?:房子|房源|房|就|住|家)(?:在|位于)$|(?:看了|看的是?|去看|一趟|看中了?|小区是)$`, 2],
+  [regex`(?:房子|房源|房|就|住|家)(?:在|位于)$|(?:看了|看的是?|去看|一趟|看中了?|小区是|叫)$`, 2],
   [regex`(?:🏠|🏡|🏘|📍|📌)[ ${MASK}]{0,10}$`, 2],
   [regex`(?:${MASK}(?:地铁)?[站口]?|${LEAD_IN})[\s，,:|\-】]{0,2}$`, 1],
   [regex`(?:${NEARBY}|近|、)$`, -3],
@@ -85,7 +85,10 @@ const CELL = `${NAME_CHARACTER}{${MIN_NAME_LENGTH},${MAX_NAME_LENGTH}}`;
 const LINE_START = String.raw`(?:^|\n)`;
 /** Where the rows of listing sites put the name, with the score that the position gives. */
 const CELL_SCORES = [
-  [regex`(?<=${LINE_START})${CELL}(?= ?-? ?(?:${MASK}|${HAN}{2}新区 ))(?<![省市县线]|街道)`, 4],
+  [
+    regex`(?<=${LINE_START})${CELL}(?=(?: - |[ -])(?:${MASK}|${HAN}{2}新区 ))(?<![省市县线]|街道)`,
+    4,
+  ],
   [regex`(?<=${LINE_START}(?:${MASK}{2,5} )?[整合]租 )${CELL}(?=\n| ?\d室)`, 4],
   [regex`(?<=${LINE_START}${MASK}{2,5}[ -]${HAN}{2,7}[ -])${CELL}(?=\n| ?/)`, 4],
   [regex`(?<=${LINE_START}(?:${MASK}{2,5} )?)${CELL}(?= \d室\d厅)`, 1.5],

@@ -38,6 +38,8 @@ const CERTAINTY = { none: 0, joinedName: 1, separateName: 2, fullName: 3 };
 
 const NAME_START = regex`(?:(?<!${HAN})|(?<=${REGION_LEAD_IN}|${CITY}))(?=(${HAN}{2,6}))`;
 const NAME_LENGTHS = [6, 5, 4, 3, 2];
+/** 朝阳 also means that a room faces the sun. */
+const FACING_THE_SUN = regex`^朝阳(?:[的面房]|大?[主次]?卧)`;
 const ENDS_WITH_CITY = regex`${CITY}市?$`;
 /** Listing sites treat these as districts, though the catalog of divisions has none of them. */
 const DEVELOPMENT_ZONE = regex`(?:${TOKEN_START}|(?<=${CITY}市?))(${anyOf('高新 经开')})区`;
@@ -63,6 +65,7 @@ function rateShortName(text: string, mention: Finding<string>, city: City | unde
   if (!city && !isWellKnownDistrict(name)) return CERTAINTY.none;
   const after = getTextAfter(text, mention, 6);
   if (!startsWithHan(after)) return CERTAINTY.separateName;
+  if (hasMatch(name + after, FACING_THE_SUN)) return CERTAINTY.none;
   const followsCity = hasMatch(getTextBefore(text, mention, 5), ENDS_WITH_CITY);
   const continuesName =
     hasMatch(after, LANDMARK_CONTINUATION) ||

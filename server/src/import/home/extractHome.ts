@@ -1,7 +1,7 @@
 import type { HomeMode } from '../../../../common/records/enums';
 import type { Findings, ImportKey } from '../fields';
 import { hasMatch, maskSpans } from '../text/findings';
-import { regex } from '../text/patterns';
+import { anyOf, regex } from '../text/patterns';
 import { extractSchool, extractStreet } from './address';
 import { extractArea } from './area';
 import { extractBuildYear } from './buildYear';
@@ -19,29 +19,39 @@ import { extractPaymentTerms, extractRentalType } from './rentalTerms';
 import { extractSalePrice } from './salePrice';
 import { findStatedCommunity } from './statedCommunity';
 
-/** Fields that only a home has. A meeting notice also has a floor, an amount and a phone number. */
-// prettier-ignore
+/** Only a home has these. A meeting notice too has a floor, an area, an amount and a phone number. */
 const HOME_KEYS: ImportKey[] = [
-  'layoutRooms', 'areaSqm', 'decoration', 'orientation', 'ownershipYears', 'rentalType', 'depositMonths', 'floorLevel',
+  'layoutRooms',
+  'decoration',
+  'floorLevel',
+  'ownershipYears',
+  'rentalType',
+  'depositMonths',
 ];
 const SUPPORTING_KEYS: ImportKey[] = [
   'communityName',
   'price',
+  'areaSqm',
+  'orientation',
   'metroStation',
   'totalFloors',
   'hasElevator',
 ];
-const OFFER = regex`出[售租]|[要想]卖|售价|挂牌|急[售卖]|[转招直]租|房源|房东|二手房|总价|月租|租金|看房|拎包|for (?:sale|rent)`;
+const OFFER = regex`${anyOf(`
+  出售 出租 急售 急卖 要卖 想卖 转租 招租 直租 房源 房东 二手房 总价 售价 挂牌 月租 租金 看房 拎包
+  for_sale for_rent to_rent
+`)}`;
 /** Requests and renovation quotes describe a home, but offer none. */
-const NOT_AN_OFFER = regex`^[^]{0,12}求[租购]|装修(?:报价|预算|套餐)|半包|工期`;
+const NOT_AN_OFFER = regex`^[^]{0,12}求[租购]|\d{4}元?以[下内]|装修(?:报价|预算|套餐)|半包|工期`;
 
 function isHomeListing(text: string, findings: Findings): boolean {
   if (hasMatch(text, NOT_AN_OFFER)) return false;
   const countFound = (keys: ImportKey[]): number => keys.filter(key => findings[key]).length;
   const [homeCount, supportingCount] = [countFound(HOME_KEYS), countFound(SUPPORTING_KEYS)];
   const isOffer = hasMatch(text, OFFER);
-  if (homeCount === 0) return isOffer && supportingCount >= 2;
-  return isOffer || homeCount + supportingCount >= 2;
+  if (homeCount > 0) return isOffer || homeCount + supportingCount >= 2;
+  const hasPricedSpace = findings.price && (findings.areaSqm || findings.orientation);
+  return isOffer ? supportingCount >= 2 : Boolean(hasPricedSpace);
 }
 
 function extractLease(text: string): Findings {

@@ -71,6 +71,6 @@ export function extractLayout(text: string): Findings {
     layoutHalls: withValue(layout, layout?.value.layoutHalls),
     layoutBathrooms:
       withValue(layout, layout?.value.layoutBathrooms) ??
-      (layoutRooms && findFirst(text, BATHROOM_COUNTS, parseCount)),
+      findFirst(text, BATHROOM_COUNTS, parseCount),
   };
 }

@@ -43,7 +43,7 @@ const STATION_END_PATTERNS = [
 /** Each match is a run of characters that starts with the station's name. */
 const STATION_START_PATTERNS = [
   regex`(?<=地铁站? ?: ?)${NAME}`,
-  regex`(?<=${LINE})${HAN}{2,6}(?!${HAN})`,
+  regex`(?<=${LINE})${HAN}{2,6}(?<![期区])(?!${HAN})`,
   regex`(?<=${LINE}[ ，,])${HAN}{2,4}(?<![园苑里区寓城])(?=[ ，,])`,
 ];
 const TRANSIT = '(?:[Mm]etro|[Ss]ubway|Railway)';
@@ -54,7 +54,7 @@ const ENGLISH_STATION_PATTERNS = [
   caseSensitiveRegex`(?<=(?:Metro|Subway|[Ss]tation): )(?!Line)${ENGLISH_NAME}`,
 ];
 
-const STATION_BOUNDARY = regex`${PROSE_WORD}|${LINE}|小区|双线|[东南西北]段|[到至靠临离]|(?<=..)站`;
+const STATION_BOUNDARY = regex`${PROSE_WORD}|${LINE}|^米|小区|双线|[东南西北]段|[到至靠临离]|(?<=..)站`;
 const GENERIC_WORD = anyOf(
   '家门 对 正对 换乘 起始 始发 终点 首发 未来 规划 在建 过去 出来 交汇 出口',
 );
@@ -69,6 +69,7 @@ const AFTER_METRO = `${METRO}(?:(?!${OTHER_TARGET})${IN_CLAUSE}){0,12}${WALK}`;
 const DISTANCE_PATTERNS = [
   regex`(?<=${AFTER_METRO})(?<!${RANGE_START})${DISTANCE}(?!${HAN}{0,2}${OTHER_TARGET})`,
   regex`(?<!${RANGE_START})${DISTANCE}(?=(?:左右)?(?:即?可?[到至达]|就是)${IN_CLAUSE}{0,10}${METRO})`,
+  regex`(?<=步行|走路)${DISTANCE}(?=${HAN}{0,6}地铁)`,
   regex`${DISTANCE}(?= (?:walk |away )?(?:to|from) [^.,]{0,40}(?:station|metro|subway|line \d))`,
   regex`(?<=(?:station|metro|subway)[^.\n]{0,30})${DISTANCE}`,
 ];

@@ -1,8 +1,7 @@
 import { anyOf } from '../text/patterns';
 
-/** Words of listing prose. A place name neither contains one nor continues past one. */
-export const PROSE_WORD = anyOf(`
-  的 了 是 在 叫 离 距 等 及 有 近 位于 坐落于 距离 附近 旁边 旁 边上 对面 周边 紧邻 紧靠 毗邻 临近 靠近 邻近 紧挨 挨着 直达 直通 门口 楼下
+const PROSE_VOCABULARY = anyOf(`
+  的 了 是 叫 离 距 等 及 有 近 位于 坐落于 距离 附近 旁边 旁 边上 对面 周边 紧邻 紧靠 毗邻 临近 靠近 邻近 紧挨 挨着 直达 直通 门口 楼下
   出门 下楼 出小区 步行 走路 骑车 开车 之间 往返 通勤 上班 方向 沿线 地铁 地铁站 地铁口 轻轨 公交 号线 双轨 交通 分钟 小时
   出售 出租 急售 急卖 诚售 诚意 诚心 转租 急转 急租 招租 直租 整租 合租 短租 长租 转让 推荐 主推 力荐 新上 新出 上新 特价 降价 捡漏 笋盘 好房
   房源 房子 房屋 房间 住房 住宅 二手房 租房 买房 卖房 看房 现房 期房 婚房 次新 学区 学位 户型 楼层 面积 总价 单价 价格 售价 租金 月租 首付 税费
@@ -15,9 +14,12 @@ export const PROSE_WORD = anyOf(`
   地图 举报 对比 详情 信息 暂无 名称 地址 区域 商圈 板块 坐标 标题 首页 实拍 图片 链家 贝壳 安居客 自如 友家 豆瓣 找房 独栋 自营 服务费 带 送
 `);
 
+/** A word of listing prose, which a place name never contains. 自在 is common in names. */
+export const PROSE_WORD = `(?:${PROSE_VOCABULARY}|(?<!自)在)`;
+
 /** What is left of prose after its words are removed has one of these. Names almost never do. */
 export const PROSE_CHARACTER =
-  '[我你他她您们这那哪吗呢吧啊呀哦很挺也就还没不无请找看租售卖买装价费付押住搬给把被让要说问到去从个每共约仅需含包件厅卫室房层]';
+  '[我你他她您们这那哪吗呢吧啊呀哦很挺也就还没不无请找看租售卖买装价费付押住搬给把被让要说问到去从个每约仅需含包件厅卫室房层]';
 
 /** How the names of residential communities end. */
 export const COMMUNITY_SUFFIX = anyOf(`

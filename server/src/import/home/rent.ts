@@ -24,7 +24,8 @@ const LABELS = createWordTable({
     租金 租_金 月租 月租金 房租 价格 价钱 报价 挂 只租 要租 年租 年租金 主卧 次卧 单间 仅需 只要 只需
     rent price asking
   `,
-  original: '原价 原 原来 原先 原本 原租金 之前 签的 合同价 签约价 从 was down_from originally',
+  original:
+    '原价 原 原来 原先 原本 原租金 之前 签的 租的 当年 合同价 签约价 从 was down_from originally',
   other: `
     费 押金 押 定金 中介费 服务费 管理费 物业 物业费 取暖 取暖费 暖气费 供暖费 水费 电费 水电 水电费 网费 宽带 燃气 燃气费 卫生费 保洁 杂费
     车位 停车 停车费 转租费 转让费 违约金 减 立减 便宜 优惠 补贴 补 返 加 预算 市场价 均价 隔壁 对门 同户型 编号 电话 微信 qq 尾号 工资
@@ -36,7 +37,7 @@ const findAmounts = createAmountFinder(LABELS);
 const PERIOD_SUFFIXES = [
   [regex`^(?:左右)? ?(?:[/每一] ?个?)?月(?![供底初份])|^ ?(?:/ ?|per |a )mo|^ ?(?:monthly|pcm)`, 1],
   [regex`^ ?[/每一]个?季|^ ?(?:/|per |a )quarter`, 3],
-  [regex`^ ?[/每]?半年(?![付起])`, 6],
+  [regex`^ ?[/每]?半年(?![付起一交])`, 6],
   [regex`^ ?[/每一] ?年(?![起付一])|^ ?(?:/|per |a )(?:year|annum)`, 12],
 ] as const;
 const PERIOD_PREFIXES = [

@@ -20,13 +20,16 @@ export interface Amount<Role> extends Finding<number> {
   labelStart?: number;
 }
 
-const NON_MONEY_UNIT = anyOf(`
-  平 ㎡ 米 公里 千米 室 厅 卫 层 楼 号 弄 栋 幢 单元 期 年 款 个月 个点 个油 日 天 周 分 秒 小时 点 岁 % 成 折 人 次
-  座 匹 马力 千瓦 度 牛 站 路 线 梯 户 间 台 辆 条 居 系 里程 方米 级 三者 房源 房一 房两 房二
+const MEASURE_UNIT = anyOf('平米 平方 ㎡ 米 公里 千米 % 马力 千瓦 里程 三者');
+/** These also start words (楼层, 户型), so they count only directly after a figure that has no 万. */
+const COUNTER = anyOf(`
+  平 室 厅 卫 层 楼 号 弄 栋 幢 单元 期 年 款 个月 个点 个油 日 天 周 分 秒 小时 点 岁 成 折 人 次 座 匹
+  度 牛 站 路 线 梯 户 间 台 辆 条 居 系 级 房一 房两 房二
 `);
+const NON_MONEY_UNIT = `(?: ?${MEASURE_UNIT}|(?<![万w])${COUNTER}(?![付租卧]))`;
 const MONTH_OF_DATE = String.raw`(?<=(?<!\d)\d{1,2})月`;
 const CURRENCY_SUFFIX = anyOf('元 块钱 块 rmb cny yuan');
-const NOT_BEFORE_UNIT = String.raw`(?![多来]? ?${NON_MONEY_UNIT}(?![付租卧])|${MONTH_OF_DATE}|[a-z]|房\d)`;
+const NOT_BEFORE_UNIT = String.raw`(?![多来]?${NON_MONEY_UNIT}|${MONTH_OF_DATE}|[a-z]|房\d)`;
 const MAGNITUDE = `(?:[百千]万|[万千亿]|[wk](?![a-z]))`;
 // The digits that speech puts after a magnitude: the 7 of 33万7, the 9千9 of 20万9千9.
 const REMAINDER = String.raw`(?<!\.\d{1,4} ?${MAGNITUDE})(?:\d{1,4}|${HAN_DIGIT})(?:千\d?${HAN_DIGIT}?)?(?!\.?\d|[万w房口])`;

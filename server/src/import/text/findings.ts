@@ -21,16 +21,20 @@ export function keepToken(token: string): string {
   return token;
 }
 
+/** `pattern` must be global, as those of `regex` are. */
 export function findAll<Value>(
   text: string,
   pattern: RegExp,
   parseToken: ParseToken<Value>,
 ): Finding<Value>[] {
   const findings: Finding<Value>[] = [];
-  for (const match of text.matchAll(pattern)) {
+  // matchAll would copy the pattern on each call, which costs more than searching a short text.
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    const [start, end] = [match.index, match.index + match[0].length];
     const value = parseToken(match[1] ?? match[0], match);
-    if (value == null) continue;
-    findings.push({ value, start: match.index, end: match.index + match[0].length });
+    if (value != null) findings.push({ value, start, end });
+    pattern.lastIndex = Math.max(end, start + 1);
   }
   return findings;
 }

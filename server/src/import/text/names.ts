@@ -1,9 +1,8 @@
-import type { Finding } from './findings';
+import { findAll, keepToken, type Finding } from './findings';
 
 /** The part of `name` after the last match of `boundary`. */
 export function trimNameStart(name: Finding<string>, boundary: RegExp): Finding<string> {
-  const match = [...name.value.matchAll(boundary)].at(-1);
-  const offset = match ? match.index + match[0].length : 0;
+  const offset = findAll(name.value, boundary, keepToken).at(-1)?.end ?? 0;
   return { value: name.value.slice(offset), start: name.start + offset, end: name.end };
 }
 
