@@ -31,7 +31,7 @@ export function CarLoanSummary({ car }: Props): ReactElement | null {
       />
       <CostLine
         label={t('costs.items.loan')}
-        note={describeLoan(loan, t)}
+        note={car.annualRatePct == null ? t('costs.loanNotes.blankRate') : describeLoan(loan, t)}
         quantity={formatMoney(loan.principal)}
       />
       {loan.method === 'flat' && totalInterest > 0 && (

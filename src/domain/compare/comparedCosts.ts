@@ -34,7 +34,7 @@ export const COMPARED_COSTS = {
 
 export type ComparedCost = (typeof COMPARED_COSTS)[Mode][number];
 
-/** Null or absent where a cost does not apply to the listing. */
+/** Null or absent where a cost is unknown or does not apply to the listing. */
 export function getComparedCosts(
   listing: Listing,
   context: CalculationContext,
@@ -50,11 +50,17 @@ export function getComparedCosts(
       return { ...calculateRentCosts(listing.fields), ...fees };
     case 'car': {
       const costs = calculateCarCosts(listing.fields, context);
+      const { insurance, plateFee, annualRatePct } = listing.fields;
+      // A blank counts as 0 in the totals, but must not be marked as the lowest cost.
+      const isRateBlank = costs.loan !== null && annualRatePct == null;
       return {
         ...costs,
         ...fees,
         purchaseTax: costs.purchaseTax.amount,
-        equivalentRatePct: costs.loan && calculateEquivalentRatePct(costs.loan),
+        insuranceAndPlateFee: (insurance ?? plateFee) == null ? null : costs.insuranceAndPlateFee,
+        equivalentRatePct:
+          costs.loan && !isRateBlank ? calculateEquivalentRatePct(costs.loan) : null,
+        totalInterest: isRateBlank ? null : costs.totalInterest,
       };
     }
   }

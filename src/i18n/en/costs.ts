@@ -56,6 +56,7 @@ export const costs = {
   paymentCount_other: '{{count}} payments',
   loanNotes: {
     interestFree: '{{term}} · interest-free',
+    blankRate: 'No rate entered, so 0% is assumed',
     annualRate: '{{term}} at {{rate}}%',
     flatRate: '{{term}} at a flat {{rate}}%',
     equivalentRate: 'A flat rate is charged on the whole loan',

@@ -33,7 +33,7 @@ export const costs = {
     monthlyDecrease: '每月递减',
     loan: '贷款金额',
     totalInterest: '总利息',
-    equivalentRatePct: '实际年化利率',
+    equivalentRatePct: '实际年化',
   },
   totalCostNotes: {
     buy: '含房价、税费、杂费和利息',
@@ -54,6 +54,7 @@ export const costs = {
   paymentCount_other: '月供 · {{count}} 期',
   loanNotes: {
     interestFree: '{{term}} · 免息',
+    blankRate: '未填利率，暂按免息计算',
     annualRate: '{{term}} · 年利率 {{rate}}%',
     flatRate: '{{term}} · 年费率 {{rate}}%',
     equivalentRate: '费率始终按全部本金计息',

@@ -47,6 +47,11 @@ describe('CostSection', () => {
     expect(screen.getByLabelText('Monthly cost, ¥3,080')).toBeOnTheScreen();
   });
 
+  it('does not call a loan with a blank rate interest-free', async () => {
+    await openDetail('car', { loanYears: 3 });
+    expect(screen.getByText('No rate entered, so 0% is assumed')).toBeOnTheScreen();
+  });
+
   it('shows the annual rate that a flat rate equals', async () => {
     await openDetail('car', { loanYears: 5, annualRatePct: 2.5, loanRateType: 'flat' });
     expect(screen.getByText('4.73%')).toBeOnTheScreen();

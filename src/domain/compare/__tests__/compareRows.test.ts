@@ -102,6 +102,17 @@ describe('buildCompareSections', () => {
     });
   });
 
+  it.each(['insuranceAndPlateFee', 'equivalentRatePct', 'totalInterest'])(
+    'does not mark %s as the lowest when its input is blank',
+    key => {
+      const cars = [
+        createCar({ loanYears: 3 }),
+        createCar({ loanYears: 3, annualRatePct: 4, insurance: 5_000 }),
+      ];
+      expect(findRow(key, cars).bestIndexes).toEqual([]);
+    },
+  );
+
   it('counts no fee as the lowest fee', () => {
     const cars = [
       createCar({ extraCosts: [{ label: '服务费', amount: 3_000, period: 'once' }] }),
