@@ -78,7 +78,7 @@ test('acceptance check 6: Shared community', async ({ page }) => {
 
   for (const area of ['89 m²', '128 m²']) {
     await openListing(page, area);
-    await expect(getVisibleText(page, /^五常$/)).toBeVisible();
+    await expect(getVisibleText(page, /^五常$/).last()).toBeVisible();
     await expect(getVisibleText(page, '蒋村')).toHaveCount(0);
     await pressButton(page, 'Back');
   }

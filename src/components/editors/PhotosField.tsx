@@ -5,11 +5,15 @@ import { FormField } from '../form/FormField';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
 export function PhotosField(): ReactElement {
-  const { setValues } = useFormActions();
+  const { setValues, setIsBusy } = useFormActions();
   return (
     <FormField names={['photos']}>
       {({ values }) => (
-        <PhotoStrip photos={values.photos} onChange={photos => setValues({ photos })} />
+        <PhotoStrip
+          photos={values.photos}
+          onChange={photos => setValues({ photos })}
+          onImportingChange={setIsBusy}
+        />
       )}
     </FormField>
   );

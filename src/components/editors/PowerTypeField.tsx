@@ -6,7 +6,7 @@ import { POWER_TYPES } from '../../../common/records/enums';
 import { spacing } from '../../constants/theme';
 import { useFormActions } from '../form/formContext';
 import { FormField } from '../form/FormField';
-import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 
 /** The series fills in its most common power type, and every other is one tap away. */
 export function PowerTypeField(): ReactElement {
@@ -15,17 +15,13 @@ export function PowerTypeField(): ReactElement {
   return (
     <FormField names={['powerType']}>
       {({ values }) => (
-        <View role="radiogroup" aria-label={t('fields.powerType')} style={styles.row}>
-          {POWER_TYPES.map(powerType => (
-            <Chip
-              key={powerType}
-              role="radio"
-              label={t(`options.powerType.${powerType}`)}
-              isSelected={powerType === values.powerType}
-              onPress={() => setValues({ powerType })}
-              style={styles.chip}
-            />
-          ))}
+        <View style={styles.row}>
+          <ChipGroup
+            label={t('fields.powerType')}
+            options={POWER_TYPES.map(value => ({ value, label: t(`options.powerType.${value}`) }))}
+            selection={values.powerType}
+            onSelect={powerType => setValues({ powerType })}
+          />
         </View>
       )}
     </FormField>
@@ -33,12 +29,5 @@ export function PowerTypeField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 7,
-    paddingHorizontal: spacing.card,
-    paddingVertical: 4,
-  },
-  chip: { flexGrow: 1 },
+  row: { paddingHorizontal: spacing.card, paddingVertical: 4 },
 });

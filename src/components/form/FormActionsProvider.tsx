@@ -10,7 +10,7 @@ interface Props extends Pick<FormActions, 'registerField' | 'focusField'> {
 }
 
 export function FormActionsProvider({ registerField, focusField, children }: Props): ReactElement {
-  const { values, setFieldValue } = useFormikContext<FormValues>();
+  const { values, setFieldValue, setStatus } = useFormikContext<FormValues>();
   const valuesRef = useRef(values);
   useLayoutEffect(() => {
     valuesRef.current = values;
@@ -32,10 +32,11 @@ export function FormActionsProvider({ registerField, focusField, children }: Pro
       getValues: () => valuesRef.current,
       setValues,
       markTouched,
+      setIsBusy: isBusy => setStatus({ isBusy }),
       registerField,
       focusField,
     };
-  }, [focusField, registerField, setFieldValue]);
+  }, [focusField, registerField, setFieldValue, setStatus]);
 
   return <FormContext value={actions}>{children}</FormContext>;
 }

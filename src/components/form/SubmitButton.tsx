@@ -10,11 +10,12 @@ interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
 
 export function SubmitButton({ onSaved, ...buttonProps }: Props): ReactElement {
   const submit = useContext(SubmitContext);
-  const { isSubmitting } = useFormikContext();
+  const { isSubmitting, status } = useFormikContext();
   return (
     <Button
       {...buttonProps}
       isDisabled={buttonProps.isDisabled || isSubmitting}
+      isLoading={status?.isBusy}
       onPress={() => submit?.(onSaved)}
     />
   );

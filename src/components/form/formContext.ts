@@ -14,6 +14,8 @@ export interface FormActions {
   /** Changes fields, and removes their mark of the text import. */
   setValues: (changes: Partial<FormValues>) => void;
   markTouched: (names: readonly string[]) => void;
+  /** Holds back Save while a value, such as a picked photo, is still being prepared. */
+  setIsBusy: (isBusy: boolean) => void;
   /** Makes `view` the target for scrolling to any of `names`. Returns the function that undoes it. */
   registerField: (names: readonly string[], view: View) => () => void;
   /** The field that the screen was opened for. */

@@ -1,7 +1,7 @@
 import without from 'lodash/without';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -21,10 +21,12 @@ interface Props {
   /** The first is the cover. */
   photos: readonly Photo[];
   onChange: (photos: Photo[]) => void;
+  /** Reports whether picked photos are still on their way to `onChange`. */
+  onImportingChange?: (isImporting: boolean) => void;
 }
 
 /** An editor's photos. It changes no record: the editor passes the result to `saveWithPhotos`. */
-export function PhotoStrip({ photos, onChange }: Props): ReactElement {
+export function PhotoStrip({ photos, onChange, onImportingChange }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const scrollRef = useRef<ScrollView>(null);
@@ -35,6 +37,8 @@ export function PhotoStrip({ photos, onChange }: Props): ReactElement {
     hasAppendedPhotos.current = photos.length > 0;
     onChange(allPhotos);
   });
+
+  useEffect(() => onImportingChange?.(isImporting), [isImporting, onImportingChange]);
 
   const revealAppendedPhotos = () => {
     if (hasAppendedPhotos.current) scrollRef.current?.scrollToEnd();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { buildCommunity, buildHome } from '../../../../dev/recordBuilders';
+import { pressMenuItem } from '../../../../dev/testing/interactions';
 import {
   chooseOption,
   createCommunity,
@@ -105,6 +106,24 @@ describe('saving', () => {
         viewingDate: expect.stringMatching(/^\d{4}-\d\d-\d\d$/),
       },
     ]);
+  });
+
+  it('holds back Save until picked photos have been added', async () => {
+    const { adapters, listSaved } = await openEditor(
+      { listingId: 'home' },
+      { records: SAVED_HOME },
+    );
+    const photo = { uri: 'file:///tmp/new.jpg', mimeType: 'image/jpeg', sizeBytes: 1 };
+    let finishPick;
+    adapters.photoFiles.temporaryFiles.set(photo.uri, new Uint8Array(1));
+    adapters.photoPicker.pickPhotos = () => new Promise(resolve => (finishPick = resolve));
+    await pressControl('Add photos');
+    await pressMenuItem('Choose from library');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+
+    await act(async () => finishPick({ status: 'picked', photos: [photo] }));
+    await pressControl('Save');
+    expect(listSaved('photo')).toMatchObject([{ listingId: 'home' }]);
   });
 
   it('fills the tax field from the estimate', async () => {
