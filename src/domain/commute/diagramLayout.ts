@@ -11,7 +11,7 @@ import {
 import { projectPoint, type ScreenPoint, type Viewport } from './mapViewport';
 import type { Place } from './places';
 
-export const MARKER_FONT_SIZE = 12;
+const MARKER_FONT_SIZE = 12;
 export const LANDMARK_FONT_SIZE = 11;
 export const MARKER_RADII = { home: 15, pin: 15, dot: 8 } as const;
 

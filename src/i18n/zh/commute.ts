@@ -90,7 +90,7 @@ export const commute = {
     noMatchesHint: '试试更短的名称、附近的地铁站或道路，也可以直接在地图上选点。',
     searchFailed: '暂时无法搜索',
     searchFailedHint: '{{cause}}仍然可以在地图上选点，或使用当前位置。',
-    denied: '未开启定位权限，也可以搜索或在地图上选点',
+    denied: '未开启定位权限。可以搜索地点，或直接在地图上选点。',
     unavailable: '没能获取当前位置，请重试，或搜索、在地图上选点。',
     stationTitle: '最近的地铁站',
     stationStates: {
@@ -99,7 +99,7 @@ export const commute = {
       failed: '暂时查不到，不影响保存位置',
     },
     nearestStation: '最近的地铁站：{{name}}',
-    stationDistance: '直线 {{distance}}，一并填入小区信息',
+    stationDistance: '直线 {{distance}}，一并保存',
     stationReplacement: '直线 {{distance}}，替换已填写的“{{name}}”',
   },
   searchErrors: {

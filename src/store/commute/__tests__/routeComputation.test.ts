@@ -1,6 +1,3 @@
-import range from 'lodash/range';
-
-import { mapRoutes } from '../../../../dev/inMemoryServer/mapRoutes';
 import { openNotebook } from '../../../../dev/openNotebook';
 import { buildCommunity, buildHome } from '../../../../dev/recordBuilders';
 import {
@@ -14,59 +11,16 @@ import { selectListings } from '../../listings/listingSelectors';
 import { selectRecords } from '../../records/recordSelectors';
 import { saveRecords } from '../../records/recordThunks';
 import { registryChanged } from '../../workspaces/workspacesSlice';
-import { selectCommuteRows, selectPauseReason, selectRouteProgress } from '../commuteSelectors';
+import { selectPauseReason, selectRouteProgress } from '../commuteSelectors';
 import { failedRoutesRetried, routeRetried } from '../commuteSlice';
 import { deleteDestination, saveDestination, saveManualMinutes } from '../commuteThunks';
-import { startRouteComputation } from '../routeComputation';
+import { advanceTime, buildCommunities, holdRequests, launchApp } from './computationHarness';
 
 const ONE_PAIR = [buildCommunity('xixi', HOME_POINT), buildDestination('office')];
 const OTHER_POINT = { lat: 30.19, lng: 120.19 };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-function buildCommunities(count) {
-  return range(count).map(index =>
-    buildCommunity(`community-${index}`, { lat: 30.2 + index / 1000, lng: 120.1 }),
-  );
-}
-
-/** Runs every promise that is ready, and the timers of the next `durationMs`. */
-function advanceTime(durationMs = 0) {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
-
-/** Makes the server hold each route request until the test answers it. */
-function holdRequests({ server }) {
-  const heldRequests = [];
-  server.addRoute({
-    ...mapRoutes.calculateRoute,
-    handle: ({ body }) => new Promise(resolve => heldRequests.push({ body, resolve })),
-  });
-  async function answerOldest(durationMin = 20) {
-    heldRequests.shift().resolve({ durationMin, distanceKm: 5, polyline: '??' });
-    await advanceTime();
-  }
-  return { heldRequests, answerOldest };
-}
-
-async function launchApp({ adapters }, records = []) {
-  const store = await openNotebook(adapters, records);
-  store.dispatch(connectivityChanged(adapters.connectivity.isOnline));
-  const stop = store.dispatch(startRouteComputation(store.subscribe));
-  await advanceTime();
-  return {
-    store,
-    stop,
-    getRow: () => selectCommuteRows(store.getState(), 'xixi')[0],
-    getPendingCount: () => selectRouteProgress(store.getState()).pendingPairs.length,
-    async dispatch(action) {
-      const result = await store.dispatch(action);
-      await advanceTime();
-      return result;
-    },
-  };
-}
 
 describe('computing', () => {
   it('computes every pair of a located community and a destination', async () => {
