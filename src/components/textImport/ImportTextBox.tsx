@@ -45,9 +45,9 @@ export function ImportTextBox({ mode, text, isEditable, onChangeText }: Props): 
 
   async function paste(): Promise<void> {
     const clipboardText = await clipboard.getText();
-    if (clipboardText.trim() === '')
+    if (clipboardText.trim() === '') {
       showToast({ tone: 'info', message: t('textImport.clipboardEmpty') });
-    else replaceText(clipboardText, t('textImport.replaced'));
+    } else replaceText(clipboardText, t('textImport.replaced'));
   }
 
   return (

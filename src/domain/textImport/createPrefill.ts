@@ -28,10 +28,12 @@ function omitBlankValues<Values extends object>(values: Values): Partial<Values>
 function convertCarPrices({ guidePrice, discount, salePrice, isUsed }: ExtractedFields): CarPrices {
   // A used car's guide price alone would be read as its asking price.
   if (salePrice === undefined) return isUsed ? {} : { guidePrice, discount };
-  if (guidePrice !== undefined && guidePrice > salePrice)
+  if (guidePrice !== undefined && guidePrice > salePrice) {
     return { guidePrice, discount: guidePrice - salePrice };
-  if (guidePrice === undefined && discount !== undefined && !isUsed)
+  }
+  if (guidePrice === undefined && discount !== undefined && !isUsed) {
     return { guidePrice: salePrice + discount, discount };
+  }
   return { guidePrice: salePrice };
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { LanguageModelConfig } from '../../config';
 
 /** Leaves 5 s of the app's 15 s timeout for the network. */
-export const LANGUAGE_MODEL_TIMEOUT_MS = 10_000;
+const LANGUAGE_MODEL_TIMEOUT_MS = 10_000;
 
 export interface ChatRequest {
   instructions: string;
