@@ -138,10 +138,7 @@ export interface AmountRange {
  * Returns the amount in CNY if it lies in `range`. People leave out 万 (`裸车29.4`), so a figure
  * without a unit is also tried in 万.
  */
-export function resolveAmount(
-  amount: Amount<unknown>,
-  range: AmountRange,
-): Finding<number> | undefined {
+function resolveAmount(amount: Amount<unknown>, range: AmountRange): Finding<number> | undefined {
   const readings = amount.hasUnit
     ? [amount.value]
     : [amount.value, scaleNumber(amount.value, TEN_THOUSAND)];
