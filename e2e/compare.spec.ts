@@ -22,6 +22,9 @@ import {
   pressButton,
 } from './support/preview';
 
+// Each journey fills two editors field by field and draws an image.
+test.slow();
+
 /** `label` is the row, the listing and the value, then "best" if the cell is marked. */
 function expectCell(page: Page, label: string) {
   return expect(page.getByLabel(label, { exact: true })).toBeVisible();

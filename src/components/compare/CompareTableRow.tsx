@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     backgroundColor: colors.surface,
   },
-  text: { paddingHorizontal: 4 },
+  text: { paddingHorizontal: 2 },
   cell: { justifyContent: 'center', paddingHorizontal: 2, paddingVertical: 6 },
 });

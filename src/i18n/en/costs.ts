@@ -101,7 +101,7 @@ export const costs = {
     mortgageTypes: {
       commercial: 'Commercial',
       providentFund: 'Provident fund',
-      combined: 'Combined',
+      combined: 'Both',
     },
     mortgageDownPaymentPct: 'Down payment',
     mortgageYears: 'Loan term',
