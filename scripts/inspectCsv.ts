@@ -36,8 +36,9 @@ function inspectCsv(): object {
   checkFileSize(statSync(filePath).size);
   const table = readTable(decodeCsv(readFileSync(filePath), encoding));
   const exportedMode = getExportedMode(table) ?? mode;
-  if (exportedMode !== mode)
+  if (exportedMode !== mode) {
     throw new Error(`File was exported from mode ${exportedMode}, received --mode ${mode}`);
+  }
 
   const settings = suggestSettings(table, mode, null);
   const missingFields = findMissingFields(

@@ -82,7 +82,7 @@ export function parseDate(text: string): CalendarDate | null {
 
 /** Parses the year that `text` starts with: `2003`, `2003年建`, `2023款`, `24款`, `2019-09`. */
 export function parseYear(text: string): number | null {
-  const foldedText = foldText(text).replace(/^([12]),(\d{3})$/, '$1$2');
+  const foldedText = foldText(text).replace(/^([12])[, ](\d{3})$/, '$1$2');
   const match = FULL_YEAR_PATTERN.exec(foldedText) ?? SHORT_YEAR_PATTERN.exec(foldedText);
   return match ? expandYear(match[1]) : null;
 }

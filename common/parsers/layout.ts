@@ -12,12 +12,8 @@ const COUNT = String.raw`(?:(?<!\d[-.]?)\d{1,2}|十[一二三四五六七八九]
 const ROOM_UNIT = String.raw`(?:居室|卧室|房间|室|房|居|卧|bed(?:room)?s?|br(?![a-z]))`;
 const HALL_UNIT = String.raw`(?:客?厅|living(?: rooms?)?|halls?)`;
 const BATHROOM_UNIT = String.raw`(?:卫生间|卫|浴|bath(?:room)?s?|ba(?![a-z]))`;
-const STUDIO = String.raw`(?:开间|studio)`;
 
-/** Regular expression source of a layout in folded text. It has no capture group. */
-export const LAYOUT_SOURCE = `(?:${COUNT}[ -]?${ROOM_UNIT}(?:,? ?${COUNT}[ -]?(?:${HALL_UNIT}|厨房?|${BATHROOM_UNIT}))*|${STUDIO})`;
-
-const STUDIO_PATTERN = new RegExp(STUDIO);
+const STUDIO_PATTERN = /开间|studio/;
 const PART_PATTERNS = [
   ['layoutRooms', new RegExp(`(${COUNT})[ -]?${ROOM_UNIT}`)],
   ['layoutHalls', new RegExp(`(${COUNT})[ -]?${HALL_UNIT}`)],

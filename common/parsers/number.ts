@@ -2,11 +2,6 @@ import { foldText } from './text';
 
 export const TEN_THOUSAND = 10_000;
 
-const ARABIC_SOURCE = String.raw`(?:\d{1,3}(?:,\d{3})+(?!\d)|\d+)(?:\.\d+)?`;
-
-/** Regular expression source of one number in folded text. It has no capture group. */
-export const NUMBER_SOURCE = String.raw`(?:${ARABIC_SOURCE}(?: ?(?:[百千万亿]|[wk](?![a-z]))(?:\d{1,4}(?![\d.])|[一二两三四五六七八九])?)*|[一二两三四五六七八九十][零一二两三四五六七八九十百千万亿]*(?:点[零一二三四五六七八九]+[万亿]?)?)`;
-
 /** Regular expression source of a whole number such as 3, 120 or 二十一. It has no capture group. */
 export const COUNT_SOURCE = String.raw`(?:\d{1,3}|[零一二两三四五六七八九十]{1,3})`;
 

@@ -51,8 +51,9 @@ export function parseOrientation(text: string): Orientation | null {
     .replace(/[-–]/g, '')
     .split(SEPARATOR_PATTERN)
     .filter(direction => direction !== '');
-  if (directions.length === 0 || !directions.every(letters => /^[nsew]+$/.test(letters)))
+  if (directions.length === 0 || !directions.every(letters => /^[nsew]+$/.test(letters))) {
     return null;
+  }
   if (REVERSED_DIAGONAL_PATTERN.test(foldedText)) return 'other';
   const key = [...new Set(directions)].sort().join(' ');
   return ORIENTATION_BY_LETTERS.get(key) ?? (/[东南西北]|th|st/.test(foldedText) ? 'other' : null);

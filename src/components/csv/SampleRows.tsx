@@ -23,8 +23,9 @@ const SAMPLE_COUNT = 3;
 /** The row is not saved yet, so it has no ids and no creation time. */
 function toListing(row: ImportedRow): Listing {
   const id = `line-${row.line}`;
-  if (row.type === 'car')
+  if (row.type === 'car') {
     return { type: 'car', id, mode: 'car', fields: { createdAt: '', ...row.fields } };
+  }
   const fields = { createdAt: '', communityId: '', ...row.fields };
   return {
     type: 'home',

@@ -26,8 +26,9 @@ export interface CsvFormatter {
 }
 
 function getValue(listing: Listing, key: string): unknown {
-  if (listing.type === 'car' || key in FIELD_RULES.home)
+  if (listing.type === 'car' || key in FIELD_RULES.home) {
     return (listing.fields as object as UntypedFields)[key];
+  }
   return key === 'communityName'
     ? listing.community.name
     : (listing.community as UntypedFields)[key];
@@ -49,8 +50,9 @@ export function createCsvFormatter(
     if (
       !isUsualInMode(field, mode) &&
       scoredListings.every(({ listing }) => getValue(listing, key) == null)
-    )
+    ) {
       return [];
+    }
     const formatValue = memoize((value: unknown) => format(value as never, language));
     return [{ key, header: getExportHeader(field, language), formatValue }];
   });

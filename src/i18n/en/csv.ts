@@ -94,7 +94,7 @@ export const csv = {
     ignoredCount_other: '{{count}} columns are ignored',
     hideIgnored: 'Hide ignored columns',
     searchFields: 'Search fields',
-    takenBy: 'Now {{header}}',
+    takenBy: 'From {{header}}',
     submit_one: 'Import {{count, number}} listing',
     submit_other: 'Import {{count, number}} listings',
   },

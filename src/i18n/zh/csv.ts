@@ -88,7 +88,7 @@ export const csv = {
     ignoredCount_other: '另有 {{count}} 列不导入',
     hideIgnored: '收起不导入的列',
     searchFields: '搜索字段',
-    takenBy: '现为「{{header}}」',
+    takenBy: '取自「{{header}}」',
     submit_one: '导入 {{count, number}} 条',
     submit_other: '导入 {{count, number}} 条',
   },

@@ -41,8 +41,9 @@ function normalizeBrand(brand: string): string {
 function findLeadingBrand(name: string): string | undefined {
   for (let length = Math.min(MAX_BRAND_LENGTH, name.length - 1); length >= 2; length -= 1) {
     const splitsWord = /^[a-z]{2}$/i.test(name.slice(length - 1, length + 1));
-    if (!splitsWord && findCarBrand(name.slice(0, length)))
+    if (!splitsWord && findCarBrand(name.slice(0, length))) {
       return name.slice(0, length).replace(/[\s\-·]+$/, '');
+    }
   }
   return undefined;
 }

@@ -63,8 +63,9 @@ function findEvidence(column: Column, field: CsvField): { strength: number; fit:
     field.isSignature && !PROSE_HEADER_PATTERN.test(column.header)
       ? measureFit(column.cells, field.isSignature)
       : 0;
-  if (signatureFit >= MIN_FIT.signature)
+  if (signatureFit >= MIN_FIT.signature) {
     return { strength: EVIDENCE.valuesAlone, fit: signatureFit };
+  }
   // Bad values are mistakes to report, unless there are only bad ones under a vague word like `area`.
   const isMisnamed =
     fit === 0 && column.cells.length >= MIN_CONTRADICTING_COUNT && /^[a-z]+$/.test(column.header);

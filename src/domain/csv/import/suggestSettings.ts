@@ -61,8 +61,9 @@ function suggestCity(
   const matchCounts = countBy(cityCodes);
   const bestCount = matchCounts[maxBy(cityCodes, code => matchCounts[code]) ?? ''] ?? 0;
   const bestCodes = Object.keys(matchCounts).filter(code => matchCounts[code] === bestCount);
-  if (bestCount * 2 <= districts.length || bestCodes.includes(userCityCode ?? ''))
+  if (bestCount * 2 <= districts.length || bestCodes.includes(userCityCode ?? '')) {
     return userCityCode;
+  }
   return bestCodes.length === 1 ? bestCodes[0] : null;
 }
 

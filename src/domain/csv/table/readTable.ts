@@ -99,8 +99,9 @@ export function readTable(fileText: string): CsvTable {
   const declaredDelimiter = SEPARATOR_LINE_PATTERN.exec(fileText)?.[1];
   const text = fileText.replace(SEPARATOR_LINE_PATTERN, '');
   const match = findHeader(text, declaredDelimiter ? [declaredDelimiter] : DELIMITERS);
-  if (!match)
+  if (!match) {
     throw new CsvFileError('noHeader', 'File has no header row with two or more column names');
+  }
 
   const headers = match.header.cells.map(cell => cell.trim());
   if (headers.length > MAX_COLUMN_COUNT) {
