@@ -1,11 +1,15 @@
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
-import isNil from 'lodash/isNil';
 import omitBy from 'lodash/omitBy';
 
 import { FIELD_GROUPS } from '../../../common/records/fieldRules';
 import { attachFieldTimes, getFieldTimes } from '../../../common/records/merge';
-import type { RecordType, Timestamp, UntypedFields } from '../../../common/records/types';
+import type {
+  LifecycleFields,
+  RecordType,
+  Timestamp,
+  UntypedFields,
+} from '../../../common/records/types';
 import {
   describeFieldIssue,
   validateFields,
@@ -36,7 +40,12 @@ export function getEditTime(now: Timestamp, previousTimes: (Timestamp | undefine
 }
 
 function createRecord(edit: RecordEdit, now: Timestamp): StoredRecord {
-  const fields = { createdAt: now, ...omitBy(edit.fields, isNil) };
+  // lodash's omitBy parses each key as a path, which would take a tenth of a large import's time.
+  const fields: LifecycleFields & Record<string, unknown> = { createdAt: now };
+  const editedFields: UntypedFields = edit.fields;
+  for (const name of Object.keys(editedFields)) {
+    if (editedFields[name] != null) fields[name] = editedFields[name];
+  }
   assertNoIssues(edit, validateNewRecord(edit.type, fields));
   return {
     type: edit.type,
