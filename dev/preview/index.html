@@ -109,6 +109,11 @@
   </head>
   <body>
     <div id="app"></div>
-    <script src="/dev/preview/main.bundle?platform=web&dev=true"></script>
+    <script>
+      // React's development build is several times slower on a long list, so it is opt-in: /?dev
+      const isDev = new URLSearchParams(location.search).has('dev');
+      const src = `/dev/preview/main.bundle?platform=web&dev=${isDev}&minify=false`;
+      document.body.append(Object.assign(document.createElement('script'), { src }));
+    </script>
   </body>
 </html>

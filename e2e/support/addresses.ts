@@ -3,4 +3,4 @@
 export const API_URL = process.env.API_URL ?? 'http://127.0.0.1:3100';
 export const PREVIEW_URL = process.env.PREVIEW_URL ?? 'http://127.0.0.1:8182';
 
-export const PREVIEW_BUNDLE_URL = `${PREVIEW_URL}/dev/preview/main.bundle?platform=web&dev=true`;
+export const PREVIEW_BUNDLE_URL = `${PREVIEW_URL}/dev/preview/main.bundle?platform=web&dev=false&minify=false`;
