@@ -12,7 +12,7 @@ import { buildListingEdits, getListingFieldNames } from '../../domain/forms/list
 import type { ListingPrefill } from '../../domain/textImport/types';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { getNewListingSource, getSavedListingSource } from '../../store/drafts/createDrafts';
-import type { Draft } from '../../store/drafts/draftThunks';
+import type { Draft } from '../../services/storage/drafts';
 import { saveWithPhotos } from '../../store/photos/photoThunks';
 import { selectRecords } from '../../store/records/recordSelectors';
 import type { RootRoutes } from '../../types/navigation';

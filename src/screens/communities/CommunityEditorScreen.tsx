@@ -12,7 +12,7 @@ import { buildCommunityEdit } from '../../domain/forms/communityForm';
 import { COMMUNITY_FIELDS } from '../../domain/forms/formFields';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { getCommunitySource } from '../../store/drafts/createDrafts';
-import type { Draft } from '../../store/drafts/draftThunks';
+import type { Draft } from '../../services/storage/drafts';
 import { saveRecords } from '../../store/records/recordThunks';
 import type { RootScreenProps } from '../../types/navigation';
 

@@ -9,6 +9,7 @@ import type { Refusal, StoredRecord, WorkspaceRecords } from '../../domain/recor
 import { mergeServerRecord } from '../../domain/sync/mergeServerRecord';
 import { markRefused } from '../../domain/sync/refusals';
 import { getPhotoUri, hasPhotoFile, storePhotoFiles } from '../photos/photoStorage';
+import { removeRecordDrafts } from '../storage/drafts';
 import { removeRecordFiles } from '../storage/removeRecordFiles';
 import type { SyncContext } from './types';
 
@@ -62,4 +63,5 @@ export async function storeServerRecords(
     return { stored: [...newRecords, ...mergedRecords, ...markRefused(records, refusals)] };
   });
   await removeRecordFiles(context.photoFiles, purgedRecords);
+  await removeRecordDrafts(context, context.workspaceId, purgedRecords);
 }

@@ -6,11 +6,11 @@ import { linkCommunity } from '../../domain/forms/communityForm';
 import { createFormValues } from '../../domain/forms/formValues';
 import { applyPrefill, createListingForm } from '../../domain/forms/listingForm';
 import type { ListingPrefill } from '../../domain/textImport/types';
+import { getEditDraftName, type Draft } from '../../services/storage/drafts';
 import { selectListing } from '../listings/listingSelectors';
 import { selectListingPhotos } from '../photos/photoSelectors';
 import { selectCommunities, selectRecords } from '../records/recordSelectors';
 import type { RootState } from '../types';
-import type { Draft } from './draftThunks';
 
 /** How an editor starts. */
 export interface DraftSource {
@@ -51,7 +51,7 @@ export function getNewListingSource(mode: Mode, prefill?: ListingPrefill): Draft
 }
 
 export function getSavedListingSource(mode: Mode, listingId: string): DraftSource {
-  const name = `${mode}/${listingId}`;
+  const name = getEditDraftName(mode, listingId);
   return {
     restorableNames: [name],
     createDraft: (state, priceScale) => {
@@ -67,7 +67,7 @@ export function getSavedListingSource(mode: Mode, listingId: string): DraftSourc
 }
 
 export function getCommunitySource(communityId: string): DraftSource {
-  const name = `community/${communityId}`;
+  const name = getEditDraftName('community', communityId);
   return {
     restorableNames: [name],
     createDraft: (state, priceScale) => {

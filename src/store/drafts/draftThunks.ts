@@ -1,26 +1,6 @@
-import type { FormValues } from '../../domain/forms/formValues';
-import type { ListingPrefill } from '../../domain/textImport/types';
 import { readDocument, writeDocument } from '../../services/storage/documents';
+import { getDraftStorageKey, type Draft, type DraftKey } from '../../services/storage/drafts';
 import type { AppThunk } from '../types';
-
-/** An editor's unsaved work. */
-export interface Draft {
-  workspaceId: string;
-  /** Identifies the draft in its workspace, such as `buy/new`. */
-  name: string;
-  /** The id of the record that is being edited or created. */
-  recordId: string;
-  /** The form before any change. Saving writes only what differs from it. */
-  initialValues: FormValues;
-  values: FormValues;
-  prefill?: ListingPrefill;
-}
-
-type DraftKey = Pick<Draft, 'workspaceId' | 'name'>;
-
-function getStorageKey({ workspaceId, name }: DraftKey): string {
-  return `draft/${workspaceId}/${name}`;
-}
 
 /** Resolves to the first of `names` that the active workspace has a draft for, or to null. */
 export function loadDraft(names: readonly string[]): AppThunk<Promise<Draft | null>> {
@@ -31,7 +11,7 @@ export function loadDraft(names: readonly string[]): AppThunk<Promise<Draft | nu
       for (const name of names) {
         const draft = await readDocument<Draft>(
           adapters.storage,
-          getStorageKey({ workspaceId, name }),
+          getDraftStorageKey({ workspaceId, name }),
         );
         if (draft) return draft;
       }
@@ -41,10 +21,10 @@ export function loadDraft(names: readonly string[]): AppThunk<Promise<Draft | nu
 
 export function saveDraft(draft: Draft): AppThunk {
   return (_dispatch, _getState, { adapters, enqueueWrite }) =>
-    enqueueWrite(() => writeDocument(adapters.storage, getStorageKey(draft), draft));
+    enqueueWrite(() => writeDocument(adapters.storage, getDraftStorageKey(draft), draft));
 }
 
 export function removeDraft(draftKey: DraftKey): AppThunk {
   return (_dispatch, _getState, { adapters, enqueueWrite }) =>
-    enqueueWrite(() => adapters.storage.removeMany([getStorageKey(draftKey)]));
+    enqueueWrite(() => adapters.storage.removeMany([getDraftStorageKey(draftKey)]));
 }

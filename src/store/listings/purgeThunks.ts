@@ -8,6 +8,7 @@ import {
 import { purgeRecord } from '../../domain/records/purgeRecord';
 import type { StoredRecord, WorkspaceRecords } from '../../domain/records/types';
 import { findChildRecords } from '../../domain/records/workspaceRecords';
+import { removeRecordDrafts } from '../../services/storage/drafts';
 import { removeRecordFiles } from '../../services/storage/removeRecordFiles';
 import { resetCursor } from '../../services/sync/checkpoint';
 import { selectRecords } from '../records/recordSelectors';
@@ -20,7 +21,7 @@ import {
   selectWorkspace,
 } from '../workspaces/workspacesSlice';
 
-/** Erases records with their photos and commutes. A tombstone makes sync erase them everywhere. */
+/** Erases records with their photos, commutes and drafts. A tombstone makes sync erase them everywhere. */
 function eraseRecords(
   workspaceId: string,
   findTargets: (records: WorkspaceRecords) => StoredRecord[],
@@ -39,6 +40,7 @@ function eraseRecords(
       }),
     );
     await removeRecordFiles(adapters.photoFiles, erasedRecords);
+    await removeRecordDrafts(adapters, workspaceId, erasedRecords);
   };
 }
 

@@ -6,6 +6,7 @@ import {
   getDiscardableRecords,
   getRefusedRecords,
 } from '../../domain/sync/refusals';
+import { removeRecordDrafts } from '../../services/storage/drafts';
 import { removeRecordFiles } from '../../services/storage/removeRecordFiles';
 import { getTimestamp, updateRecords } from '../records/recordThunks';
 import type { AppThunk } from '../types';
@@ -27,10 +28,11 @@ export function retryRefusedChanges(): AppThunk {
 /** Discards the refused changes of the given records, in the active workspace. */
 export function discardRefusedChanges(recordIds: readonly string[]): AppThunk {
   return async (dispatch, getState, { adapters }) => {
+    const workspaceId = selectActiveWorkspaceId(getState());
     const ids = new Set(recordIds);
     let erasedRecords: StoredRecord[] = [];
     await dispatch(
-      updateRecords(selectActiveWorkspaceId(getState()), records => {
+      updateRecords(workspaceId, records => {
         const targets = getDiscardableRecords(records).filter(({ id }) => ids.has(id));
         const newRecords = targets.filter(isNewRecord);
         erasedRecords = [...newRecords, ...findChildRecords(records, newRecords)];
@@ -38,5 +40,6 @@ export function discardRefusedChanges(recordIds: readonly string[]): AppThunk {
       }),
     );
     await removeRecordFiles(adapters.photoFiles, erasedRecords);
+    await removeRecordDrafts(adapters, workspaceId, erasedRecords);
   };
 }
