@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COST_PERIODS } from '../../../common/records/enums';
-import { colors, spacing } from '../../constants/theme';
+import { colors, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import type { ExtraCostRow } from '../../domain/forms/formValues';
 import { removeStaleGrouping } from '../../domain/forms/numberText';
 import { ModeContext } from '../../hooks/useAccent';
-import { CompactInput } from '../form/CompactInput';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { FieldError } from '../ui/FieldError';
+import { FieldInput } from '../ui/FieldInput';
 import { IconButton } from '../ui/IconButton';
 
 interface Props {
@@ -37,20 +37,22 @@ export function ExtraCostInputs({
   return (
     <View style={styles.cost}>
       <View style={styles.inputs}>
-        <CompactInput
+        <FieldInput
           label={t('editor.extraCosts.label', { number })}
           placeholder={t(`editor.extraCosts.examples.${mode}`)}
           value={row.label}
           onChangeText={label => onChange({ label })}
-          style={styles.label}
+          frameStyle={styles.labelFrame}
+          style={styles.input}
         />
-        <CompactInput
+        <FieldInput
           label={t('editor.extraCosts.amount', { number })}
           placeholder={t('editor.extraCosts.amountPlaceholder')}
-          inputMode="decimal"
+          isNumeric
           value={row.amount}
           onChangeText={text => onChange({ amount: removeStaleGrouping(row.amount, text) })}
-          style={[styles.amount, row.isSubsidy && styles.subsidy]}
+          frameStyle={styles.amountFrame}
+          style={[styles.input, styles.amount, row.isSubsidy && styles.subsidy]}
         />
         <AppText variant="small" color={colors.secondaryText}>
           {t('units.yuan')}
@@ -100,8 +102,10 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   inputs: { flexDirection: 'row', alignItems: 'center', gap: spacing.tightGap },
-  label: { flex: 3 },
-  amount: { flex: 2, textAlign: 'right' },
+  labelFrame: { flex: 3 },
+  amountFrame: { flex: 2 },
+  input: { minHeight: MIN_TOUCH_SIZE },
+  amount: { textAlign: 'right' },
   separator: { width: 1, marginVertical: 12, backgroundColor: colors.strongBorder },
   subsidy: { color: colors.success },
   controls: { flexDirection: 'row', marginRight: -12 },

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FLOOR_LEVELS } from '../../../common/records/enums';
-import { colors, spacing } from '../../constants/theme';
-import { CompactInput } from '../form/CompactInput';
+import { colors, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import { ControlRow } from '../form/ControlRow';
 import { useFormActions } from '../form/formContext';
 import { FormField } from '../form/FormField';
 import { AppText } from '../ui/AppText';
 import { ChipGroup } from '../ui/ChipGroup';
+import { FieldInput } from '../ui/FieldInput';
 
 const NAMES = ['floor', 'totalFloors', 'floorLevel'] as const;
 
@@ -21,9 +21,10 @@ export function FloorField(): ReactElement {
     <FormField names={NAMES}>
       {({ values, ...status }) => {
         const renderInput = (name: 'floor' | 'totalFloors') => (
-          <CompactInput
+          <FieldInput
             label={t(`fields.${name}`)}
             placeholder={t(`editor.${name}Placeholder`)}
+            isNumeric
             inputMode="numeric"
             value={values[name]}
             onChangeText={text => setValues({ [name]: text })}
@@ -70,7 +71,7 @@ export function FloorField(): ReactElement {
 
 const styles = StyleSheet.create({
   inputs: { flexDirection: 'row', alignItems: 'center' },
-  input: { width: 50, textAlign: 'center' },
+  input: { width: 50, minHeight: MIN_TOUCH_SIZE, textAlign: 'center' },
   levels: {
     marginTop: -spacing.tightGap,
     paddingHorizontal: spacing.card,

@@ -11,7 +11,13 @@ interface Props {
 export function FieldError({ message }: Props): ReactElement | null {
   if (!message) return null;
   return (
-    <AppText role="alert" variant="caption" color={colors.danger} style={styles.message}>
+    <AppText
+      role="alert"
+      aria-live="polite"
+      variant="caption"
+      color={colors.danger}
+      style={styles.message}
+    >
       {message}
     </AppText>
   );

@@ -1,19 +1,15 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, fonts, MAX_FONT_SCALE, spacing } from '../../constants/theme';
-import { useAccent } from '../../hooks/useAccent';
+import { colors, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { FieldInput, type FieldInputProps } from './FieldInput';
 
-interface Props extends Omit<TextInputProps, 'style'> {
-  ref?: Ref<TextInput>;
-  label: string;
+interface Props extends Omit<FieldInputProps, 'style' | 'frameStyle'> {
   /** Shown after the label, such as the mark of an extracted field. */
   labelAccessory?: ReactNode;
   unit?: string;
-  /** Uses the monospaced face and, unless `inputMode` is given, the decimal keypad. */
-  isNumeric?: boolean;
   error?: string;
   trailing?: ReactNode;
 }
@@ -23,12 +19,10 @@ export function InputRow({
   label,
   labelAccessory,
   unit,
-  isNumeric = false,
   error,
   trailing,
   ...inputProps
 }: Props): ReactElement {
-  const accent = useAccent();
   const { multiline } = inputProps;
   return (
     <View style={styles.field}>
@@ -39,19 +33,10 @@ export function InputRow({
           </AppText>
           {labelAccessory}
         </View>
-        <TextInput
-          aria-label={label}
-          inputMode={isNumeric ? 'decimal' : 'text'}
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.placeholderText}
-          selectionColor={accent.color}
-          style={[
-            styles.input,
-            multiline ? styles.multilineInput : styles.singleLineInput,
-            isNumeric && styles.numericInput,
-            !inputProps.value && styles.emptyInput,
-          ]}
+        <FieldInput
+          label={label}
+          frameStyle={!multiline && styles.inputFrame}
+          style={multiline ? styles.multilineInput : styles.singleLineInput}
           {...inputProps}
         />
         {!!unit && (
@@ -78,14 +63,7 @@ const styles = StyleSheet.create({
   },
   labelAbove: { maxWidth: '100%', paddingTop: spacing.card },
   labelText: { flexShrink: 1 },
-  input: { padding: 0, color: colors.text, fontFamily: fonts.text, fontSize: 15 },
-  singleLineInput: { flex: 1, minWidth: 0, minHeight: 50, fontWeight: '700', textAlign: 'right' },
-  multilineInput: {
-    minHeight: 96,
-    paddingBottom: spacing.card,
-    fontWeight: '500',
-    textAlignVertical: 'top',
-  },
-  numericInput: { fontFamily: fonts.numeric },
-  emptyInput: { fontFamily: fonts.text, fontWeight: '500' },
+  inputFrame: { flex: 1 },
+  singleLineInput: { minHeight: 50, textAlign: 'right' },
+  multilineInput: { minHeight: 96, paddingBottom: spacing.card, textAlignVertical: 'top' },
 });

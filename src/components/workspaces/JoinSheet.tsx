@@ -30,7 +30,9 @@ export function JoinSheet({ onSubmit, onClose }: Props): ReactElement {
         label: t('sync.workspace.join.code'),
         placeholder: t('sync.workspace.join.placeholder'),
         isNumeric: true,
-        inputMode: 'text',
+        // A pinyin keyboard would turn the letters into Chinese characters.
+        inputMode: undefined,
+        keyboardType: 'ascii-capable',
         autoCapitalize: 'characters',
         autoCorrect: false,
         value: code,
