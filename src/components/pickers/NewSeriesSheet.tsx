@@ -13,6 +13,7 @@ import { validateFields } from '../../../common/records/validateFields';
 import { getCanonicalBrandName, type SeriesOption } from '../../domain/forms/seriesOptions';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDismissalAction } from '../../hooks/useDismissalAction';
 import { getIssueMessage } from '../../i18n/errorMessages';
 import { selectSeriesOptions } from '../../store/records/carModelSelectors';
 import { saveRecords } from '../../store/records/recordThunks';
@@ -41,6 +42,8 @@ export function NewSeriesSheet({
   const dispatch = useAppDispatch();
   const allSeries = useAppSelector(selectSeriesOptions);
   const { runAction, isRunning } = useAsyncAction();
+  const { runAfterDismissal, handleDismiss } = useDismissalAction();
+  const [isVisible, setIsVisible] = useState(true);
   const [brandText, setBrandText] = useState(initialBrand);
   const [seriesText, setSeriesText] = useState(initialSeries);
   const [bodyType, setBodyType] = useState<BodyType | null>(null);
@@ -69,11 +72,19 @@ export function NewSeriesSheet({
     if (!listedSeries) {
       await dispatch(saveRecords([{ type: 'carModel', id: createUuid(), fields }]));
     }
-    onAdd(listedSeries ?? { brand, name, bodyType, powerTypes: powerType ? [powerType] : [] });
+    const powerTypes = powerType ? [powerType] : [];
+    // `onAdd` closes the picker below this sheet.
+    setIsVisible(false);
+    runAfterDismissal(() => onAdd(listedSeries ?? { brand, name, bodyType, powerTypes }));
   };
 
   return (
-    <BottomSheet isVisible title={t('editor.series.addTitle')} onClose={onClose}>
+    <BottomSheet
+      isVisible={isVisible}
+      onDismiss={handleDismiss}
+      title={t('editor.series.addTitle')}
+      onClose={onClose}
+    >
       <Panel>
         <InputRow
           label={t('fields.brand')}

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { colors } from '../../constants/theme';
+import { useDismissalAction } from '../../hooks/useDismissalAction';
 import { BottomSheet } from './BottomSheet';
 import { CheckMark } from './CheckMark';
 import { Panel } from './Panel';
@@ -29,21 +29,15 @@ interface Props {
 
 /** A list of actions or choices. It closes itself, then runs the pressed item. Keep it mounted. */
 export function MenuSheet({ isVisible, title, items, onClose, children }: Props): ReactElement {
-  const pressedItem = useRef<MenuItem | null>(null);
+  const { runAfterDismissal, handleDismiss } = useDismissalAction();
 
-  const runPressedItem = () => {
-    pressedItem.current?.onPress();
-    pressedItem.current = null;
-  };
   const handlePress = (item: MenuItem) => {
     onClose();
-    pressedItem.current = item;
-    // iOS cannot present another sheet or the camera until this sheet has been dismissed.
-    if (Platform.OS !== 'ios') runPressedItem();
+    runAfterDismissal(item.onPress);
   };
 
   return (
-    <BottomSheet isVisible={isVisible} title={title} onClose={onClose} onDismiss={runPressedItem}>
+    <BottomSheet isVisible={isVisible} title={title} onClose={onClose} onDismiss={handleDismiss}>
       {children}
       <Panel>
         {items.map(item => (

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCar } from '../../../../dev/recordBuilders';
+import { finishDismissal } from '../../../../dev/testing/interactions';
 import { chooseOption, getInput, openForm, pressControl, typeTexts } from './editorSteps';
 
 const SEARCH_LABEL = 'Brand, series or pinyin';
@@ -42,12 +43,22 @@ it('adds a series of the user’s own, and selects it', async () => {
   await typeTexts({ Brand: 'byd' });
   await chooseOption('Body type', 'MPV');
   await pressControl('Add');
+  await finishDismissal();
   expect(listSaved('carModel')).toMatchObject([
     { brand: '比亚迪', series: '试验一号', bodyType: 'mpv' },
   ]);
   expect(
     screen.getByRole('button', { name: 'Brand and series, 比亚迪 · 试验一号' }),
   ).toBeOnTheScreen();
+});
+
+it('keeps the series picker open on iOS until the sheet above it has closed', async () => {
+  await openForm('CarEditor');
+  await searchSeries('试验一号');
+  await pressControl('Add your own');
+  await typeTexts({ Brand: 'byd' });
+  await pressControl('Add');
+  expect(screen.getByLabelText(SEARCH_LABEL)).toBeOnTheScreen();
 });
 
 it('lists the user’s own series with the catalog', async () => {
