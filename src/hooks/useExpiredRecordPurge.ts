@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { purgeExpiredRecords } from '../store/listings/purgeThunks';
+import { selectActiveWorkspaceId } from '../store/workspaces/workspacesSlice';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 import { useErrorToast } from './useAsyncAction';
 
@@ -9,7 +10,7 @@ import { useErrorToast } from './useAsyncAction';
 export function useExpiredRecordPurge(): void {
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
-  const workspaceId = useAppSelector(state => state.workspaces.activeWorkspaceId);
+  const workspaceId = useAppSelector(selectActiveWorkspaceId);
   useEffect(() => {
     const purge = () => dispatch(purgeExpiredRecords()).catch(showError);
     purge();

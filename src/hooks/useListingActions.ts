@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/ui/ToastHost';
 import { duplicateCars } from '../store/listings/duplicateCars';
 import { deleteListings, restoreListings } from '../store/listings/listingThunks';
+import { selectActiveWorkspaceId } from '../store/workspaces/workspacesSlice';
 import { useAppDispatch, useAppSelector } from './storeHooks';
-import { useErrorToast } from './useAsyncAction';
+import { useUndoToast } from './useUndoToast';
 
 interface ListingActions {
   deleteWithUndo: (listingIds: readonly string[]) => Promise<void>;
@@ -16,17 +17,14 @@ interface ListingActions {
 export function useListingActions(): ListingActions {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showError = useErrorToast();
-  const workspaceId = useAppSelector(state => state.workspaces.activeWorkspaceId);
+  const showUndoToast = useUndoToast();
+  const workspaceId = useAppSelector(selectActiveWorkspaceId);
   return {
     async deleteWithUndo(listingIds) {
       await dispatch(deleteListings(listingIds));
-      const undoDeletion = () =>
-        dispatch(restoreListings(listingIds, workspaceId)).catch(showError);
-      showToast({
-        message: t('list.deleted', { count: listingIds.length }),
-        action: { label: t('common.undo'), onPress: undoDeletion },
-      });
+      showUndoToast(t('list.deleted', { count: listingIds.length }), () =>
+        dispatch(restoreListings(listingIds, workspaceId)),
+      );
     },
     async duplicateWithToast(carIds) {
       const { copyIds, missingPhotoCount } = await dispatch(duplicateCars(carIds));

@@ -4,6 +4,7 @@ import { loadSettings } from './settings/settingsThunks';
 import { loadSyncState } from './sync/syncStorage';
 import type { AppThunk } from './types';
 import { loadWorkspaces } from './workspaces/registryThunks';
+import { selectActiveWorkspaceId } from './workspaces/workspacesSlice';
 
 /** Reads everything that the first screen needs. It uses no network, and is safe to repeat. */
 export function loadNotebook(): AppThunk {
@@ -12,6 +13,6 @@ export function loadNotebook(): AppThunk {
     await dispatch(loadAccount());
     await dispatch(loadSyncState());
     await dispatch(loadWorkspaces());
-    await dispatch(loadRecords(getState().workspaces.activeWorkspaceId));
+    await dispatch(loadRecords(selectActiveWorkspaceId(getState())));
   };
 }

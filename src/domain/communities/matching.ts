@@ -14,7 +14,7 @@ function getRegionParts({ cityCode, district }: CommunityKey): string[] {
 }
 
 /** Whether the cities agree and the districts agree. A blank agrees with any value. */
-export function hasMatchingRegion(left: CommunityKey, right: CommunityKey): boolean {
+function hasMatchingRegion(left: CommunityKey, right: CommunityKey): boolean {
   const rightParts = getRegionParts(right);
   return getRegionParts(left).every(
     (part, index) => part === '' || rightParts[index] === '' || part === rightParts[index],

@@ -58,6 +58,8 @@ export interface NumberFormat {
 export const PLAIN_NUMBER: NumberFormat = { parse: parseNumber };
 export const AMOUNT: NumberFormat = { parse: parseMoney, unit: 'yuan' };
 export const PRICE: NumberFormat = { ...AMOUNT, isScaled: true };
+export const MONTHLY_RENT: NumberFormat = { parse: parseRent, unit: 'yuanPerMonth' };
+export const LOAN_TERM: NumberFormat = { parse: parseLoanYears, unit: 'years' };
 export const PERCENTAGE: NumberFormat = { parse: parsePercentage, unit: 'percent' };
 
 /** A numeric field without an entry is a plain number. */
@@ -67,8 +69,8 @@ export const NUMBER_FORMATS: Partial<Record<FieldName, NumberFormat>> = {
   guidePrice: PRICE,
   askingPrice: PRICE,
   newCarPrice: PRICE,
-  rent: { parse: parseRent, unit: 'yuanPerMonth' },
-  originalRent: { parse: parseRent, unit: 'yuanPerMonth' },
+  rent: MONTHLY_RENT,
+  originalRent: MONTHLY_RENT,
   taxFee: AMOUNT,
   discount: AMOUNT,
   insurance: AMOUNT,
@@ -76,7 +78,7 @@ export const NUMBER_FORMATS: Partial<Record<FieldName, NumberFormat>> = {
   purchaseTaxOverride: AMOUNT,
   downPaymentPct: PERCENTAGE,
   annualRatePct: PERCENTAGE,
-  loanYears: { parse: parseLoanYears, unit: 'years' },
+  loanYears: LOAN_TERM,
   areaSqm: { parse: parseArea, unit: 'squareMetres' },
   metroDistanceM: { parse: parseDistance, unit: 'metres' },
   mileageKm: { parse: parseMileage, unit: 'kilometres' },

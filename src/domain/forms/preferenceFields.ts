@@ -1,8 +1,13 @@
-import { parseLoanYears } from '../../../common/parsers/measures';
-import { parseRent } from '../../../common/parsers/money';
 import { FIELD_RULES, type FieldRule } from '../../../common/records/fieldRules';
 import { findIssue, parseText, type FormIssue } from '../validation/formSchema';
-import { AMOUNT, PERCENTAGE, PRICE, type NumberFormat } from './formFields';
+import {
+  AMOUNT,
+  LOAN_TERM,
+  MONTHLY_RENT,
+  PERCENTAGE,
+  PRICE,
+  type NumberFormat,
+} from './formFields';
 
 export const TAX_TABLE_RULE = FIELD_RULES.preferences.purchaseTaxTable as Extract<
   FieldRule,
@@ -13,11 +18,11 @@ const RULES: Record<string, FieldRule> = { ...FIELD_RULES.preferences, ...PERIOD
 
 const FORMATS = {
   budgetBuy: PRICE,
-  budgetRent: { parse: parseRent, unit: 'yuanPerMonth' },
+  budgetRent: MONTHLY_RENT,
   budgetCar: PRICE,
   agencyFeePct: PERCENTAGE,
   mortgageDownPaymentPct: PERCENTAGE,
-  mortgageYears: { parse: parseLoanYears, unit: 'years' },
+  mortgageYears: LOAN_TERM,
   commercialRatePct: PERCENTAGE,
   providentFundRatePct: PERCENTAGE,
   providentFundAmount: PRICE,

@@ -52,6 +52,9 @@ export type RecordEdit = {
   [Type in RecordType]: { type: Type; id: string; fields: Partial<RecordFields<Type>> };
 }[RecordType];
 
+/** Builds edits from the records as they are when the save runs. */
+export type EditBuilder = (records: WorkspaceRecords, now: Timestamp) => readonly RecordEdit[];
+
 export interface RecordUpdate {
   stored?: readonly StoredRecord[];
   removed?: readonly RecordKey[];

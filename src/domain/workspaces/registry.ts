@@ -1,3 +1,4 @@
+import { AppError } from '../AppError';
 import type { LocalWorkspace, ServerWorkspace, WorkspaceRegistry } from './types';
 
 export function createLocalWorkspace(id: string): LocalWorkspace {
@@ -7,6 +8,18 @@ export function createLocalWorkspace(id: string): LocalWorkspace {
 /** Whether the workspace has never belonged to an account, so that any account may start to sync it. */
 export function isUploadable(workspace: LocalWorkspace): boolean {
   return workspace.accountId === null && !workspace.hasFormerAccount;
+}
+
+/** Throws an AppError if the workspace is read-only or no longer on this phone. */
+export function requireWritableWorkspace(
+  registry: WorkspaceRegistry,
+  workspaceId: string,
+): LocalWorkspace {
+  const workspace = registry.workspaces.find(({ id }) => id === workspaceId);
+  if (!workspace || workspace.isReadOnly) {
+    throw new AppError('readOnlyWorkspace', `Workspace ${workspaceId} is read-only or removed`);
+  }
+  return workspace;
 }
 
 export function changeWorkspace(

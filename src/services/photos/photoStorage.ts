@@ -45,3 +45,16 @@ export async function storePhotoFiles(
     );
   }
 }
+
+/** Copies each photo's file under a new id. It skips a photo that has not been downloaded yet. */
+export async function copyStoredPhotos(
+  files: PhotoFiles,
+  photos: readonly Photo[],
+): Promise<Photo[]> {
+  const originals: PhotoOriginal[] = [];
+  for (const photo of photos) {
+    if (await hasPhotoFile(files, photo))
+      originals.push({ ...photo, uri: getPhotoUri(files, photo) });
+  }
+  return storePhotoFiles(files, originals);
+}

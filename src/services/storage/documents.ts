@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../../device/types';
 import { AppError } from '../../domain/AppError';
 
 /** The version of every stored entry's shape. Raise it together with a migration. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export function serializeEntry(value: object): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, ...value });

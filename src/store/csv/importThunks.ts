@@ -11,12 +11,14 @@ import type { ImportedListing } from '../../domain/csv/import/types';
 import { findListingRecords } from '../../domain/listings/deletion';
 import { checkListingLimit } from '../../domain/records/checkLimits';
 import type { WorkspaceRecords } from '../../domain/records/types';
-import { EMPTY_RECORDS, getActiveRecords } from '../../domain/records/workspaceRecords';
+import { getActiveRecords } from '../../domain/records/workspaceRecords';
 
 import { purgeListings } from '../listings/purgeThunks';
-import { getTimestamp, loadRecords, saveRecords } from '../records/recordThunks';
+import { selectWorkspaceRecords } from '../records/recordSelectors';
+import { loadRecords, saveRecords } from '../records/recordThunks';
 import type { AppThunk } from '../types';
-import { yieldToInterface, type SliceOptions } from './mapInSlices';
+import { selectActiveWorkspaceId } from '../workspaces/workspacesSlice';
+import { yieldToInterface, type SliceOptions } from '../mapInSlices';
 
 /** Fewer would re-rank the list more often; more would block the interface for longer. */
 const LISTINGS_PER_SAVE = 1_000;
@@ -42,7 +44,7 @@ export function importListings(
   { previousReceipt, onProgress }: ImportOptions = {},
 ): AppThunk<Promise<ImportReceipt>> {
   return async (dispatch, getState) => {
-    const workspaceId = previousReceipt?.workspaceId ?? getState().workspaces.activeWorkspaceId;
+    const workspaceId = previousReceipt?.workspaceId ?? selectActiveWorkspaceId(getState());
     const edits = [...(previousReceipt?.edits ?? [])];
     const startIndex = previousReceipt?.savedCount ?? 0;
     const createEdits = (
@@ -74,7 +76,7 @@ export function importListings(
       }
       return { workspaceId, edits, savedCount: listings.length };
     } catch (error) {
-      const records = getState().records[workspaceId]?.records ?? EMPTY_RECORDS;
+      const records = selectWorkspaceRecords(getState(), workspaceId);
       return {
         workspaceId,
         edits,
@@ -89,9 +91,8 @@ export function importListings(
 export function undoImport({ workspaceId, edits }: ImportReceipt): AppThunk {
   return async dispatch => {
     await yieldToInterface();
-    const deletedAt = dispatch(getTimestamp());
     await dispatch(
-      saveRecords(records => createUndoEdits(edits, records, deletedAt), { workspaceId }),
+      saveRecords((records, now) => createUndoEdits(edits, records, now), { workspaceId }),
     );
     await dispatch(purgeListings(getListingIds(edits), workspaceId));
   };

@@ -1,7 +1,7 @@
 import type { ListingStatus } from '../../../common/records/enums';
 import { createRestoreEdits, findListingRecords } from '../../domain/listings/deletion';
 import type { Listing } from '../../domain/listings/types';
-import { getTimestamp, saveRecords } from '../records/recordThunks';
+import { saveRecords } from '../records/recordThunks';
 import type { AppThunk } from '../types';
 
 export function saveListingStatus({ type, id }: Listing, status: ListingStatus | null): AppThunk {
@@ -9,18 +9,13 @@ export function saveListingStatus({ type, id }: Listing, status: ListingStatus |
 }
 
 export function deleteListings(listingIds: readonly string[]): AppThunk {
-  return dispatch => {
-    const deletedAt = dispatch(getTimestamp());
-    return dispatch(
-      saveRecords(records =>
-        findListingRecords(records, listingIds).map(({ type, id }) => ({
-          type,
-          id,
-          fields: { deletedAt },
-        })),
-      ),
-    );
-  };
+  return saveRecords((records, now) =>
+    findListingRecords(records, listingIds).map(({ type, id }) => ({
+      type,
+      id,
+      fields: { deletedAt: now },
+    })),
+  );
 }
 
 export function restoreListings(listingIds: readonly string[], workspaceId?: string): AppThunk {

@@ -6,15 +6,15 @@ import {
   getRemovedPhotos,
 } from '../../domain/photos/listingPhotos';
 import type { Photo, PhotoChanges } from '../../domain/photos/types';
-import type { RecordEdit, WorkspaceRecords } from '../../domain/records/types';
+import type { EditBuilder, RecordEdit } from '../../domain/records/types';
 import {
-  getPhotoUri,
-  hasPhotoFile,
+  copyStoredPhotos,
   removePhotoFiles,
   storePhotoFiles,
 } from '../../services/photos/photoStorage';
-import { getTimestamp, saveRecords } from '../records/recordThunks';
+import { saveRecords } from '../records/recordThunks';
 import type { AppThunk } from '../types';
+import { selectActiveWorkspaceId } from '../workspaces/workspacesSlice';
 import { selectListingPhotos } from './photoSelectors';
 
 /** Why some or all of the picked photos were not added. */
@@ -25,8 +25,6 @@ export interface PhotoImport {
   photos: Photo[];
   problems: PhotoProblem[];
 }
-
-type GetEdits = (records: WorkspaceRecords) => readonly RecordEdit[];
 
 /** Opens the picker and copies its files, which the system may delete, before any record is saved. */
 export function importPhotos(
@@ -67,16 +65,16 @@ export function discardUnsavedPhotos(photos: readonly Photo[]): AppThunk {
 
 /** Saves a listing's edits and its photo changes in one write, then deletes the removed files. */
 export function saveWithPhotos(
-  getEdits: GetEdits,
+  buildEdits: EditBuilder,
   changes: PhotoChanges,
   workspaceId?: string,
 ): AppThunk {
   return async (dispatch, _getState, { adapters }) => {
-    const getAllEdits: GetEdits = records => [
-      ...getEdits(records),
-      ...buildPhotoEdits(records.photo, changes, dispatch(getTimestamp())),
+    const buildAllEdits: EditBuilder = (records, now) => [
+      ...buildEdits(records, now),
+      ...buildPhotoEdits(records.photo, changes, now),
     ];
-    await dispatch(saveRecords(getAllEdits, { workspaceId }));
+    await dispatch(saveRecords(buildAllEdits, { workspaceId }));
     await removePhotoFiles(adapters.photoFiles, getRemovedPhotos(changes));
   };
 }
@@ -86,7 +84,7 @@ export function saveWithPhotos(
  * Resolves to the number of photos left out because they have not been downloaded yet.
  */
 export function saveWithCopiedPhotos(
-  getEdits: GetEdits,
+  buildEdits: EditBuilder,
   copyIdsBySourceId: ReadonlyMap<string, string>,
   workspaceId?: string,
 ): AppThunk<Promise<number>> {
@@ -97,21 +95,17 @@ export function saveWithCopiedPhotos(
     let missingCount = 0;
     try {
       for (const [sourceId, copyId] of copyIdsBySourceId) {
-        const originals = [];
-        for (const photo of selectListingPhotos(state, sourceId)) {
-          if (await hasPhotoFile(photoFiles, photo)) {
-            originals.push({ ...photo, uri: getPhotoUri(photoFiles, photo) });
-          } else missingCount += 1;
-        }
-        const photos = await storePhotoFiles(photoFiles, originals);
+        const originals = selectListingPhotos(state, sourceId);
+        const photos = await copyStoredPhotos(photoFiles, originals);
+        missingCount += originals.length - photos.length;
         copiedPhotos.push(...photos);
         photoEdits.push(
           ...photos.map((photo, position) => buildNewPhotoEdit(photo, copyId, position)),
         );
       }
       await dispatch(
-        saveRecords(records => [...getEdits(records), ...photoEdits], {
-          workspaceId: workspaceId ?? state.workspaces.activeWorkspaceId,
+        saveRecords((records, now) => [...buildEdits(records, now), ...photoEdits], {
+          workspaceId: workspaceId ?? selectActiveWorkspaceId(state),
         }),
       );
       return missingCount;

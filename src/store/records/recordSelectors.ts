@@ -4,14 +4,20 @@ import sortBy from 'lodash/sortBy';
 import type { WorkspaceRecords } from '../../domain/records/types';
 import { EMPTY_RECORDS, getActiveRecords } from '../../domain/records/workspaceRecords';
 import type { RootState } from '../types';
+import { selectActiveWorkspaceId } from '../workspaces/workspacesSlice';
+
+/** Empty until the workspace has been read from storage. */
+export function selectWorkspaceRecords(state: RootState, workspaceId: string): WorkspaceRecords {
+  return state.records[workspaceId]?.records ?? EMPTY_RECORDS;
+}
 
 /** Every record of the active workspace, deleted ones included. */
 export function selectRecords(state: RootState): WorkspaceRecords {
-  return state.records[state.workspaces.activeWorkspaceId]?.records ?? EMPTY_RECORDS;
+  return selectWorkspaceRecords(state, selectActiveWorkspaceId(state));
 }
 
 export function selectUnreadableCount(state: RootState): number {
-  return state.records[state.workspaces.activeWorkspaceId]?.unreadableCount ?? 0;
+  return state.records[selectActiveWorkspaceId(state)]?.unreadableCount ?? 0;
 }
 
 export const selectCommunities = createSelector(

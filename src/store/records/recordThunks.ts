@@ -1,20 +1,22 @@
 import chunk from 'lodash/chunk';
 
 import type { Timestamp } from '../../../common/records/types';
-import { AppError } from '../../domain/AppError';
-import { applyEdits } from '../../domain/records/applyEdits';
+import { EditBatch } from '../../domain/records/applyEdits';
 import { checkLimits } from '../../domain/records/checkLimits';
 import type {
+  EditBuilder,
   RecordEdit,
   RecordKey,
   RecordUpdate,
   StoredRecord,
   WorkspaceRecords,
 } from '../../domain/records/types';
-import { EMPTY_RECORDS } from '../../domain/records/workspaceRecords';
+import { requireWritableWorkspace } from '../../domain/workspaces/registry';
 import { STORAGE_BATCH_SIZE } from '../../services/storage/RecordStorage';
+import { mapInSlices } from '../mapInSlices';
 import type { AppThunk } from '../types';
-import { selectWorkspace } from '../workspaces/workspacesSlice';
+import { selectActiveWorkspaceId } from '../workspaces/workspacesSlice';
+import { selectWorkspaceRecords } from './recordSelectors';
 import { recordsLoaded, recordsUpdated } from './recordsReducer';
 
 interface SaveOptions {
@@ -30,7 +32,7 @@ export function readRecords(workspaceId: string): AppThunk<Promise<WorkspaceReco
     if (!getState().records[workspaceId]) {
       dispatch(recordsLoaded({ workspaceId, ...(await recordStorage.loadWorkspace(workspaceId)) }));
     }
-    return getState().records[workspaceId]?.records ?? EMPTY_RECORDS;
+    return selectWorkspaceRecords(getState(), workspaceId);
   };
 }
 
@@ -83,21 +85,18 @@ export function getTimestamp(): AppThunk<Timestamp> {
  * refer to it. Pass a function if the edits depend on the current records.
  */
 export function saveRecords(
-  edits: readonly RecordEdit[] | ((records: WorkspaceRecords) => readonly RecordEdit[]),
+  edits: readonly RecordEdit[] | EditBuilder,
   options: SaveOptions = {},
 ): AppThunk {
   return async (dispatch, getState) => {
-    const workspaceId = options.workspaceId ?? getState().workspaces.activeWorkspaceId;
-    const computeUpdate = (records: WorkspaceRecords): RecordUpdate => {
-      const workspace = selectWorkspace(getState(), workspaceId);
-      if (!workspace || workspace.isReadOnly) {
-        throw new AppError('readOnlyWorkspace', `Workspace ${workspaceId} is read-only or removed`);
-      }
-      const stored = applyEdits(
-        records,
-        typeof edits === 'function' ? edits(records) : edits,
-        dispatch(getTimestamp()),
-      );
+    const workspaceId = options.workspaceId ?? selectActiveWorkspaceId(getState());
+    const computeUpdate = async (records: WorkspaceRecords): Promise<RecordUpdate> => {
+      requireWritableWorkspace(getState().workspaces, workspaceId);
+      const now = dispatch(getTimestamp());
+      const batch = new EditBatch(records, now);
+      const editList = typeof edits === 'function' ? edits(records, now) : edits;
+      await mapInSlices(editList, edit => batch.applyEdit(edit));
+      const stored = batch.getChangedRecords();
       checkLimits(records, stored);
       return { stored };
     };

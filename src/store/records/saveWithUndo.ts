@@ -1,22 +1,23 @@
 import { buildUndoEdits } from '../../domain/forms/undoEdits';
-import type { RecordEdit, WorkspaceRecords } from '../../domain/records/types';
+import type { EditBuilder, RecordEdit } from '../../domain/records/types';
 import type { AppThunk } from '../types';
-import { getTimestamp, saveRecords } from './recordThunks';
+import { selectActiveWorkspaceId } from '../workspaces/workspacesSlice';
+import { saveRecords } from './recordThunks';
 
 /** Saves edits, and resolves to the function that reverses them in the same workspace. */
 export function saveWithUndo(
-  getEdits: (records: WorkspaceRecords) => readonly RecordEdit[],
+  buildEdits: EditBuilder,
   onProgress?: (fraction: number) => void,
 ): AppThunk<Promise<() => Promise<void>>> {
   return async (dispatch, getState) => {
-    const workspaceId = getState().workspaces.activeWorkspaceId;
+    const workspaceId = selectActiveWorkspaceId(getState());
     let undoEdits: RecordEdit[] = [];
-    const recordEdits = (records: WorkspaceRecords) => {
-      const edits = getEdits(records);
-      undoEdits = buildUndoEdits(records, edits, dispatch(getTimestamp()));
+    const buildEditsAndUndo: EditBuilder = (records, now) => {
+      const edits = buildEdits(records, now);
+      undoEdits = buildUndoEdits(records, edits, now);
       return edits;
     };
-    await dispatch(saveRecords(recordEdits, { workspaceId, onProgress }));
+    await dispatch(saveRecords(buildEditsAndUndo, { workspaceId, onProgress }));
     return () => dispatch(saveRecords(undoEdits, { workspaceId }));
   };
 }

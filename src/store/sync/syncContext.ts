@@ -1,8 +1,8 @@
 import type { Timestamp } from '../../../common/records/types';
-import { EMPTY_RECORDS } from '../../domain/records/workspaceRecords';
 import type { SyncApi } from '../../services/sync/SyncApi';
 import type { SyncContext } from '../../services/sync/types';
 import { photoDownloaded } from '../photos/photosSlice';
+import { selectWorkspaceRecords } from '../records/recordSelectors';
 import { getTimestamp, loadRecords, updateRecords } from '../records/recordThunks';
 import type { AppThunk } from '../types';
 import { clockOffsetMeasured, progressChanged } from './syncSlice';
@@ -32,7 +32,7 @@ export function createSyncContext(
       api,
       storage,
       photoFiles,
-      getRecords: () => getState().records[workspaceId]?.records ?? EMPTY_RECORDS,
+      getRecords: () => selectWorkspaceRecords(getState(), workspaceId),
       updateRecords: computeUpdate => dispatch(updateRecords(workspaceId, computeUpdate)),
       getTimestamp: () => dispatch(getTimestamp()),
       saveServerTime: serverTime => dispatch(updateClockOffset(serverTime)),

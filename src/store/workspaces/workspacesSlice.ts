@@ -21,7 +21,7 @@ export function selectWorkspace(state: RootState, workspaceId: string): LocalWor
 }
 
 export function selectActiveWorkspace(state: RootState): LocalWorkspace | undefined {
-  return selectWorkspace(state, state.workspaces.activeWorkspaceId);
+  return selectWorkspace(state, selectActiveWorkspaceId(state));
 }
 
 export function selectWorkspaces(state: RootState): readonly LocalWorkspace[] {
