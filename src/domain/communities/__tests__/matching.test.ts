@@ -60,6 +60,23 @@ describe('shared fields', () => {
     expect(getBlankFieldValues(current, incoming)).toEqual({ street: '文二西路', buildYear: 2014 });
   });
 
+  it('takes no line or distance that describes another station', () => {
+    const incoming = { metroStation: '五常', metroLine: '5号线', metroDistanceM: 420 };
+    expect(getBlankFieldValues({ metroStation: '蒋村' }, incoming)).toEqual({});
+  });
+
+  it('takes the distance to the same station, however its name ends', () => {
+    const incoming = { metroStation: '蒋村地铁站', metroDistanceM: 420 };
+    expect(getBlankFieldValues({ metroStation: '蒋村' }, incoming)).toEqual({
+      metroDistanceM: 420,
+    });
+  });
+
+  it('takes no rating that describes another school', () => {
+    const incoming = { schoolDistrict: '学军小学', schoolRating: 5 };
+    expect(getBlankFieldValues({ schoolDistrict: '文三街小学' }, incoming)).toEqual({});
+  });
+
   it('finds a conflict only where both sides have a value', () => {
     expect(hasConflictingValues({ buildYear: 2014 }, { buildYear: null, street: '文二西路' })).toBe(
       false,
