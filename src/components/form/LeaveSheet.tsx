@@ -6,17 +6,27 @@ import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 interface Props {
+  isVisible?: boolean;
   onDiscard: () => void;
   onKeepDraft?: () => void;
   onStay: () => void;
+  onDismiss?: () => void;
 }
 
-export function LeaveSheet({ onDiscard, onKeepDraft, onStay }: Props): ReactElement {
+export function LeaveSheet({
+  isVisible = true,
+  onDiscard,
+  onKeepDraft,
+  onStay,
+  onDismiss,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
   return (
     <ConfirmSheet
-      isVisible
+      isVisible={isVisible}
       isDestructive
       title={t('editor.leave.title')}
       message={t('editor.leave.message')}
@@ -24,6 +34,7 @@ export function LeaveSheet({ onDiscard, onKeepDraft, onStay }: Props): ReactElem
       cancelLabel={t('editor.leave.stay')}
       onConfirm={onDiscard}
       onCancel={onStay}
+      onDismiss={onDismiss}
     >
       {onKeepDraft && (
         <Button label={t('editor.leave.keepDraft')} variant="secondary" onPress={onKeepDraft} />

@@ -39,7 +39,6 @@ export function CommunityPicker({
   const communities = useCommunitySearch(query);
   const homesByCommunity = useAppSelector(selectHomesByCommunity);
   const name = query.trim();
-  // A saved community with this very name is more likely meant than a second one, so it comes first.
   const bestMatch = communities[0];
   const namesake =
     bestMatch && normalizeText(bestMatch.fields.name) === normalizeText(name) ? bestMatch : null;
@@ -68,12 +67,8 @@ export function CommunityPicker({
       />
     </Panel>
   );
-  const header = (
-    <>
-      {!namesake && createRow}
-      {communities.length > 0 && <SectionTitle title={t('community.saved')} />}
-    </>
-  );
+  // A saved match is more likely meant than a new community, so the matches come first.
+  const hasMatches = communities.length > 0;
 
   return (
     <SearchPicker
@@ -83,8 +78,8 @@ export function CommunityPicker({
       query={query}
       onChangeQuery={setQuery}
       onSubmitQuery={submitQuery}
-      header={header}
-      listFooter={namesake && createRow}
+      header={hasMatches ? <SectionTitle title={t('community.saved')} /> : createRow}
+      listFooter={hasMatches && createRow}
       items={communities}
       getKey={community => community.id}
       renderItem={community => (

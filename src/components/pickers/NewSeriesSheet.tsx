@@ -13,11 +13,13 @@ import { validateFields } from '../../../common/records/validateFields';
 import { getCanonicalBrandName, type SeriesOption } from '../../domain/forms/seriesOptions';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCloseGuard } from '../../hooks/useCloseGuard';
 import { useDismissalAction } from '../../hooks/useDismissalAction';
 import { getIssueMessage } from '../../i18n/errorMessages';
 import { selectSeriesOptions } from '../../store/records/carModelSelectors';
 import { saveRecords } from '../../store/records/recordThunks';
 import { ControlRow } from '../form/ControlRow';
+import { LeaveSheet } from '../form/LeaveSheet';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -49,6 +51,8 @@ export function NewSeriesSheet({
   const [bodyType, setBodyType] = useState<BodyType | null>(null);
   const [powerType, setPowerType] = useState<PowerType | null>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const hasChanges = brandText !== initialBrand || seriesText !== initialSeries;
+  const guard = useCloseGuard(hasChanges && !isRunning, onClose);
 
   const fields = {
     brand: getCanonicalBrandName(brandText.trim()),
@@ -83,7 +87,7 @@ export function NewSeriesSheet({
       isVisible={isVisible}
       onDismiss={handleDismiss}
       title={t('editor.series.addTitle')}
-      onClose={onClose}
+      onClose={guard.requestClose}
     >
       <Panel>
         <InputRow
@@ -118,6 +122,7 @@ export function NewSeriesSheet({
         </ControlRow>
       </Panel>
       <Button label={t('common.add')} isLoading={isRunning} onPress={() => runAction(addSeries)} />
+      <LeaveSheet {...guard.leaveSheetProps} />
     </BottomSheet>
   );
 }

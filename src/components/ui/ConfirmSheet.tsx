@@ -16,6 +16,8 @@ interface Props {
   isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** iOS only: called when the sheet has left the screen. */
+  onDismiss?: () => void;
   /** Shown between the message and the buttons. */
   children?: ReactNode;
 }
@@ -31,11 +33,12 @@ export function ConfirmSheet({
   isLoading,
   onConfirm,
   onCancel,
+  onDismiss,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <BottomSheet isVisible={isVisible} title={title} onClose={onCancel}>
+    <BottomSheet isVisible={isVisible} title={title} onClose={onCancel} onDismiss={onDismiss}>
       {!!message && <AppText color={colors.secondaryText}>{message}</AppText>}
       {children}
       <Button

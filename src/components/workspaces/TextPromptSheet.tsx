@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCloseGuard } from '../../hooks/useCloseGuard';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { LeaveSheet } from '../form/LeaveSheet';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -35,6 +37,8 @@ export function TextPromptSheet({
   const { t } = useTranslation();
   const { runAction, isRunning } = useAsyncAction();
   const [failure, setFailure] = useState<{ text: string; message: string }>();
+  const [initialText] = useState(input.value);
+  const guard = useCloseGuard(input.value !== initialText && !isRunning, onClose);
 
   const submit = () =>
     runAction(async () => {
@@ -46,7 +50,7 @@ export function TextPromptSheet({
     });
 
   return (
-    <BottomSheet isVisible title={title} onClose={onClose}>
+    <BottomSheet isVisible title={title} onClose={guard.requestClose}>
       {!!message && <AppText color={colors.secondaryText}>{message}</AppText>}
       <Panel>
         <InputRow
@@ -58,6 +62,7 @@ export function TextPromptSheet({
         />
       </Panel>
       <Button label={confirmLabel} isLoading={isRunning} onPress={submit} />
+      <LeaveSheet {...guard.leaveSheetProps} />
     </BottomSheet>
   );
 }

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCar } from '../../../../dev/recordBuilders';
-import { finishDismissal } from '../../../../dev/testing/interactions';
-import { chooseOption, getInput, openForm, pressControl, typeTexts } from './editorSteps';
+import { finishDismissal, pressControl, typeTexts } from '../../../../dev/testing/interactions';
+import { chooseOption, getInput, openForm } from './editorSteps';
 
 const SEARCH_LABEL = 'Brand, series or pinyin';
 
@@ -100,4 +100,13 @@ it('renders only the input that is typed in', async () => {
   const renderedProps = getInputProps().filter(props => !previousProps.includes(props));
   expect(previousProps.length).toBeGreaterThan(15);
   expect(renderedProps).toEqual([getInput('Discount').props]);
+});
+
+it('asks before closing a half-typed series', async () => {
+  await openForm('CarEditor');
+  await searchSeries('试验一号');
+  await pressControl('Add your own');
+  await typeTexts({ Brand: 'byd' });
+  await pressControl('Close');
+  expect(screen.getByRole('button', { name: 'Discard changes' })).toBeOnTheScreen();
 });
