@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Mode } from '../../../common/records/enums';
-import { colors, MIN_TOUCH_SIZE } from '../../constants/theme';
+import { colors, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '../../domain/compare/compareRows';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -90,14 +90,14 @@ export function SelectionFooter({
           () => runAction(() => deleteWithUndo(listingIds).then(endSelection)),
           colors.danger,
         )}
+        <Button
+          label={t('list.compare')}
+          icon={mode === 'car' && hasOtherWorkspace ? undefined : Columns3}
+          isLoading={isRunning}
+          onPress={openComparison}
+          style={styles.compareButton}
+        />
       </View>
-      <Button
-        label={t('list.compare')}
-        icon={mode === 'car' && hasOtherWorkspace ? undefined : Columns3}
-        isLoading={isRunning}
-        onPress={openComparison}
-        style={styles.compareButton}
-      />
       {isCopying && (
         <CopyToWorkspaceSheet
           listingIds={listingIds}
@@ -110,7 +110,8 @@ export function SelectionFooter({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexGrow: 1, flexDirection: 'row', marginLeft: -10 },
+  // One flat row: Yoga would give all of the width to a nested row of growing children.
+  actions: { flex: 1, flexDirection: 'row', alignItems: 'center', marginLeft: -10 },
   action: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
@@ -120,5 +121,5 @@ const styles = StyleSheet.create({
     gap: 3,
     paddingHorizontal: 2,
   },
-  compareButton: { flexGrow: 1, flexShrink: 1 },
+  compareButton: { flexGrow: 3, flexShrink: 1, marginLeft: spacing.gap },
 });

@@ -16,7 +16,7 @@ export function AccentBackdrop({ kind }: Props): ReactElement {
   const { GradientView } = useDevice().views;
   const accent = useAccent();
   return (
-    <View style={[styles.backdrop, kind === 'top' && styles.topBackdrop]}>
+    <View style={[styles.backdrop, styles[kind]]}>
       <GradientView
         colors={OPACITY_STOPS[kind].map(opacity => applyOpacity(accent.color, opacity))}
         start={{ x: 0, y: 0 }}
@@ -28,13 +28,7 @@ export function AccentBackdrop({ kind }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    left: 0,
-    height: '100%',
-    pointerEvents: 'none',
-  },
-  topBackdrop: { height: 260 },
+  backdrop: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
+  form: { bottom: 0 },
+  top: { height: 260 },
 });

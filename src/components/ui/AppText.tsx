@@ -32,6 +32,7 @@ export function AppText({
         textVariants[variant],
         isNumeric ? styles.numeric : styles.text,
         isCentered && styles.centered,
+        textProps.adjustsFontSizeToFit && styles.shrinkable,
         { color },
         style,
       ]}
@@ -44,4 +45,6 @@ const styles = StyleSheet.create({
   text: { fontFamily: fonts.text },
   numeric: { fontFamily: fonts.numeric, letterSpacing: -0.3 },
   centered: { textAlign: 'center' },
+  // A fixed line height does not shrink, so a frame rounded a fraction too low would yield 4-point text.
+  shrinkable: { lineHeight: undefined, includeFontPadding: false },
 });
