@@ -36,20 +36,23 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
+/** From iOS 26 a drag anywhere goes back, which would interrupt a slider, a map or a zoomed photo. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
-      <Stack.Screen name="PhotoGallery" component={PhotoGalleryScreen} />
+      <Stack.Screen name="PhotoGallery" component={PhotoGalleryScreen} options={EDGE_SWIPE_ONLY} />
       <Stack.Screen name="Communities" component={CommunitiesScreen} />
       <Stack.Screen name="CommunityDetail" component={CommunityDetailScreen} />
       <Stack.Screen name="Compare" component={CompareScreen} />
-      <Stack.Screen name="Weights" component={WeightsScreen} />
+      <Stack.Screen name="Weights" component={WeightsScreen} options={EDGE_SWIPE_ONLY} />
       <Stack.Screen name="LoanTerms" component={LoanTermsScreen} />
       <Stack.Screen name="PurchaseTaxTable" component={PurchaseTaxTableScreen} />
       <Stack.Screen name="Destinations" component={DestinationsScreen} />
-      <Stack.Screen name="CommuteMap" component={CommuteMapScreen} />
+      <Stack.Screen name="CommuteMap" component={CommuteMapScreen} options={EDGE_SWIPE_ONLY} />
       <Stack.Screen name="LocationProposals" component={LocationProposalsScreen} />
       <Stack.Screen name="Csv" component={CsvScreen} />
       <Stack.Screen name="CsvImport" component={CsvImportScreen} />

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -43,8 +44,9 @@ export function showToast(content: ToastContent): void {
 
 /** Shows a toast again in the next host, because it would otherwise vanish with its sheet. */
 function handOverToast(): void {
-  if (latestToast && Date.now() - latestToast.shownAt < HANDOVER_WINDOW_MS)
+  if (latestToast && Date.now() - latestToast.shownAt < HANDOVER_WINDOW_MS) {
     displayToast(latestToast.content);
+  }
 }
 
 function renderToast({
@@ -80,12 +82,15 @@ const TOAST_CONFIG: ToastConfig = { message: renderToast };
 /** Mounted at the root and in each native modal, which would otherwise cover the toast. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and then covers a footer.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   useEffect(() => handOverToast, []);
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE}
     />
   );
 }

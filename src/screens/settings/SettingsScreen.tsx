@@ -55,7 +55,11 @@ export function SettingsScreen(): ReactElement {
           </AppText>
         }
       />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: contentInset }]}>
+      <ScrollView
+        // Touches in the city sheet pass through this view, which would take the first to hide the keyboard.
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: contentInset }]}
+      >
         <PlanCard />
         <SyncStatusLine />
         <Panel title={t('settings.syncSection')}>
