@@ -30,7 +30,12 @@ export const sharing: Sharing = {
     shareFile(name, mimeType, toBase64(utf8fromStringLoose(content))),
 
   async shareViewAsImage(viewRef, fileName) {
-    const base64 = await captureRef(viewRef, { format: 'png', result: 'base64' });
+    // On iOS, the default renderer returns a blank image for a view as tall as a long comparison.
+    const base64 = await captureRef(viewRef, {
+      format: 'png',
+      result: 'base64',
+      useRenderInContext: true,
+    });
     await shareFile(fileName.endsWith('.png') ? fileName : `${fileName}.png`, 'image/png', base64);
   },
 };
