@@ -101,18 +101,35 @@ function updateRecord(record: StoredRecord, edit: RecordEdit, now: Timestamp): S
   };
 }
 
+/** Collects the records that edits create or change, one edit at a time. It leaves `records` alone. */
+export class EditBatch {
+  private readonly changedRecords = new Map<string, StoredRecord>();
+
+  constructor(
+    private readonly records: WorkspaceRecords,
+    private readonly now: Timestamp,
+  ) {}
+
+  /** Throws an AppError if `edit` is invalid. */
+  applyEdit(edit: RecordEdit): void {
+    const key = `${edit.type}/${edit.id}`;
+    const current = this.changedRecords.get(key) ?? this.records[edit.type].get(edit.id);
+    const next = current ? updateRecord(current, edit, this.now) : createRecord(edit, this.now);
+    if (next !== current) this.changedRecords.set(key, next);
+  }
+
+  getChangedRecords(): StoredRecord[] {
+    return [...this.changedRecords.values()];
+  }
+}
+
 /** Returns the records that `edits` create or change. Throws an AppError if any edit is invalid. */
 export function applyEdits(
   records: WorkspaceRecords,
   edits: readonly RecordEdit[],
   now: Timestamp,
 ): StoredRecord[] {
-  const changedRecords = new Map<string, StoredRecord>();
-  for (const edit of edits) {
-    const key = `${edit.type}/${edit.id}`;
-    const current = changedRecords.get(key) ?? records[edit.type].get(edit.id);
-    const next = current ? updateRecord(current, edit, now) : createRecord(edit, now);
-    if (next !== current) changedRecords.set(key, next);
-  }
-  return [...changedRecords.values()];
+  const batch = new EditBatch(records, now);
+  edits.forEach(edit => batch.applyEdit(edit));
+  return batch.getChangedRecords();
 }

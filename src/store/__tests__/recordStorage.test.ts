@@ -2,18 +2,13 @@ import range from 'lodash/range';
 
 import { createFakeAdapters } from '../../../dev/fakes/createFakeAdapters';
 import { openNotebook } from '../../../dev/openNotebook';
-import { buildCar, buildCommunity, buildHome } from '../../../dev/recordBuilders';
+import { buildCar, buildCommunity, buildDestination, buildHome } from '../../../dev/recordBuilders';
 import { selectRecords, selectUnreadableCount } from '../records/recordSelectors';
 import { saveRecords } from '../records/recordThunks';
 
 const getRecords = store => selectRecords(store.getState());
 const findKey = (adapters, suffix) =>
   [...adapters.storage.entries.keys()].find(key => key.endsWith(suffix));
-const buildDestination = id => ({
-  type: 'destination',
-  id,
-  fields: { name: id, lat: 30, lng: 120 },
-});
 
 test('a saved record is there after a restart', async () => {
   const adapters = createFakeAdapters();
@@ -124,4 +119,19 @@ test('the 50,000th listing is saved and the next is refused', async () => {
   await expect(store.dispatch(saveRecords([buildCar('extra')]))).rejects.toMatchObject({
     code: 'listingLimit',
   });
+});
+
+test('a slow save lets timers run before it writes', async () => {
+  const adapters = createFakeAdapters();
+  const store = await openNotebook(adapters);
+  const entryCounts = [];
+  const initialCount = adapters.storage.entries.size;
+  let time = 0;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (time += 1_000));
+
+  setTimeout(() => entryCounts.push(adapters.storage.entries.size), 0);
+  await store.dispatch(saveRecords([buildCar('first'), buildCar('second')]));
+  clock.mockRestore();
+
+  expect(entryCounts).toEqual([initialCount]);
 });
