@@ -22,6 +22,8 @@ export interface ListingQuery {
   searchedListings: readonly Listing[];
   /** Matches the search text and the filters, in sort order. */
   matchingListings: readonly Listing[];
+  /** Identifies the search text, filters and sort order that `matchingListings` reflects. */
+  key: string;
 }
 
 /** Sorts, then searches, then filters, so that a keystroke never sorts again. */
@@ -64,5 +66,6 @@ export function useListingQuery(mode: Mode): ListingQuery {
     allListings,
     searchedListings,
     matchingListings,
+    key: JSON.stringify([deferredSearchText, filters, sortKey]),
   };
 }

@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import xor from 'lodash/xor';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Mode } from '../../../common/records/enums';
@@ -9,7 +9,6 @@ import { spacing } from '../../constants/theme';
 import { groupListings, type ListEntry } from '../../domain/listings/grouping';
 import type { Listing } from '../../domain/listings/types';
 import { useAppSelector } from '../../hooks/storeHooks';
-import type { ListingQuery } from '../../hooks/useListingQuery';
 import type { ListingSelection } from '../../hooks/useListingSelection';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
@@ -22,8 +21,11 @@ import { ListSummary } from './ListSummary';
 
 interface Props {
   mode: Mode;
-  query: ListingQuery;
-  selection: ListingSelection;
+  listings: readonly Listing[];
+  /** The list returns to its top when this changes. */
+  queryKey: string;
+  selectedIds: ListingSelection['selectedIds'];
+  onToggleListing: ListingSelection['toggleListing'];
 }
 
 // By default the list follows its first visible row, which after a re-rank would hide the new leader.
@@ -32,9 +34,14 @@ const FIXED_SCROLL_OFFSET = { disabled: true };
 const getEntryId = (entry: ListEntry): string => entry.id;
 const getEntryType = (entry: ListEntry): string => entry.type;
 
-export function ListingList({ mode, query, selection }: Props): ReactElement {
-  const { matchingListings, searchText, filters, sortKey } = query;
-  const { selectedIds, toggleListing } = selection;
+/** Memoized, so that a typed character is drawn without waiting for the list. */
+export const ListingList = memo(function ListingListView({
+  mode,
+  listings,
+  queryKey,
+  selectedIds,
+  onToggleListing,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const { contentInset } = useTabBarLayout();
   const refreshControl = useSyncRefreshControl();
@@ -42,15 +49,15 @@ export function ListingList({ mode, query, selection }: Props): ReactElement {
   const groupBy = useAppSelector(state => (mode === 'car' ? state.settings.groupBy : 'none'));
   const [collapsedIds, setCollapsedIds] = useState<readonly string[]>([]);
   const entries = useMemo(
-    () => groupListings(matchingListings, groupBy, collapsedIds),
-    [matchingListings, groupBy, collapsedIds],
+    () => groupListings(listings, groupBy, collapsedIds),
+    [listings, groupBy, collapsedIds],
   );
 
   const listRef = useRef<FlashListRef<ListEntry>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
-  }, [searchText, filters, sortKey, groupBy]);
+  }, [queryKey, groupBy]);
 
   const openDetail = useCallback(
     (listing: Listing) => navigation.navigate('ListingDetail', { mode, listingId: listing.id }),
@@ -65,8 +72,8 @@ export function ListingList({ mode, query, selection }: Props): ReactElement {
       const itemProps = {
         listing: item,
         isSelected: selectedIds?.has(item.id),
-        onPress: selectedIds ? toggleListing : openDetail,
-        onLongPress: toggleListing,
+        onPress: selectedIds ? onToggleListing : openDetail,
+        onLongPress: onToggleListing,
       };
       const [isFirst, isLast] = [index - 1, index + 1].map(
         neighbour => entries[neighbour]?.type !== item.type,
@@ -84,7 +91,7 @@ export function ListingList({ mode, query, selection }: Props): ReactElement {
         </PanelRowFrame>
       );
     },
-    [entries, listStyle, groupBy, selectedIds, toggleListing, openDetail],
+    [entries, listStyle, groupBy, selectedIds, onToggleListing, openDetail],
   );
 
   return (
@@ -102,12 +109,12 @@ export function ListingList({ mode, query, selection }: Props): ReactElement {
       ListHeaderComponent={
         <View style={[styles.header, groupBy === 'none' && styles.cardSpacing]}>
           <ListNotices />
-          <ListSummary mode={mode} listings={matchingListings} />
+          <ListSummary mode={mode} listings={listings} />
         </View>
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: spacing.gap },

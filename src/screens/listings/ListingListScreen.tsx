@@ -60,7 +60,13 @@ export function ListingListScreen({
         )}
         {hasListings && <ListControls mode={mode} query={query} />}
         {query.matchingListings.length > 0 ? (
-          <ListingList mode={mode} query={query} selection={selection} />
+          <ListingList
+            mode={mode}
+            listings={query.matchingListings}
+            queryKey={query.key}
+            selectedIds={selection.selectedIds}
+            onToggleListing={selection.toggleListing}
+          />
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
