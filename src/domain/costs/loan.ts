@@ -68,9 +68,9 @@ export function summarizeLoan(loan: Loan): LoanSummary {
 export function summarizeLoans(loans: readonly Loan[]): LoanSummary {
   const summaries = loans.map(summarizeLoan);
   return {
-    firstPayment: sumBy(summaries, 'firstPayment'),
-    monthlyDecrease: sumBy(summaries, 'monthlyDecrease'),
-    totalInterest: sumBy(summaries, 'totalInterest'),
+    firstPayment: sumBy(summaries, summary => summary.firstPayment),
+    monthlyDecrease: sumBy(summaries, summary => summary.monthlyDecrease),
+    totalInterest: sumBy(summaries, summary => summary.totalInterest),
   };
 }
 

@@ -54,6 +54,8 @@ export function createCsvFormatter(
       return [];
     }
     const formatValue = memoize((value: unknown) => format(value as never, language));
+    // Without a JIT compiler, lodash's own cache is several times slower than the engine's.
+    formatValue.cache = new Map();
     return [{ key, header: getExportHeader(field, language), formatValue }];
   });
 
