@@ -65,10 +65,11 @@ export const ListingList = memo(function ListingListView({
   );
   const renderEntry = useCallback(
     ({ item, index }: ListRenderItemInfo<ListEntry>) => {
-      if (item.type === 'header')
+      if (item.type === 'header') {
         return (
           <GroupHeaderRow header={item} onToggle={id => setCollapsedIds(ids => xor(ids, [id]))} />
         );
+      }
       const itemProps = {
         listing: item,
         isSelected: selectedIds?.has(item.id),
