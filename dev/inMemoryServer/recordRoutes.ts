@@ -1,4 +1,5 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { LIMITS } from '../../common/limits';
 import { applyChanges } from '../../common/sync/applyChanges';
@@ -8,8 +9,6 @@ import { ApiError } from '../../server/src/http/errors';
 import { requireMember } from './membership';
 import type { OperationRoutes } from './route';
 import type { ServerState, Workspace } from './serverState';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function writeChanges(state: ServerState, workspace: Workspace, changes: Change[]): ChangeResult[] {
   const { records, deletionTimes } = workspace;
@@ -36,7 +35,7 @@ function writeChanges(state: ServerState, workspace: Workspace, changes: Change[
 
 export function purgeExpiredRecords(state: ServerState, workspace: Workspace): void {
   const purgedAt = state.getTimestamp();
-  const deletedBefore = state.getTime() - LIMITS.deletedRetentionDays * DAY_MS;
+  const deletedBefore = state.getTime() - LIMITS.deletedRetentionDays * millisecondsInDay;
   const changes = [...workspace.records]
     .filter(([key]) => (workspace.deletionTimes.get(key) ?? Infinity) < deletedBefore)
     .map(([, { type, id }]) => ({ type, id, updatedAt: purgedAt, fields: { purgedAt } }));

@@ -1,14 +1,14 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { LIMITS } from '../../../common/limits';
 import type { Timestamp } from '../../../common/records/types';
 import type { RecordEdit, StoredRecord, WorkspaceRecords } from '../records/types';
 
 export type ListingRecord = StoredRecord<'home'> | StoredRecord<'car'>;
 
-const DAY_MS = 24 * 60 * 60 * 1_000;
-
 /** Days until a deleted listing is purged, rounded up. Zero or less means that it is due. */
 export function getDaysUntilPurge(deletedAt: Timestamp, now: Timestamp): number {
-  const elapsedDays = Math.max(0, Date.parse(now) - Date.parse(deletedAt)) / DAY_MS;
+  const elapsedDays = Math.max(0, Date.parse(now) - Date.parse(deletedAt)) / millisecondsInDay;
   return Math.ceil(LIMITS.deletedRetentionDays - elapsedDays);
 }
 

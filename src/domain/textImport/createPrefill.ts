@@ -20,7 +20,7 @@ const PLACE_KEYS = ['cityName', 'district', 'communityName', ...COMMUNITY_KEYS] 
 
 type CarPrices = Pick<ExtractedFields, 'guidePrice' | 'discount'>;
 
-function omitBlankValues<Values extends object>(values: Values): Partial<Values> {
+function omitUndefinedValues<Values extends object>(values: Values): Partial<Values> {
   return omitBy(values, isUndefined) as Partial<Values>;
 }
 
@@ -53,7 +53,7 @@ function convertCar(fields: ExtractedFields): Pick<ListingPrefill, 'values' | 'c
     ...resolveCarNames(fields),
     ...convertCarPrices(fields),
   };
-  return { values: omitBlankValues(values), community: {} };
+  return { values: omitUndefinedValues(values), community: {} };
 }
 
 function convertHome(
@@ -65,7 +65,7 @@ function convertHome(
     ...resolveRegion(fields, currentCityCode),
     ...pick(fields, COMMUNITY_KEYS),
   };
-  return { values: omit(fields, PLACE_KEYS), community: omitBlankValues(community) };
+  return { values: omit(fields, PLACE_KEYS), community: omitUndefinedValues(community) };
 }
 
 /** Converts the server's answer for `sourceText` into what the editor of `mode` opens with. */

@@ -9,11 +9,11 @@ import { MembersPanel } from '../../components/workspaces/MembersPanel';
 import { WorkspaceActions } from '../../components/workspaces/WorkspaceActions';
 import { WorkspaceHeader } from '../../components/workspaces/WorkspaceHeader';
 import { WorkspaceNotice } from '../../components/workspaces/WorkspaceNotice';
-import { EMPTY_RECORDS } from '../../domain/records/workspaceRecords';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useWorkspaceSummaries } from '../../hooks/useWorkspaceSummaries';
 import { selectSession } from '../../store/account/accountSlice';
+import { selectWorkspaceRecords } from '../../store/records/recordSelectors';
 import { switchWorkspace } from '../../store/workspaces/workspaceThunks';
 import type { RootScreenProps } from '../../types/navigation';
 
@@ -26,7 +26,7 @@ export function WorkspaceDetailScreen({
   const dispatch = useAppDispatch();
   const { runAction, isRunning } = useAsyncAction();
   const summary = useWorkspaceSummaries().find(({ workspace }) => workspace.id === workspaceId);
-  const records = useAppSelector(state => state.records[workspaceId]?.records ?? EMPTY_RECORDS);
+  const records = useAppSelector(state => selectWorkspaceRecords(state, workspaceId));
   const accountId = useAppSelector(state => selectSession(state)?.accountId);
 
   if (!summary) {

@@ -8,7 +8,7 @@ import { applyEdits } from '../../domain/records/applyEdits';
 import type { Refusal, StoredRecord, WorkspaceRecords } from '../../domain/records/types';
 import { mergeServerRecord } from '../../domain/sync/mergeServerRecord';
 import { markRefused } from '../../domain/sync/refusals';
-import { getPhotoUri, hasPhotoFile, storePhotoFiles } from '../photos/photoStorage';
+import { copyStoredPhotos } from '../photos/photoStorage';
 import { removeRecordDrafts } from '../storage/drafts';
 import { removeRecordFiles } from '../storage/removeRecordFiles';
 import type { SyncContext } from './types';
@@ -24,13 +24,7 @@ async function recreateRecords(
   const newRecords: StoredRecord[] = [];
   for (const { type, id: oldId, fields, updatedAt, fieldUpdatedAt } of restoredRecords) {
     const id = createUuid();
-    const originals = [];
-    for (const photo of photosByListing.get(oldId) ?? []) {
-      if (await hasPhotoFile(photoFiles, photo)) {
-        originals.push({ ...photo, uri: getPhotoUri(photoFiles, photo) });
-      }
-    }
-    const photos = await storePhotoFiles(photoFiles, originals);
+    const photos = await copyStoredPhotos(photoFiles, photosByListing.get(oldId) ?? []);
     const photoEdits = photos.map((photo, position) => buildNewPhotoEdit(photo, id, position));
     newRecords.push(
       { type, id, fields, updatedAt, fieldUpdatedAt, pendingFields: Object.keys(fields) },

@@ -1,5 +1,4 @@
 import { PURGEABLE_TYPES } from '../../../common/sync/tombstones';
-import { AppError } from '../../domain/AppError';
 import {
   findListingRecords,
   getDaysUntilPurge,
@@ -8,6 +7,7 @@ import {
 import { purgeRecord } from '../../domain/records/purgeRecord';
 import type { StoredRecord, WorkspaceRecords } from '../../domain/records/types';
 import { findChildRecords } from '../../domain/records/workspaceRecords';
+import { requireWritableWorkspace } from '../../domain/workspaces/registry';
 import { removeRecordDrafts } from '../../services/storage/drafts';
 import { removeRecordFiles } from '../../services/storage/removeRecordFiles';
 import { resetCursor } from '../../services/sync/checkpoint';
@@ -15,11 +15,7 @@ import { selectRecords } from '../records/recordSelectors';
 import { getTimestamp, updateRecords } from '../records/recordThunks';
 import { selectIsSyncEnabled } from '../sync/syncSelectors';
 import type { AppThunk } from '../types';
-import {
-  selectActiveWorkspace,
-  selectActiveWorkspaceId,
-  selectWorkspace,
-} from '../workspaces/workspacesSlice';
+import { selectActiveWorkspace, selectActiveWorkspaceId } from '../workspaces/workspacesSlice';
 
 /** Erases records with their photos, commutes and drafts. A tombstone makes sync erase them everywhere. */
 function eraseRecords(
@@ -48,10 +44,7 @@ function eraseRecords(
 export function purgeListings(listingIds: readonly string[], workspaceId?: string): AppThunk {
   return async (dispatch, getState) => {
     const id = workspaceId ?? selectActiveWorkspaceId(getState());
-    const workspace = selectWorkspace(getState(), id);
-    if (!workspace || workspace.isReadOnly) {
-      throw new AppError('readOnlyWorkspace', `Workspace ${id} is read-only or removed`);
-    }
+    const workspace = requireWritableWorkspace(getState().workspaces, id);
     const findTargets = (records: WorkspaceRecords) =>
       findListingRecords(records, listingIds).filter(isRestorable);
     await dispatch(
