@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAccountErrorMessage } from '../i18n/accountErrorMessage';
+import { getAccountErrorMessage } from '../i18n/errorMessages';
 import { useAsyncAction } from './useAsyncAction';
 
 interface AccountRequest {

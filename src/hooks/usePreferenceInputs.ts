@@ -1,8 +1,8 @@
+import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFormIssueMessage } from '../i18n/getFormIssueMessage';
 import type { InputRow } from '../components/ui/InputRow';
 import { removeStaleGrouping } from '../domain/forms/numberText';
 import {
@@ -10,6 +10,7 @@ import {
   readPreferenceText,
   type PreferenceField,
 } from '../domain/forms/preferenceFields';
+import { getFormIssueMessage } from '../i18n/errorMessages';
 import { formatNumber } from '../i18n/formatters';
 import { usePriceScale } from './usePriceScale';
 
@@ -19,6 +20,8 @@ type InputProps = Omit<ComponentProps<typeof InputRow>, 'label'>;
 export interface PreferenceInputs<Name extends PreferenceField> {
   /** A blank field is null, and an invalid one is undefined. */
   values: Record<Name, number | null | undefined>;
+  /** True if a text differs from the one that the form opened with, valid or not. */
+  hasChanges: boolean;
   setValues: (values: Values<Name>) => void;
   /** `defaultValue` is shown while the field is blank. */
   getInputProps: (name: Name, defaultValue?: number) => InputProps;
@@ -42,7 +45,8 @@ export function usePreferenceInputs<Name extends PreferenceField>(
           MAX_FRACTION_DIGITS,
         );
 
-  const [texts, setTexts] = useState(() => mapValues(initialValues, formatText));
+  const [initialTexts] = useState(() => mapValues(initialValues, formatText));
+  const [texts, setTexts] = useState(initialTexts);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const readings = mapValues(texts, (text, name) =>
     readPreferenceText(name as Name, text, priceScale),
@@ -50,6 +54,7 @@ export function usePreferenceInputs<Name extends PreferenceField>(
 
   return {
     values: mapValues(readings, reading => reading.value),
+    hasChanges: !isEqual(texts, initialTexts),
     setValues: values => setTexts(mapValues(values, formatText)),
     getInputProps: (name, defaultValue) => {
       const { unit, scale } = getPreferenceUnit(name, priceScale);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlanId } from '../../common/plans';
 import { showToast } from '../components/ui/ToastHost';
-import { getAccountErrorMessage } from '../i18n/accountErrorMessage';
+import { getAccountErrorMessage } from '../i18n/errorMessages';
 import { PurchaseCancelledError } from '../services/billing/PurchaseCancelledError';
 import { purchasePlan } from '../store/account/billingThunks';
 import { useAppDispatch } from './storeHooks';

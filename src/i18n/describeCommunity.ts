@@ -1,5 +1,5 @@
+import { getCityByCode } from '../../common/catalogs/cities';
 import type { CommunityValues } from '../../common/records/types';
-import { formatCityName } from './formatCityName';
 import { joinParts } from './formatters';
 
 /** Where a community is, such as 杭州 · 西湖区 · 蒋村. */
@@ -8,4 +8,13 @@ export function describeCommunity(
   language: string,
 ): string {
   return joinParts([formatCityName(cityCode, language), district, metroStation]);
+}
+
+/** 杭州 or Hangzhou. Undefined for a blank or unknown code. */
+export function formatCityName(
+  cityCode: string | null | undefined,
+  language: string,
+): string | undefined {
+  const city = getCityByCode(cityCode);
+  return language === 'zh' ? city?.shortName : city?.englishName;
 }

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import memoize from 'lodash/memoize';
 
+import { TEN_THOUSAND } from '../../common/parsers/number';
 import type { Mode } from '../../common/records/enums';
 import type { Optional } from '../../common/records/types';
 import type { Language } from '../types/language';
@@ -33,7 +34,7 @@ export interface Formatters {
   formatDate(isoDate: string): string;
 }
 
-const TEN_THOUSAND = 10_000;
+const FULL_SCORE = 100;
 
 const getNumberFormat = memoize(
   (maximumFractionDigits: number) => new Intl.NumberFormat('en-US', { maximumFractionDigits }),
@@ -44,8 +45,10 @@ export function formatNumber(value: number, maxFractionDigits: number = 0): stri
   return getNumberFormat(maxFractionDigits).format(value);
 }
 
+/** A full score drops its decimal, so that it fits inside the ring like any other. */
 export function formatScore(score: number | null): string {
-  return score === null ? '—' : score.toFixed(1);
+  if (score === null) return '—';
+  return score === FULL_SCORE ? String(score) : score.toFixed(1);
 }
 
 export function joinQuantity({ value, unit }: Quantity): string {
@@ -62,6 +65,15 @@ export function formatPrice(formatters: Formatters, mode: Mode, amount: number):
   return mode === 'rent'
     ? formatters.formatMonthlyMoney(amount)
     : formatters.formatLargeMoney(amount, 2);
+}
+
+/** 420 m or 2.4 km. */
+export function formatDistance(formatters: Formatters, distanceM: number): string {
+  return joinQuantity(
+    distanceM < 1_000
+      ? formatters.formatMetres(distanceM)
+      : formatters.formatKilometres(distanceM / 1_000),
+  );
 }
 
 function createQuantity(value: number, unit: string, maxFractionDigits = 0): Quantity {

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { PlanId } from '../../../common/plans';
 import { colors } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useCloseGuard } from '../../hooks/useCloseGuard';
 import type { Purchase } from '../../hooks/usePurchase';
-import { getAccountErrorMessage } from '../../i18n/accountErrorMessage';
+import { getAccountErrorMessage } from '../../i18n/errorMessages';
 import { hasApiErrorCode } from '../../services/api/errors';
 import { selectAccount } from '../../store/account/accountSlice';
+import { LeaveSheet } from '../form/LeaveSheet';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -27,13 +29,14 @@ export function ActivationCodeSheet({ purchase, planId, onChangePlan }: Props): 
   const { prompt } = purchase;
   const error = prompt.status === 'refused' ? prompt.error : undefined;
   const isBlank = code.trim() === '';
+  const guard = useCloseGuard(!isBlank && prompt.status !== 'submitting', purchase.cancel);
 
   function submit(): void {
     if (!isBlank) purchase.submitCode(code);
   }
 
   return (
-    <BottomSheet isVisible title={t('account.activation.title')} onClose={purchase.cancel}>
+    <BottomSheet isVisible title={t('account.activation.title')} onClose={guard.requestClose}>
       <AppText color={colors.secondaryText}>
         {t('account.activation.message', { email, plan: t(`account.plans.${planId}`) })}
       </AppText>
@@ -60,6 +63,7 @@ export function ActivationCodeSheet({ purchase, planId, onChangePlan }: Props): 
         isLoading={prompt.status === 'submitting'}
         onPress={submit}
       />
+      <LeaveSheet {...guard.leaveSheetProps} />
     </BottomSheet>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { changeCity } from '../../domain/forms/communityForm';
-import { formatCityName } from '../../i18n/formatCityName';
+import { formatCityName } from '../../i18n/describeCommunity';
 import { useFormActions } from '../form/formContext';
 import { FormField } from '../form/FormField';
 import { PickerRow } from '../form/PickerRow';

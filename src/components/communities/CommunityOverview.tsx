@@ -9,7 +9,7 @@ import { getCommunityPoint } from '../../domain/commute/routePairs';
 import { formatCoordinates } from '../../domain/commute/places';
 import type { HomeListing } from '../../domain/listings/types';
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatCityName } from '../../i18n/formatCityName';
+import { formatCityName } from '../../i18n/describeCommunity';
 import { formatListingField } from '../../i18n/formatListingField';
 import { formatNumber, joinParts } from '../../i18n/formatters';
 import { CommuteSection } from '../commute/CommuteSection';

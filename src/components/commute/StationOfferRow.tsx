@@ -5,7 +5,7 @@ import { PLACE_CATEGORY_ICONS } from '../../constants/commuteIcons';
 import { colors } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { StationOffer } from '../../hooks/useStationOffer';
-import { formatDistance } from '../../i18n/formatDistance';
+import { formatDistance } from '../../i18n/formatters';
 import { CheckMark } from '../ui/CheckMark';
 import { Row } from '../ui/Row';
 

@@ -6,7 +6,7 @@ import { getExportedMode } from '../../domain/csv/import/ownExport';
 import type { ImportSettings } from '../../domain/csv/import/types';
 import { CSV_ENCODINGS } from '../../domain/csv/table/decodeCsv';
 import type { CsvTable } from '../../domain/csv/table/readTable';
-import { formatCityName } from '../../i18n/formatCityName';
+import { formatCityName } from '../../i18n/describeCommunity';
 import { CityPicker } from '../pickers/CityPicker';
 import { MenuSheet } from '../ui/MenuSheet';
 import { Panel } from '../ui/Panel';

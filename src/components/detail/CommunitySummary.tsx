@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { HomeListing } from '../../domain/listings/types';
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatCityName } from '../../i18n/formatCityName';
+import { formatCityName } from '../../i18n/describeCommunity';
 import { formatListingField } from '../../i18n/formatListingField';
 import { joinParts } from '../../i18n/formatters';
 import { Panel } from '../ui/Panel';

@@ -9,7 +9,7 @@ import { findDuplicateCar, findDuplicateHome } from '../../domain/forms/duplicat
 import { parseHome } from '../../domain/forms/homeForm';
 import { useAppStore } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
-import { identifyListing } from '../../i18n/identifyListing';
+import { identifyListing } from '../../i18n/describeListing';
 import { selectCarListings, selectHomeListings } from '../../store/listings/listingSelectors';
 import { FormSlice } from '../form/FormSlice';
 import { Notice } from '../ui/Notice';

@@ -10,7 +10,7 @@ import type { FormValues } from '../../domain/forms/formValues';
 import { validateForm } from '../../domain/validation/formSchema';
 import { ModeContext } from '../../hooks/useAccent';
 import { useFieldScrolling } from '../../hooks/useFieldScrolling';
-import { getFormIssueMessage } from '../../i18n/getFormIssueMessage';
+import { getFormIssueMessage } from '../../i18n/errorMessages';
 import { Screen } from '../ui/Screen';
 import { FormActionsProvider } from './FormActionsProvider';
 import type { FormErrors } from './formContext';

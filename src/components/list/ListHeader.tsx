@@ -11,7 +11,7 @@ import type { Mode } from '../../../common/records/enums';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAccent } from '../../hooks/useAccent';
-import { formatCityName } from '../../i18n/formatCityName';
+import { formatCityName } from '../../i18n/describeCommunity';
 import { joinParts } from '../../i18n/formatters';
 import { selectActiveWorkspace } from '../../store/workspaces/workspacesSlice';
 import { CitySettingSheet } from '../settings/CitySettingSheet';

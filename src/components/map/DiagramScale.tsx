@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatDistance } from '../../i18n/formatDistance';
+import { formatDistance } from '../../i18n/formatters';
 import { AppText } from '../ui/AppText';
 
 interface Props {

@@ -7,7 +7,7 @@ import {
   searchCities,
 } from '../../domain/search/searchCities';
 import { useSearchPreparation } from '../../hooks/useSearchPreparation';
-import { formatCityName } from '../../i18n/formatCityName';
+import { formatCityName } from '../../i18n/describeCommunity';
 import { joinParts } from '../../i18n/formatters';
 import { ChipGroup } from '../ui/ChipGroup';
 import { SectionTitle } from '../ui/SectionTitle';

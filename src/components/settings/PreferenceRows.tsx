@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
-import { formatCityName } from '../../i18n/formatCityName';
+import { formatCityName } from '../../i18n/describeCommunity';
 import { joinParts } from '../../i18n/formatters';
 import { selectDestinations } from '../../store/records/recordSelectors';
 import { selectSettings } from '../../store/settings/settingsSlice';

@@ -21,8 +21,8 @@ import { parseFields } from '../../domain/validation/formSchema';
 import { useAppStore } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUndoableSave } from '../../hooks/useUndoableSave';
+import { identifyListing } from '../../i18n/describeListing';
 import { getIssueMessage } from '../../i18n/errorMessages';
-import { identifyListing } from '../../i18n/identifyListing';
 import { selectListing } from '../../store/listings/listingSelectors';
 import type { RootScreenProps } from '../../types/navigation';
 
