@@ -1,6 +1,8 @@
 import type { RecordFields } from '../common/records/types';
 import type { RecordEdit } from '../src/domain/records/types';
 
+export const OFFICE_POINT = { lat: 30.2802, lng: 120.0238 };
+
 export function buildCommunity(
   id: string,
   fields: Partial<RecordFields<'community'>> = {},
@@ -26,4 +28,11 @@ export function buildCar(id: string, fields: Partial<RecordFields<'car'>> = {}):
     id,
     fields: { brand: '大众', series: '帕萨特', guidePrice: 200_000, ...fields },
   };
+}
+
+export function buildDestination(
+  id: string,
+  fields: Partial<RecordFields<'destination'>> = {},
+): RecordEdit {
+  return { type: 'destination', id, fields: { name: 'Office', ...OFFICE_POINT, ...fields } };
 }

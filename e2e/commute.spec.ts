@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { buildCommunity, buildHome } from '../dev/recordBuilders';
-import { buildDestination, HOME_POINT } from '../dev/testing/mapTestSupport';
+import { buildCommunity, buildDestination, buildHome } from '../dev/recordBuilders';
+import { HOME_POINT } from '../dev/testing/mapTestSupport';
 import { addDestination, getDrawnRoutes, selectPlace } from './support/commute';
 import {
   fillField,

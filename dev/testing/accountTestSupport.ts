@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { createActivationCodeBilling } from '../../src/services/billing/activationCodeBilling';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { InMemoryServer } from '../inMemoryServer/InMemoryServer';
@@ -16,13 +14,4 @@ export async function createPhone(account: 'signedOut' | 'free' | 'pro') {
     await storeSession(adapters, server.createSession(EMAIL, { isPro: account === 'pro' }));
   }
   return { server, adapters };
-}
-
-/** Presses the last match, which is the one in a sheet if a sheet is open. */
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
-}
-
-export async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }

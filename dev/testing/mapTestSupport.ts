@@ -4,11 +4,6 @@ import { InMemoryServer } from '../inMemoryServer/InMemoryServer';
 import { mapRoutes } from '../inMemoryServer/mapRoutes';
 
 export const HOME_POINT = { lat: 30.2865, lng: 120.0712 };
-export const OFFICE_POINT = { lat: 30.2802, lng: 120.0238 };
-
-export function buildDestination(id, fields = {}) {
-  return { type: 'destination', id, fields: { name: 'Office', ...OFFICE_POINT, ...fields } };
-}
 
 /** A phone whose server has the fake map. */
 export function createMapPhone() {

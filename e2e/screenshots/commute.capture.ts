@@ -1,5 +1,5 @@
-import { buildCommunity, buildHome } from '../../dev/recordBuilders';
-import { buildDestination, HOME_POINT } from '../../dev/testing/mapTestSupport';
+import { buildCommunity, buildDestination, buildHome } from '../../dev/recordBuilders';
+import { HOME_POINT } from '../../dev/testing/mapTestSupport';
 import {
   getButton,
   getVisibleText,

@@ -98,9 +98,9 @@ describe.each([
     it('grants Pro for an activation code once', async () => {
       const { client } = await createCaller(undefined, false);
       const { code } = (await client.post('/dev/activation-codes', { planId: 'yearly' })).data;
-      const redeem = () => client.post('/entitlement/redeem', { planId: 'yearly', code });
-      expect((await redeem()).data.isPro).toBe(true);
-      await expectRefusal(redeem(), 409, 'activationCodeUsed');
+      const redeemCode = () => client.post('/entitlement/redeem', { planId: 'yearly', code });
+      expect((await redeemCode()).data.isPro).toBe(true);
+      await expectRefusal(redeemCode(), 409, 'activationCodeUsed');
     });
 
     it('refuses sync after a lapse, and still lists workspaces', async () => {

@@ -76,7 +76,7 @@ export class Simulation {
 
   constructor(private readonly environment: Environment) {}
 
-  async perform({ name, phoneIndex, choice }: Operation) {
+  async performOperation({ name, phoneIndex, choice }: Operation) {
     this.environment.clock.advance(2_000 + (choice % MINUTE_MS));
     await this[name](this.environment.phones[phoneIndex], choice);
   }

@@ -11,6 +11,7 @@ import { selectRecords } from '../../../src/store/records/recordSelectors';
 import { getTimestamp, saveRecords } from '../../../src/store/records/recordThunks';
 import { selectSyncStatus, selectUnsentCount } from '../../../src/store/sync/syncSelectors';
 import { syncNow } from '../../../src/store/sync/syncThunks';
+import { selectActiveWorkspaceId } from '../../../src/store/workspaces/workspacesSlice';
 import {
   createInvite,
   createWorkspace,
@@ -69,7 +70,7 @@ export class TestPhone {
   }
 
   get workspaceId() {
-    return this.state.workspaces.activeWorkspaceId;
+    return selectActiveWorkspaceId(this.state);
   }
 
   get status() {

@@ -31,16 +31,16 @@ async function renderScheduler() {
   });
   await advanceTime(0);
 
-  const perform = async (action: () => unknown) => {
+  const performAction = async (action: () => unknown) => {
     await act(async () => action());
     await advanceTime(0);
   };
   return {
     phone,
-    perform,
-    dispatch: action => perform(() => phone.store.dispatch(action)),
+    performAction,
+    dispatch: action => performAction(() => phone.store.dispatch(action)),
     setAppState: (status: string) =>
-      perform(() => [...appStateListeners].forEach(listener => listener(status))),
+      performAction(() => [...appStateListeners].forEach(listener => listener(status))),
     countRuns: () => phone.requests.filter(request => request === 'get /workspaces').length,
   };
 }
@@ -54,8 +54,8 @@ it('syncs at launch, and then every 30 seconds', async () => {
 });
 
 it('sends a write within a second', async () => {
-  const { phone, perform } = await renderScheduler();
-  await perform(() => phone.editCar('car', { notes: 'New' }));
+  const { phone, performAction } = await renderScheduler();
+  await performAction(() => phone.editCar('car', { notes: 'New' }));
   await advanceTime(1_000);
   expect(phone.unsentCount).toBe(0);
 });
@@ -88,9 +88,9 @@ it('syncs on leaving the app and on returning, and not in between', async () => 
 });
 
 it('backs off while the server is unreachable', async () => {
-  const { phone, perform, countRuns } = await renderScheduler();
+  const { phone, performAction, countRuns } = await renderScheduler();
   phone.interceptor = loseRequest;
-  await perform(() => phone.editCar('car', { notes: 'New' }));
+  await performAction(() => phone.editCar('car', { notes: 'New' }));
   const runTimes = [];
   for (let second = 1; second <= 20; second += 1) {
     const previousCount = countRuns();

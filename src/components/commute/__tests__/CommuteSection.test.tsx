@@ -1,13 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Pressable } from 'react-native';
 
-import { buildCommunity, buildHome } from '../../../../dev/recordBuilders';
-import {
-  buildDestination,
-  createMapPhone,
-  HOME_POINT,
-} from '../../../../dev/testing/mapTestSupport';
-import { findAndPressButton } from '../../../../dev/testing/findAndPressButton';
+import { buildCommunity, buildDestination, buildHome } from '../../../../dev/recordBuilders';
+import { findButton, pressControl } from '../../../../dev/testing/interactions';
+import { createMapPhone, HOME_POINT } from '../../../../dev/testing/mapTestSupport';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { selectCommunity } from '../../../store/commute/commuteSelectors';
 
@@ -22,14 +18,10 @@ async function openDetail({
   return () => selectCommunity(store.getState(), 'xixi').fields;
 }
 
-function findButton(name) {
-  return screen.findByRole('button', { name });
-}
-
 async function typeMinutes(text) {
-  await findAndPressButton(/^Office, /);
+  await pressControl(/^Office, /);
   fireEvent.changeText(screen.getByLabelText('One way'), text);
-  await findAndPressButton('Save');
+  await pressControl('Save');
 }
 
 describe('the table', () => {
@@ -56,7 +48,7 @@ describe('the table', () => {
     await openDetail({ phone });
     await screen.findByText('No road connects the two places');
     restoreRoutes();
-    await findAndPressButton('Retry the route to Office');
+    await pressControl('Retry the route to Office');
     expect(await findButton(/^Office, Driving/)).toBeOnTheScreen();
   });
 });
@@ -73,8 +65,8 @@ describe('typed minutes', () => {
   it('give way to the route again', async () => {
     await openDetail();
     await typeMinutes('45');
-    await findAndPressButton(/^Office, Typed in/);
-    await findAndPressButton('Use the route’s estimate');
+    await pressControl(/^Office, Typed in/);
+    await pressControl('Use the route’s estimate');
     expect(await findButton(/^Office, Driving/)).toBeOnTheScreen();
   });
 
@@ -87,15 +79,15 @@ describe('typed minutes', () => {
 
 describe('Set location', () => {
   async function selectOwnSearchResult() {
-    await findAndPressButton('Set location');
-    await findAndPressButton(/^西溪云庐, Compound/);
+    await pressControl('Set location');
+    await pressControl(/^西溪云庐, Compound/);
     return screen.findByRole('checkbox', { name: /^Nearest metro: 蒋村/ });
   }
 
   it('saves the place with its nearest station, and computes the route', async () => {
     const getCommunity = await openDetail({ community: {} });
     await selectOwnSearchResult();
-    await findAndPressButton('Use this location');
+    await pressControl('Use this location');
     await findButton(/^Office, Driving/);
     expect(getCommunity()).toMatchObject({
       ...HOME_POINT,
@@ -107,14 +99,14 @@ describe('Set location', () => {
   it('keeps the station that the user entered', async () => {
     const getCommunity = await openDetail({ community: { metroStation: '文新' } });
     await selectOwnSearchResult();
-    await findAndPressButton('Use this location');
+    await pressControl('Use this location');
     expect(getCommunity()).toMatchObject({ ...HOME_POINT, metroStation: '文新' });
   });
 
   it('replaces that station when the user accepts the offer', async () => {
     const getCommunity = await openDetail({ community: { metroStation: '文新' } });
     fireEvent.press(await selectOwnSearchResult());
-    await findAndPressButton('Use this location');
+    await pressControl('Use this location');
     expect(getCommunity().metroStation).toBe('蒋村');
   });
 });

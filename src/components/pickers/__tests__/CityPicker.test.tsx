@@ -5,7 +5,8 @@ import {
   createFakeAdapters,
   FAKE_POSITION,
 } from '../../../../dev/fakes/createFakeAdapters';
-import { openForm, pressControl, typeTexts } from '../../../screens/editors/__tests__/editorSteps';
+import { pressControl, typeTexts } from '../../../../dev/testing/interactions';
+import { openForm } from '../../../screens/editors/__tests__/editorSteps';
 
 const TOKYO = { lat: 35.68, lng: 139.77 };
 

@@ -3,7 +3,7 @@ import { createPrefill } from '../createPrefill';
 const HANGZHOU = '330100';
 const NANJING = '320100';
 
-const convert = (mode, fields, cityCode) =>
+const convertFields = (mode, fields, cityCode) =>
   createPrefill(mode, '', { fields, spans: {} }, cityCode);
 
 describe('createPrefill', () => {
@@ -16,7 +16,7 @@ describe('createPrefill', () => {
   });
 
   it.each(['buy', 'car'])('leaves the %s form blank when nothing was extracted', mode => {
-    const { values, community } = convert(mode, {}, HANGZHOU);
+    const { values, community } = convertFields(mode, {}, HANGZHOU);
     expect({ values, community }).toStrictEqual({ values: {}, community: {} });
   });
 
@@ -28,7 +28,7 @@ describe('createPrefill', () => {
       price: 5_200,
       hasElevator: false,
     };
-    expect(convert('rent', fields)).toMatchObject({
+    expect(convertFields('rent', fields)).toMatchObject({
       values: { price: 5_200, hasElevator: false },
       community: { name: '西溪云庐', metroStation: '蒋村', buildYear: 2014 },
     });
@@ -74,7 +74,7 @@ describe('the region of a prefill', () => {
       { cityCode: NANJING, district: '高新' },
     ],
   ])('%s', (_name, fields, cityCode, expected) => {
-    expect(convert('buy', fields, cityCode).community).toStrictEqual(expected);
+    expect(convertFields('buy', fields, cityCode).community).toStrictEqual(expected);
   });
 });
 
@@ -117,20 +117,20 @@ describe('the prices of a car prefill', () => {
       { isUsed: true },
     ],
   ])('%s', (_name, fields, expected) => {
-    expect(convert('car', fields).values).toStrictEqual(expected);
+    expect(convertFields('car', fields).values).toStrictEqual(expected);
   });
 });
 
 describe('the names of a car prefill', () => {
   it("uses the catalog's names", () => {
-    expect(convert('car', { brand: 'BMW', series: 'X3' }).values).toEqual({
+    expect(convertFields('car', { brand: 'BMW', series: 'X3' }).values).toEqual({
       brand: '宝马',
       series: '宝马X3',
     });
   });
 
   it('keeps a series that the catalog lacks', () => {
-    expect(convert('car', { brand: 'Toyota', series: '远行者' }).values).toEqual({
+    expect(convertFields('car', { brand: 'Toyota', series: '远行者' }).values).toEqual({
       brand: '丰田',
       series: '远行者',
     });

@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { openNotebook } from '../../../../dev/openNotebook';
 import { buildCar } from '../../../../dev/recordBuilders';
-import { createPhone, EMAIL, pressControl } from '../../../../dev/testing/accountTestSupport';
+import { createPhone, EMAIL } from '../../../../dev/testing/accountTestSupport';
+import { pressControl } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { selectAccount, sessionExpired } from '../../../store/account/accountSlice';
 import { selectRecords } from '../../../store/records/recordSelectors';

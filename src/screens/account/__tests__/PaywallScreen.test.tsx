@@ -1,11 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createPhone,
-  EMAIL,
-  pressControl,
-  typeText,
-} from '../../../../dev/testing/accountTestSupport';
+import { createPhone, EMAIL } from '../../../../dev/testing/accountTestSupport';
+import { pressControl, typeText } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { proLapsed, selectIsPro, selectPlanStatus } from '../../../store/account/accountSlice';
 import { refreshEntitlement } from '../../../store/account/billingThunks';
@@ -54,6 +50,14 @@ describe('activation', () => {
     await pressControl('Activate');
 
     await waitFor(() => expect(selectIsPro(store.getState())).toBe(true));
+  });
+
+  it('asks before it closes the prompt with a typed code', async () => {
+    await renderRoute('free', 'Paywall');
+    await pressControl('Activate Pro');
+    await typeText('Activation code', 'AAAA-BBBB');
+    await pressControl('Close');
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
   it('stays on the paywall when the prompt is dismissed', async () => {

@@ -1,11 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createPhone,
-  EMAIL,
-  pressControl,
-  typeText,
-} from '../../../../dev/testing/accountTestSupport';
+import { createPhone, EMAIL } from '../../../../dev/testing/accountTestSupport';
+import { pressControl, typeText } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { ApiError } from '../../../services/api/errors';
 import { selectSession } from '../../../store/account/accountSlice';

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCommunity, buildHome } from '../../../../dev/recordBuilders';
-import { openForm, pressControl, typeTexts } from '../../editors/__tests__/editorSteps';
+import { pressControl, typeTexts } from '../../../../dev/testing/interactions';
+import { openForm } from '../../editors/__tests__/editorSteps';
 
 const RECORDS = [
   buildCommunity('used', { metroStation: '蒋村' }),

@@ -3,14 +3,9 @@ import range from 'lodash/range';
 import { Pressable } from 'react-native';
 
 import { APP_SETTINGS_URL, FAKE_POSITION } from '../../../../dev/fakes/createFakeAdapters';
-import { buildCommunity } from '../../../../dev/recordBuilders';
-import {
-  buildDestination,
-  createMapPhone,
-  HOME_POINT,
-  OFFICE_POINT,
-} from '../../../../dev/testing/mapTestSupport';
-import { findAndPressButton } from '../../../../dev/testing/findAndPressButton';
+import { buildCommunity, buildDestination, OFFICE_POINT } from '../../../../dev/recordBuilders';
+import { pressControl } from '../../../../dev/testing/interactions';
+import { createMapPhone, HOME_POINT } from '../../../../dev/testing/mapTestSupport';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { saveDestination } from '../../../store/commute/commuteThunks';
 import { selectDestinations } from '../../../store/records/recordSelectors';
@@ -30,8 +25,8 @@ async function openDestinations(records = [], phone = createMapPhone()) {
 
 async function openPicker(phone = createMapPhone()) {
   const app = await openDestinations([], phone);
-  await findAndPressButton('Add destination');
-  await findAndPressButton(/^Set location/);
+  await pressControl('Add destination');
+  await pressControl(/^Set location/);
   return app;
 }
 
@@ -40,24 +35,24 @@ function typeQuery(text) {
 }
 
 async function confirmAndSave() {
-  await findAndPressButton('Use this location');
+  await pressControl('Use this location');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Office');
-  await findAndPressButton('Save');
+  await pressControl('Save');
 }
 
 describe('setting the location', () => {
   it('names a new destination after the place that was found', async () => {
     const app = await openPicker();
     typeQuery('西溪软件');
-    await findAndPressButton(/^西溪软件园/);
-    await findAndPressButton('Use this location');
-    await findAndPressButton('Save');
+    await pressControl(/^西溪软件园/);
+    await pressControl('Use this location');
+    await pressControl('Save');
     expect(app.getDestinations()).toMatchObject([{ name: '西溪软件园', ...OFFICE_POINT }]);
   });
 
   it('uses the current location', async () => {
     const app = await openPicker();
-    await findAndPressButton('Use current location');
+    await pressControl('Use current location');
     await confirmAndSave();
     expect(app.getDestinations()).toMatchObject([FAKE_POSITION]);
   });
@@ -71,7 +66,7 @@ describe('setting the location', () => {
         ),
     };
     const app = await openPicker(phone);
-    await findAndPressButton('Map');
+    await pressControl('Map');
     await confirmAndSave();
     expect(app.getDestinations()).toMatchObject([HOME_POINT]);
   });
@@ -80,8 +75,8 @@ describe('setting the location', () => {
     const phone = createMapPhone();
     phone.adapters.location = { getCurrentPosition: async () => ({ status: 'denied' }) };
     await openPicker(phone);
-    await findAndPressButton('Use current location');
-    await findAndPressButton('Open system settings');
+    await pressControl('Use current location');
+    await pressControl('Open system settings');
     expect(phone.adapters.openedUrls).toEqual([APP_SETTINGS_URL]);
   });
 
@@ -114,8 +109,8 @@ describe('setting the location', () => {
   it('searches the whole map when nothing is near', async () => {
     const { store } = await openDestinations();
     await act(() => store.dispatch(saveSettings({ cityCode: '110000' })));
-    await findAndPressButton('Add destination');
-    await findAndPressButton(/^Set location/);
+    await pressControl('Add destination');
+    await pressControl(/^Set location/);
     typeQuery('西溪软件');
     expect(await screen.findByText('Offices · Hangzhou')).toBeOnTheScreen();
   });
@@ -124,47 +119,47 @@ describe('setting the location', () => {
 describe('the editor', () => {
   it('refuses a destination without a location', async () => {
     const app = await openDestinations();
-    await findAndPressButton('Add destination');
+    await pressControl('Add destination');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Office');
-    await findAndPressButton('Save');
+    await pressControl('Save');
     expect(screen.getByText('Set the location')).toBeOnTheScreen();
     expect(app.getDestinations()).toEqual([]);
   });
 
   it('keeps a field that a partner changed while it was open', async () => {
     const app = await openDestinations([buildDestination('office')]);
-    await findAndPressButton(/^Office/);
+    await pressControl(/^Office/);
     await act(() => app.store.dispatch(saveDestination('office', HOME_POINT)));
     fireEvent.press(screen.getByRole('radio', { name: 'Walking' }));
-    await findAndPressButton('Save');
+    await pressControl('Save');
     expect(app.getDestinations()).toMatchObject([{ ...HOME_POINT, travelMode: 'walking' }]);
   });
 
   it('keeps the typed name when the save fails', async () => {
     const app = await openDestinations([buildDestination('office')]);
-    await findAndPressButton(/^Office/);
+    await pressControl(/^Office/);
     fireEvent.changeText(screen.getByLabelText('Name'), 'Studio');
     app.adapters.storage.remainingWriteCount = 0;
-    await findAndPressButton('Save');
+    await pressControl('Save');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Studio');
   });
 
   it('asks before it discards changes', async () => {
     const app = await openDestinations();
-    await findAndPressButton('Add destination');
+    await pressControl('Add destination');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Studio');
-    await findAndPressButton('Close');
+    await pressControl('Close');
     expect(app.navigation.getCurrentRoute().name).toBe('DestinationEditor');
-    await findAndPressButton('Discard');
+    await pressControl('Discard');
     expect(app.navigation.getCurrentRoute().name).toBe('Destinations');
   });
 
   it('deletes a destination, with Undo', async () => {
     const app = await openDestinations([buildDestination('office')]);
-    await findAndPressButton(/^Office/);
-    await findAndPressButton('Delete destination');
+    await pressControl(/^Office/);
+    await pressControl('Delete destination');
     expect(app.getDestinations()).toEqual([]);
-    await findAndPressButton('Undo');
+    await pressControl('Undo');
     expect(app.getDestinations()).toHaveLength(1);
   });
 });
@@ -172,7 +167,7 @@ describe('the editor', () => {
 describe('the list', () => {
   it('names the limit instead of opening the editor for an eleventh destination', async () => {
     const app = await openDestinations(range(10).map(index => buildDestination(`office-${index}`)));
-    await findAndPressButton('Add destination');
+    await pressControl('Add destination');
     expect(await screen.findByText(/10/)).toBeOnTheScreen();
     expect(app.navigation.getCurrentRoute().name).toBe('Destinations');
   });

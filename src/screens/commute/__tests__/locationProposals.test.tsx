@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCommunity } from '../../../../dev/recordBuilders';
+import { pressControl } from '../../../../dev/testing/interactions';
 import { createMapPhone, HOME_POINT } from '../../../../dev/testing/mapTestSupport';
-import { findAndPressButton } from '../../../../dev/testing/findAndPressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { selectCommunity } from '../../../store/commute/commuteSelectors';
 
@@ -23,7 +23,7 @@ it('saves nothing until the user confirms', async () => {
 
 it('saves an exact match with its nearest station', async () => {
   const getFields = await openProposals([buildCommunity('xixi')]);
-  await findAndPressButton('Confirm 1 location');
+  await pressControl('Confirm 1 location');
   expect(getFields('xixi')).toMatchObject({
     ...HOME_POINT,
     metroStation: '蒋村',
@@ -33,7 +33,7 @@ it('saves an exact match with its nearest station', async () => {
 
 it('keeps a station that the user entered', async () => {
   const getFields = await openProposals([buildCommunity('xixi', { metroStation: '文新' })]);
-  await findAndPressButton('Confirm 1 location');
+  await pressControl('Confirm 1 location');
   expect(getFields('xixi')).toMatchObject({ ...HOME_POINT, metroStation: '文新' });
 });
 
@@ -47,7 +47,7 @@ it('leaves an inexact match unselected', async () => {
 it('saves an inexact match that the user selects', async () => {
   const getFields = await openProposals([buildCommunity('yunhe', { name: '运河宸园二期' })]);
   fireEvent.press(await screen.findByRole('checkbox'));
-  await findAndPressButton('Confirm 1 location');
+  await pressControl('Confirm 1 location');
   expect(getFields('yunhe').lat).toBe(30.3202);
 });
 
@@ -62,7 +62,7 @@ it('continues after an error when the user retries', async () => {
   await openProposals([buildCommunity('xixi')], phone);
   await screen.findByText('Something went wrong on the server.');
   restoreSearch();
-  await findAndPressButton('Retry');
+  await pressControl('Retry');
   expect(await screen.findByText('Found 1 location to review')).toBeOnTheScreen();
 });
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCommunity, buildHome } from '../../../../dev/recordBuilders';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { pressButton, typeText } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { selectPreferences } from '../../../store/ranking/selectors';
 import { savePreferences } from '../../../store/ranking/thunks';
@@ -11,18 +11,17 @@ const RECORDS = [buildCommunity('community'), buildHome('home', 'community', { p
 
 const openLoanTerms = (records = []) =>
   renderApp({ records: [...RECORDS, ...records], route: { name: 'LoanTerms' } });
-const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const pressChip = name => fireEvent.press(screen.getByRole('radio', { name }));
 
 async function saveTerms() {
   pressButton('Save');
-  await screen.findByText('Loan terms saved');
+  await screen.findByText('Mortgage terms saved');
 }
 
 describe('LoanTermsScreen', () => {
   it("previews a home's payment as the terms are typed", async () => {
     await openLoanTerms();
-    fillField('Loan term', '40');
+    await typeText('Loan term', '40');
     expect(screen.getByText('¥3,609')).toBeOnTheScreen();
   });
 
@@ -37,7 +36,7 @@ describe('LoanTermsScreen', () => {
   it('keeps a term that another member changed while the form was open', async () => {
     const { store } = await openLoanTerms();
     await act(() => store.dispatch(savePreferences({ agencyFeePct: 1 })));
-    fillField('Loan term', '20');
+    await typeText('Loan term', '20');
     await saveTerms();
     expect(selectPreferences(store.getState())).toMatchObject({
       agencyFeePct: 1,
@@ -47,7 +46,7 @@ describe('LoanTermsScreen', () => {
 
   it('refuses a term above 40 years', async () => {
     await openLoanTerms();
-    fillField('Loan term', '41');
+    await typeText('Loan term', '41');
     pressButton('Save');
     expect(await screen.findByText('Must be between 1 and 40')).toBeOnTheScreen();
   });
@@ -56,7 +55,7 @@ describe('LoanTermsScreen', () => {
     const { store } = await openLoanTerms([
       { type: 'preferences', id: 'preferences', fields: { commercialRatePct: 3.2 } },
     ]);
-    fillField('Commercial rate', '320');
+    await typeText('Commercial rate', '320');
     pressChip('Provident fund');
     await saveTerms();
     expect(selectPreferences(store.getState()).commercialRatePct).toBe(3.2);
@@ -69,7 +68,7 @@ describe('LoanTermsScreen', () => {
       providentFundRatePct: 2,
     };
     const { store } = await openLoanTerms([{ type: 'preferences', id: 'preferences', fields }]);
-    pressButton('Reset loan terms');
+    pressButton('Reset mortgage terms');
     await saveTerms();
     expect(selectPreferences(store.getState())).toMatchObject({
       mortgageYears: 30,
@@ -78,9 +77,9 @@ describe('LoanTermsScreen', () => {
     });
   });
 
-  it('asks before leaving with changes', async () => {
+  it.each(['20', '20 or 25'])('asks before leaving with %j typed', async text => {
     await openLoanTerms();
-    fillField('Loan term', '20');
+    await typeText('Loan term', text);
     pressButton('Back');
     expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
   });

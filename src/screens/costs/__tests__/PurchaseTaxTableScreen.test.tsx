@@ -1,11 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildCar } from '../../../../dev/recordBuilders';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { finishDismissal, pressButton, typeText } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 const openTaxTable = (records = []) => renderApp({ records, route: { name: 'PurchaseTaxTable' } });
-const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 describe('PurchaseTaxTableScreen', () => {
   it('applies an edited period to the cars that are bought in it', async () => {
@@ -16,7 +15,7 @@ describe('PurchaseTaxTableScreen', () => {
     });
     const { navigation } = await openTaxTable([car]);
     pressButton(/^50% off/);
-    fillField('Relief', '80');
+    await typeText('Relief', '80');
     pressButton('Save');
     await screen.findByText('80% off, up to ¥15,000');
 
@@ -32,10 +31,30 @@ describe('PurchaseTaxTableScreen', () => {
     expect(await screen.findByText('1 Jan 2028 – 31 Dec 2028')).toBeOnTheScreen();
   });
 
+  it('drops an edited period only once the user confirms', async () => {
+    await openTaxTable();
+    pressButton(/^50% off/);
+    await typeText('Relief', '80');
+
+    pressButton('Close');
+    pressButton('Discard changes');
+    await finishDismissal();
+
+    expect(screen.queryByText('Edit period')).toBeNull();
+    expect(screen.getByText(/^50% off/)).toBeOnTheScreen();
+  });
+
+  it('closes an unchanged period without a question', async () => {
+    await openTaxTable();
+    pressButton(/^50% off/);
+    pressButton('Close');
+    expect(screen.queryByText('Edit period')).toBeNull();
+  });
+
   it('requires a cap', async () => {
     await openTaxTable();
     pressButton(/^50% off/);
-    fillField('At most', '');
+    await typeText('At most', '');
     pressButton('Save');
     expect(await screen.findByText('Required')).toBeOnTheScreen();
   });

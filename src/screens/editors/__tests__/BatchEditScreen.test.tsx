@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCar } from '../../../../dev/recordBuilders';
-import { openForm, pressControl, typeTexts } from './editorSteps';
+import { pressControl, typeTexts } from '../../../../dev/testing/interactions';
+import { openForm } from './editorSteps';
 
 const APPLY_LABEL = 'Apply to 2 listings';
 const PASSAT = buildCar('first', { dealer: '滨江店', insurance: 5_000 });

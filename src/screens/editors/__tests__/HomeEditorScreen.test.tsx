@@ -2,15 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { buildCommunity, buildHome } from '../../../../dev/recordBuilders';
-import { pressMenuItem } from '../../../../dev/testing/interactions';
-import {
-  chooseOption,
-  createCommunity,
-  getInput,
-  openForm,
-  pressControl,
-  typeTexts,
-} from './editorSteps';
+import { pressControl, pressMenuItem, typeTexts } from '../../../../dev/testing/interactions';
+import { chooseOption, createCommunity, getInput, openForm } from './editorSteps';
 
 const SAVED_HOME = [
   buildCommunity('community', { metroStation: '蒋村' }),

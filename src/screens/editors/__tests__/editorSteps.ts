@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { pressControl, typeTexts } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { getActiveRecords } from '../../../domain/records/workspaceRecords';
 import { selectRecords } from '../../../store/records/recordSelectors';
@@ -12,22 +13,8 @@ export async function openForm(name, params, options = {}) {
   return { ...app, listSaved };
 }
 
-/** Presses the last match, which is in the topmost sheet, and lets its storage calls settle. */
-export async function pressControl(name, role = 'button') {
-  const control = (await screen.findAllByRole(role, { name })).at(-1);
-  await act(async () => {
-    fireEvent.press(control);
-  });
-}
-
 export function getInput(label) {
   return screen.getAllByLabelText(label).at(-1);
-}
-
-export async function typeTexts(texts) {
-  for (const [label, text] of Object.entries(texts)) {
-    await act(async () => fireEvent.changeText(getInput(label), text));
-  }
 }
 
 export function chooseOption(label, option) {

@@ -4,6 +4,7 @@ import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { InMemoryServer } from '../../../../dev/inMemoryServer/InMemoryServer';
 import { buildCar, buildCommunity, buildHome } from '../../../../dev/recordBuilders';
 import { storeSession } from '../../../../dev/storeSession';
+import { findButton, pressControl } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { createSharingPhones, type TestPhone } from '../../../../dev/testing/sync/TestPhone';
 import { saveRecords } from '../../../store/records/recordThunks';
@@ -15,14 +16,7 @@ import {
 
 const HOME = [buildCommunity('community'), buildHome('home', 'community')];
 
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 const getAccount = (phone: TestPhone) => phone.state.account.account;
-
-/** Presses the last match, which is the one in a sheet if that repeats the label. */
-async function press(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)));
-}
 
 async function setUpPhones() {
   const server = new InMemoryServer();
@@ -43,32 +37,32 @@ async function renderWorkspaces(server = new InMemoryServer()) {
 describe('Workspaces', () => {
   it('opens the paywall for a new workspace without Pro', async () => {
     await renderApp({ route: { name: 'Workspaces' } });
-    await press(/^New workspace/);
+    await pressControl(/^New workspace/);
     expect(await screen.findByRole('heading', { name: 'Zhuxing Pro' })).toBeOnTheScreen();
   });
 
   it('uploads the notebook when the user turns on sync', async () => {
     const server = new InMemoryServer();
     await renderWorkspaces(server);
-    await press('Turn on sync');
+    await pressControl('Turn on sync');
     await findButton('Synced');
     expect([...server.state.workspaces.values()]).toMatchObject([{ listingCount: 1 }]);
   });
 
   it('creates a workspace and offers to invite someone', async () => {
     await renderWorkspaces();
-    await press(/^New workspace/);
+    await pressControl(/^New workspace/);
     fireEvent.changeText(screen.getByLabelText('Name'), ' Our\tflat ');
-    await press('Create');
+    await pressControl('Create');
     expect(await screen.findByRole('heading', { name: 'Our flat' })).toBeOnTheScreen();
     expect(await findButton('Invite someone')).toBeOnTheScreen();
   });
 
   it('shows a wrong code beside the field, and keeps the text', async () => {
     await renderWorkspaces();
-    await press(/^Join with a code/);
+    await pressControl(/^Join with a code/);
     fireEvent.changeText(screen.getByLabelText('Invite code'), 'AAAA-BBBB-CCCC');
-    await press('Join');
+    await pressControl('Join');
     expect(await screen.findByText(/^This code is wrong/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('AAAA-BBBB-CCCC');
   });
@@ -79,10 +73,10 @@ describe('Workspaces', () => {
     const { adapters } = await renderWorkspaces(server);
     adapters.clipboard.getText = async () =>
       `邀请你加入住行记工作区「2026-HOME-LIST」。\n邀请码：${code}\n打开住行记`;
-    await press(/^Join with a code/);
-    await press('Paste');
+    await pressControl(/^Join with a code/);
+    await pressControl('Paste');
     await screen.findByDisplayValue(code);
-    await press('Join');
+    await pressControl('Join');
     expect(
       await screen.findByRole('radio', { name: 'Our home, 1 listing · 3 members' }),
     ).toBeChecked();
@@ -93,9 +87,9 @@ describe('workspace detail', () => {
   it('says what an invitee will see, then shares the code', async () => {
     const { owner } = await setUpPhones();
     await renderDetail(owner);
-    await press('Invite someone');
+    await pressControl('Invite someone');
     expect(await screen.findByText(/^They will see and can edit everything/)).toBeOnTheScreen();
-    await press('Send invitation');
+    await pressControl('Send invitation');
     await waitFor(() =>
       expect(owner.adapters.sharedItems[0].content).toMatch(/Our home.*\w{4}-\w{4}-\w{4}/s),
     );
@@ -104,8 +98,8 @@ describe('workspace detail', () => {
   it('removes a member after a confirmation', async () => {
     const { owner, member } = await setUpPhones();
     await renderDetail(owner);
-    await press(`Remove ${getAccount(member).email}`);
-    await press('Remove member');
+    await pressControl(`Remove ${getAccount(member).email}`);
+    await pressControl('Remove member');
     expect(await screen.findByText('Only you')).toBeOnTheScreen();
   });
 
@@ -120,7 +114,7 @@ describe('workspace detail', () => {
     await member.save(buildCar('car'));
     member.adapters.connectivity.setOnline(false);
     await renderDetail(member);
-    await press('Leave workspace');
+    await pressControl('Leave workspace');
     expect(
       await screen.findByText('1 change has not been sent, and will be lost.'),
     ).toBeOnTheScreen();
@@ -129,8 +123,8 @@ describe('workspace detail', () => {
   it('deletes the workspace after a confirmation', async () => {
     const { server, owner } = await setUpPhones();
     await renderDetail(owner);
-    await press('Delete workspace');
-    await press('Delete workspace');
+    await pressControl('Delete workspace');
+    await pressControl('Delete workspace');
     expect(await screen.findByText('No homes yet')).toBeOnTheScreen();
     expect(server.state.workspaces.size).toBe(0);
   });
@@ -156,11 +150,11 @@ describe('sync status', () => {
     const { owner } = await setUpPhones();
     await owner.addPhoto('home', Uint8Array.of(1, 2, 3));
     await renderApp({ adapters: owner.adapters });
-    await press('1 change refused');
+    await pressControl('1 change refused');
     expect(await screen.findByText('Photo · 西溪云庐')).toBeOnTheScreen();
     expect(screen.getByText(/^The photo is damaged/)).toBeOnTheScreen();
-    await press('Discard');
-    await press('Discard');
+    await pressControl('Discard');
+    await pressControl('Discard');
     expect(await screen.findByRole('heading', { name: 'Synced' })).toBeOnTheScreen();
   });
 });
@@ -170,8 +164,8 @@ it('copies the selected listings to another workspace', async () => {
   await member.store.dispatch(switchWorkspace(member.state.workspaces.workspaces[0].id));
   const { store } = await renderApp({ adapters: member.adapters, records: HOME });
   fireEvent(await screen.findByTestId('listing'), 'longPress');
-  await press(/^Copy to/);
-  await press('Copy');
+  await pressControl(/^Copy to/);
+  await pressControl('Copy');
   await screen.findByText('Copied to Our home');
   expect(store.getState().records[owner.workspaceId].records.home.size).toBe(2);
 });

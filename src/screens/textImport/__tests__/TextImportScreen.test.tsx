@@ -4,6 +4,7 @@ import { LIMITS } from '../../../../common/limits';
 import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { InMemoryServer } from '../../../../dev/inMemoryServer/InMemoryServer';
 import { storeSession } from '../../../../dev/storeSession';
+import { pressControl } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { ApiError } from '../../../../server/src/http/errors';
 
@@ -29,41 +30,39 @@ async function openImport({ isPro = true, respond = () => EXTRACTION, clipboardT
   return { server, requests, ...(await renderApp({ adapters, route: ROUTE })) };
 }
 
-const press = (name, role = 'button') =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const getTextBox = () => screen.getByLabelText('Listing text', { includeHiddenElements: true });
 const enterText = text => act(async () => fireEvent.changeText(getTextBox(), text));
 
 async function pasteAndExtract() {
-  await press('Paste');
-  await press('Extract');
+  await pressControl('Paste');
+  await pressControl('Extract');
 }
 
 describe('the text box', () => {
   it('counts the pasted text', async () => {
     await openImport();
-    await press('Paste');
+    await pressControl('Paste');
     expect(screen.getByText('13 / 8,000')).toBeOnTheScreen();
   });
 
   it('keeps its text when the clipboard is empty', async () => {
     await openImport({ clipboardText: '' });
     await enterText('typed');
-    await press('Paste');
+    await pressControl('Paste');
     expect(getTextBox()).toHaveDisplayValue('typed');
   });
 
   it('can undo a paste that replaced text', async () => {
     await openImport();
     await enterText('typed');
-    await press('Paste');
-    await press('Undo');
+    await pressControl('Paste');
+    await pressControl('Undo');
     expect(getTextBox()).toHaveDisplayValue('typed');
   });
 
   it('has its text again after a restart', async () => {
     const { adapters } = await openImport();
-    await press('Paste');
+    await pressControl('Paste');
     screen.unmount();
     await renderApp({ adapters, route: ROUTE });
     expect(await screen.findByDisplayValue(TEXT)).toBeOnTheScreen();
@@ -91,7 +90,7 @@ describe('the text box', () => {
 describe('Extract', () => {
   it('sends the text in the chosen mode', async () => {
     const { requests } = await openImport();
-    await press('Rent', 'radio');
+    await pressControl('Rent', 'radio');
     await pasteAndExtract();
     await screen.findByText('Check this rental');
     expect(requests).toEqual([{ mode: 'rent', text: TEXT }]);
@@ -99,7 +98,7 @@ describe('Extract', () => {
 
   it('asks for text when there is none', async () => {
     await openImport();
-    await press('Extract');
+    await pressControl('Extract');
     expect(screen.getByText('Paste a listing first.')).toBeOnTheScreen();
   });
 
@@ -135,7 +134,7 @@ describe('Extract', () => {
     await openImport({ respond });
     await pasteAndExtract();
     await screen.findByText('Could not extract');
-    await press('Retry');
+    await pressControl('Retry');
     expect(await screen.findByText('Check this home')).toBeOnTheScreen();
   });
 
@@ -144,7 +143,7 @@ describe('Extract', () => {
     const answer = new Promise(resolve => (resolveAnswer = resolve));
     const { navigation } = await openImport({ respond: () => answer });
     await pasteAndExtract();
-    await press('Close');
+    await pressControl('Close');
     await act(async () => resolveAnswer(EXTRACTION));
     expect(navigation.getRootState().routes.map(route => route.name)).toEqual(['Tabs']);
   });
@@ -165,7 +164,7 @@ describe('the original text in the editor', () => {
     await openImport();
     await pasteAndExtract();
     await screen.findByText(TEXT);
-    await press('Hide text');
+    await pressControl('Hide text');
     expect(screen.queryByText(TEXT)).toBeNull();
   });
 
@@ -180,8 +179,8 @@ describe('the original text in the editor', () => {
 
 it('offers the CSV import of the chosen mode', async () => {
   const { navigation } = await openImport();
-  await press('Car', 'radio');
-  await press(/^Import a CSV file/);
+  await pressControl('Car', 'radio');
+  await pressControl(/^Import a CSV file/);
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'CsvImport',
     params: { mode: 'car' },

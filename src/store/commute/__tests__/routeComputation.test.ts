@@ -1,11 +1,11 @@
 import { openNotebook } from '../../../../dev/openNotebook';
-import { buildCommunity, buildHome } from '../../../../dev/recordBuilders';
 import {
+  buildCommunity,
   buildDestination,
-  createMapPhone,
-  HOME_POINT,
+  buildHome,
   OFFICE_POINT,
-} from '../../../../dev/testing/mapTestSupport';
+} from '../../../../dev/recordBuilders';
+import { createMapPhone, HOME_POINT } from '../../../../dev/testing/mapTestSupport';
 import { connectivityChanged } from '../../connectivitySlice';
 import { selectListings } from '../../listings/listingSelectors';
 import { selectRecords } from '../../records/recordSelectors';

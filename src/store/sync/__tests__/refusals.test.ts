@@ -1,18 +1,18 @@
 import range from 'lodash/range';
 
 import { LIMITS } from '../../../../common/limits';
-import { buildCar, buildCommunity, buildHome } from '../../../../dev/recordBuilders';
+import {
+  buildCar,
+  buildCommunity,
+  buildDestination,
+  buildHome,
+} from '../../../../dev/recordBuilders';
 import { setUpCouple } from '../../../../dev/testing/sync/setUpCouple';
 import { syncInOrder, type TestPhone } from '../../../../dev/testing/sync/TestPhone';
 import { getTimestamp } from '../../records/recordThunks';
 import { discardRefusedChanges, retryRefusedChanges } from '../refusalThunks';
 import { selectRefusedRecords } from '../syncSelectors';
 
-const buildDestination = (id: string) => ({
-  type: 'destination',
-  id,
-  fields: { name: id, lat: 30, lng: 120 },
-});
 const listRefusals = (phone: TestPhone) =>
   selectRefusedRecords(phone.state).map(({ id, refusal }) => [id, refusal.code]);
 const deleteDestination = (phone: TestPhone, id: string) =>

@@ -69,7 +69,7 @@ async function runSimulation(seed: number, clock: TestClock, server: TestServer)
   const inMemoryServer = server instanceof InMemoryServer ? server : undefined;
   const simulation = new Simulation({ phones, clock, inMemoryServer, readServerRecords });
   for (const operation of generateOperations(seed, OPERATION_COUNT)) {
-    await simulation.perform(operation);
+    await simulation.performOperation(operation);
   }
 
   for (const phone of phones) phone.adapters.connectivity.setOnline(true);
