@@ -5,7 +5,7 @@ import { extractPlaces } from '../src/mapImport/extractPlaces';
 
 const METRO_TAGS = { railway: 'station', station: 'subway', name: '市民中心' };
 
-function extract(...features) {
+function extractFeatures(...features) {
   return extractPlaces(
     convertToGeoJson(features.map(([tags, ...positions]) => ({ tags, positions }))),
   );
@@ -22,7 +22,7 @@ it.each([
   ['mall', { shop: 'mall', building: 'commercial' }],
   ['street', { highway: 'secondary' }],
 ])('assigns the category %s to %o', async (category, tags) => {
-  expect(await extract([{ ...tags, name: '春江' }, [0, 0]])).toMatchObject([
+  expect(await extractFeatures([{ ...tags, name: '春江' }, [0, 0]])).toMatchObject([
     { name: '春江', category },
   ]);
 });
@@ -34,11 +34,11 @@ it.each([
   ['a numbered building', { building: 'apartments', name: '12号楼' }],
   ['a lettered building', { building: 'office', name: 'B座' }],
 ])('skips %s', async (_description, tags) => {
-  expect(await extract([tags, [0, 0]])).toEqual([]);
+  expect(await extractFeatures([tags, [0, 0]])).toEqual([]);
 });
 
 it('puts a compound at the centre of its outline', async () => {
-  const [place] = await extract([
+  const [place] = await extractFeatures([
     { landuse: 'residential', name: '春江' },
     [0, 0],
     [2, 0],
@@ -51,14 +51,14 @@ it('puts a compound at the centre of its outline', async () => {
 
 it('puts a curved street on the street', async () => {
   expect(
-    await extract([{ highway: 'primary', name: '春江路' }, [0, 0], [2, 0], [2, 2]]),
+    await extractFeatures([{ highway: 'primary', name: '春江路' }, [0, 0], [2, 0], [2, 2]]),
   ).toMatchObject([getPoint(2, 0)]);
 });
 
 it('merges the stations of an interchange', async () => {
-  expect(await extract([METRO_TAGS, [0, 0]], [METRO_TAGS, [0.3, 0]])).toHaveLength(1);
+  expect(await extractFeatures([METRO_TAGS, [0, 0]], [METRO_TAGS, [0.3, 0]])).toHaveLength(1);
 });
 
 it('keeps stations of one name in different cities', async () => {
-  expect(await extract([METRO_TAGS, [0, 0]], [METRO_TAGS, [200, 0]])).toHaveLength(2);
+  expect(await extractFeatures([METRO_TAGS, [0, 0]], [METRO_TAGS, [200, 0]])).toHaveLength(2);
 });

@@ -12,8 +12,9 @@ const dumpPath = path.join(mediaDirectory, 'backup.dump');
 const runProgram = promisify(execFile);
 
 // The commands of docs/server.md.
-const backUp = () => runProgram('pg_dump', ['--format=custom', `--file=${dumpPath}`, databaseUrl]);
-const restore = () =>
+const backUpDatabase = () =>
+  runProgram('pg_dump', ['--format=custom', `--file=${dumpPath}`, databaseUrl]);
+const restoreDatabase = () =>
   runProgram('pg_restore', [
     '--clean',
     '--if-exists',
@@ -25,8 +26,8 @@ const restore = () =>
 it('changes the epoch when a dump is restored', async () => {
   const workspace = await createWorkspace(server);
   const { epoch } = await workspace.pull();
-  await backUp();
-  await restore();
+  await backUpDatabase();
+  await restoreDatabase();
   expect((await workspace.pull()).epoch).not.toBe(epoch);
 });
 
@@ -41,7 +42,7 @@ it('is refilled by a device that pushes all it holds', async () => {
   const workspace = await createWorkspace(server);
   const [home, car] = [buildRecord('home'), buildRecord('car')];
   await workspace.push(home, car);
-  await backUp();
+  await backUpDatabase();
   const { updatedAt: purgedAt } = buildEdit(car, {});
   await workspace.push(
     buildEdit(home, { price: 4_800_000 }),
@@ -50,7 +51,7 @@ it('is refilled by a device that pushes all it holds', async () => {
   );
   const deviceRecords = await workspace.pullAll();
 
-  await restore();
+  await restoreDatabase();
   await workspace.push(...deviceRecords);
 
   expect(await workspace.pullAll()).toEqual(deviceRecords);
@@ -58,10 +59,10 @@ it('is refilled by a device that pushes all it holds', async () => {
 
 it('lets the owner create a workspace again that the backup lacks', async () => {
   const owner = await server.createUser();
-  await backUp();
+  await backUpDatabase();
   const workspace = await createWorkspace(server, owner);
 
-  await restore();
+  await restoreDatabase();
 
   await workspace.sendPull().expect(matchError(404, 'workspaceNotFound'));
   await owner.client.post('/workspaces').send({ id: workspace.id, name: '看房' }).expect(200);

@@ -24,10 +24,10 @@ describe('a push', () => {
   it('has at most 2 MB', async () => {
     const { id, owner } = await createWorkspace(server);
     const body = JSON.stringify({ workspaceId: id, changes: [] });
-    const send = byteCount =>
+    const pushBytes = byteCount =>
       owner.client.put('/records').type('json').send(body.padEnd(byteCount));
-    await send(LIMITS.pushBytes).expect(200);
-    await send(LIMITS.pushBytes + 1).expect(matchError(413, 'payloadTooLarge'));
+    await pushBytes(LIMITS.pushBytes).expect(200);
+    await pushBytes(LIMITS.pushBytes + 1).expect(matchError(413, 'payloadTooLarge'));
   });
 });
 

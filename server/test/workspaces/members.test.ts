@@ -12,7 +12,7 @@ import {
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
-const join = (user, code) => user.client.post('/workspaces/join').send({ code });
+const joinWorkspace = (user, code) => user.client.post('/workspaces/join').send({ code });
 const INVALID_CODE = matchError(422, 'invalidInviteCode');
 
 describe('invites', () => {
@@ -21,7 +21,7 @@ describe('invites', () => {
     await workspace.push(buildRecord('home'));
     const member = await server.createUser();
 
-    const { body } = await join(member, await createInviteCode(workspace)).expect(200);
+    const { body } = await joinWorkspace(member, await createInviteCode(workspace)).expect(200);
 
     expect(body).toMatchObject({ id: workspace.id, isShared: true });
     expect(await bindWorkspace(member.client, workspace.id).pullAll()).toHaveLength(1);
@@ -30,28 +30,28 @@ describe('invites', () => {
   it('admits one account with a code, also in parallel', async () => {
     const code = await createInviteCode(await createWorkspace(server));
     const users = await Promise.all([1, 2, 3].map(() => server.createUser()));
-    const responses = await Promise.all(users.map(user => join(user, code)));
+    const responses = await Promise.all(users.map(user => joinWorkspace(user, code)));
     expect(responses.map(response => response.status).sort()).toEqual([200, 422, 422]);
   });
 
   it('refuses a code after 7 days', async () => {
     const code = await createInviteCode(await createWorkspace(server));
     advanceClock(7.1 * DAY_MS);
-    await join(await server.createUser(), code).expect(INVALID_CODE);
+    await joinWorkspace(await server.createUser(), code).expect(INVALID_CODE);
   });
 
   it('keeps a code that a current member enters', async () => {
     const workspace = await createWorkspace(server);
     const code = await createInviteCode(workspace);
-    await join(workspace.owner, code).expect(200);
-    await join(await server.createUser(), code).expect(200);
+    await joinWorkspace(workspace.owner, code).expect(200);
+    await joinWorkspace(await server.createUser(), code).expect(200);
   });
 
   it('admits a 10th member and refuses an 11th, also in parallel', async () => {
     const workspace = await createWorkspace(server);
     const codes = await Promise.all(Array.from({ length: 10 }, () => createInviteCode(workspace)));
     const responses = await Promise.all(
-      codes.map(async code => join(await server.createUser(), code)),
+      codes.map(async code => joinWorkspace(await server.createUser(), code)),
     );
     const refusals = responses.filter(response => response.status !== 200);
     expect(refusals.map(response => response.body.code)).toEqual(['memberLimitReached']);
@@ -92,7 +92,7 @@ describe('members', () => {
     const member = await addMember(server, workspace);
     const code = await createInviteCode(workspace);
     await workspace.owner.client.delete(`${workspace.path}/members/${member.id}`).expect(204);
-    await join(member, code).expect(INVALID_CODE);
+    await joinWorkspace(member, code).expect(INVALID_CODE);
   });
 
   it('does not let the owner remove themselves', async () => {

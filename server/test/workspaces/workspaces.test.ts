@@ -6,7 +6,7 @@ import { createImage, createInviteCode, createWorkspace, matchError } from '../s
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
-const create = (user, id = randomUUID(), name = '看房') =>
+const postWorkspace = (user, id = randomUUID(), name = '看房') =>
   user.client.post('/workspaces').send({ id, name });
 const list = async user => (await user.client.get('/workspaces').expect(200)).body.workspaces;
 
@@ -20,13 +20,13 @@ it("lists only the caller's workspaces", async () => {
 
 it('returns the same workspace when its owner repeats the call', async () => {
   const { id, owner } = await createWorkspace(server);
-  const { body } = await create(owner, id, 'Another name').expect(200);
+  const { body } = await postWorkspace(owner, id, 'Another name').expect(200);
   expect(await list(owner)).toEqual([body]);
 });
 
 it("refuses the id of another account's workspace", async () => {
   const { id } = await createWorkspace(server);
-  await create(await server.createUser(), id).expect(matchError(409, 'workspaceIdTaken'));
+  await postWorkspace(await server.createUser(), id).expect(matchError(409, 'workspaceIdTaken'));
 });
 
 it('renames a workspace', async () => {
@@ -41,7 +41,7 @@ it.each([
   ['only spaces', 400, '  '],
   ['a null character', 400, 'a\u0000'],
 ])('answers a name of %s with %i', async (_description, status, name) => {
-  await create(await server.createUser(), randomUUID(), name).expect(status);
+  await postWorkspace(await server.createUser(), randomUUID(), name).expect(status);
 });
 
 it('tells a deleted workspace from an unknown one', async () => {
@@ -63,20 +63,20 @@ it('gives a workspace that is created again a new epoch', async () => {
   const workspace = await createWorkspace(server);
   const { epoch } = await workspace.pull();
   await workspace.owner.client.delete(workspace.path).expect(204);
-  await create(workspace.owner, workspace.id).expect(200);
+  await postWorkspace(workspace.owner, workspace.id).expect(200);
   expect((await workspace.pull()).epoch).not.toBe(epoch);
 });
 
 it('creates 20 workspaces for an account and refuses the 21st, also in parallel', async () => {
   const user = await server.createUser();
-  const responses = await Promise.all(Array.from({ length: 21 }, () => create(user)));
+  const responses = await Promise.all(Array.from({ length: 21 }, () => postWorkspace(user)));
   const refusals = responses.filter(response => response.status !== 200);
   expect(refusals.map(response => response.body.code)).toEqual(['workspaceLimitReached']);
 });
 
 it('counts joined workspaces towards the limit of an account', async () => {
   const user = await server.createUser();
-  await Promise.all(Array.from({ length: 20 }, () => create(user).expect(200)));
+  await Promise.all(Array.from({ length: 20 }, () => postWorkspace(user).expect(200)));
   const code = await createInviteCode(await createWorkspace(server));
   await user.client
     .post('/workspaces/join')

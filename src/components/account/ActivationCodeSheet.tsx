@@ -13,8 +13,8 @@ import { LeaveSheet } from '../form/LeaveSheet';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
+import { FullWidthInput } from './FullWidthInput';
 import { PlanPicker } from './PlanPicker';
-import { TextField } from './TextField';
 
 interface Props {
   purchase: Purchase;
@@ -40,7 +40,7 @@ export function ActivationCodeSheet({ purchase, planId, onChangePlan }: Props): 
       <AppText color={colors.secondaryText}>
         {t('account.activation.message', { email, plan: t(`account.plans.${planId}`) })}
       </AppText>
-      <TextField
+      <FullWidthInput
         label={t('account.activation.code')}
         placeholder={t('account.activation.placeholder')}
         isMonospaced

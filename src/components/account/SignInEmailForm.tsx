@@ -7,8 +7,8 @@ import { parseEmail } from '../../domain/account/signInInput';
 import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { FullWidthInput } from './FullWidthInput';
 import { SignInHeading } from './SignInHeading';
-import { TextField } from './TextField';
 
 interface Props {
   initialEmail: string;
@@ -36,7 +36,7 @@ export function SignInEmailForm({ initialEmail, onSubmit }: Props): ReactElement
       <SignInHeading icon={Mail} title={t('account.signIn.title')}>
         {t('account.signIn.message')}
       </SignInHeading>
-      <TextField
+      <FullWidthInput
         label={t('account.signIn.email')}
         placeholder={t('account.signIn.emailPlaceholder')}
         inputMode="email"

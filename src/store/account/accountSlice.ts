@@ -69,7 +69,7 @@ export const selectSession = createSelector(
     account && token ? { accountId: account.id, email: account.email, token } : null,
 );
 
-export function selectIsSessionExpired(state: RootState): boolean {
+function selectIsSessionExpired(state: RootState): boolean {
   return state.account.account !== null && state.account.token === null;
 }
 

@@ -9,6 +9,7 @@ import { selectAccount, sessionExpired } from '../../../store/account/accountSli
 import { selectRecords } from '../../../store/records/recordSelectors';
 import { saveRecords } from '../../../store/records/recordThunks';
 import { syncNow } from '../../../store/sync/syncThunks';
+import { selectActiveWorkspaceId } from '../../../store/workspaces/workspacesSlice';
 import { createWorkspace } from '../../../store/workspaces/workspaceThunks';
 
 /** Opens the Account screen of a phone whose workspace, with one car, has synced. */
@@ -16,7 +17,7 @@ async function renderSyncedPhone() {
   const { server, adapters } = await createPhone('pro');
   const setupStore = await openNotebook(adapters, [buildCar('synced')]);
   await setupStore.dispatch(
-    createWorkspace(setupStore.getState().workspaces.activeWorkspaceId, 'Home'),
+    createWorkspace(selectActiveWorkspaceId(setupStore.getState()), 'Home'),
   );
   await setupStore.dispatch(syncNow());
   const app = await renderApp({ adapters, route: { name: 'Account' } });

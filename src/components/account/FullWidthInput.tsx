@@ -13,7 +13,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 }
 
 /** The only field of a form, at full width below its label, for text too long for an `InputRow`. */
-export function TextField({ label, isMonospaced, error, ...inputProps }: Props): ReactElement {
+export function FullWidthInput({ label, isMonospaced, error, ...inputProps }: Props): ReactElement {
   const accent = useAccent();
   return (
     <View style={styles.field}>
