@@ -13,7 +13,7 @@ import { MODE_ICONS } from '../constants/modeIcons';
 import { applyOpacity, colors, radii } from '../constants/theme';
 import { useAccent } from '../hooks/useAccent';
 import { useDevice } from '../hooks/useDevice';
-import { useOpenEditor } from '../hooks/useOpenEditor';
+import { useOpenEditor } from '../hooks/listings/useOpenEditor';
 import { useTabBarLayout } from '../hooks/useTabBarLayout';
 import type { TabRoutes } from '../types/navigation';
 

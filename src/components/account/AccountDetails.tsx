@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../constants/theme';
-import { usePlanText } from '../../hooks/usePlanText';
+import { usePlanText } from '../../hooks/account/usePlanText';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';

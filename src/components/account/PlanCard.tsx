@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../constants/theme';
-import { usePlanText } from '../../hooks/usePlanText';
+import { usePlanText } from '../../hooks/account/usePlanText';
 import { Touchable } from '../ui/Touchable';
 import { PlanSummary } from './PlanSummary';
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { usePlanText } from '../../hooks/usePlanText';
+import { usePlanText } from '../../hooks/account/usePlanText';
 import { AppText } from '../ui/AppText';
 import { CrownTile } from './CrownTile';
 import { ProGradient } from './ProGradient';

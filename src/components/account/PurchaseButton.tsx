@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { PlanId } from '../../../common/plans';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { usePurchase } from '../../hooks/usePurchase';
+import { usePurchase } from '../../hooks/account/usePurchase';
 import { selectIsPro, selectSession } from '../../store/account/accountSlice';
 import { Button } from '../ui/Button';
 import { ActivationCodeSheet } from './ActivationCodeSheet';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useEntitlementToast } from '../../hooks/useEntitlementToast';
+import { useEntitlementToast } from '../../hooks/account/useEntitlementToast';
 import { selectSession } from '../../store/account/accountSlice';
 import { restorePurchases } from '../../store/account/billingThunks';
 import { Button } from '../ui/Button';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '../../../common/signIn';
 import { colors } from '../../constants/theme';
-import { useAccountRequest } from '../../hooks/useAccountRequest';
+import { useAccountRequest } from '../../hooks/account/useAccountRequest';
 import { useCountdown } from '../../hooks/useCountdown';
 import { hasApiErrorCode } from '../../services/api/errors';
 import { AppText } from '../ui/AppText';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../constants/theme';
 import { parseEmail } from '../../domain/account/signInInput';
-import { useAccountRequest } from '../../hooks/useAccountRequest';
+import { useAccountRequest } from '../../hooks/account/useAccountRequest';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FullWidthInput } from './FullWidthInput';

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../constants/theme';
 import type { Community } from '../../domain/communities/matching';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useCommunityDeletion } from '../../hooks/useCommunityDeletion';
+import { useCommunityDeletion } from '../../hooks/communities/useCommunityDeletion';
 import { describeCommunity } from '../../i18n/describeCommunity';
 import { selectHomesByCommunity } from '../../store/communities/communitySelectors';
 import { IconButton } from '../ui/IconButton';

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { getCommunityPoint } from '../../domain/commute/routePairs';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useHomeMode } from '../../hooks/useHomeMode';
+import { useHomeMode } from '../../hooks/commute/useHomeMode';
 import { selectCommunity, selectCommuteRows } from '../../store/commute/commuteSelectors';
 import { MAP_COLORS } from '../map/mapColors';
 import { AppText } from '../ui/AppText';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TRAVEL_MODES } from '../../../common/records/enums';
 import { spacing } from '../../constants/theme';
-import type { DestinationForm } from '../../hooks/useDestinationForm';
+import type { DestinationForm } from '../../hooks/commute/useDestinationForm';
 import { getIssueMessage } from '../../i18n/errorMessages';
 import { ChipGroup } from '../ui/ChipGroup';
 import { InputRow } from '../ui/InputRow';

@@ -8,7 +8,7 @@ import { colors, spacing } from '../../constants/theme';
 import { getBaseName } from '../../domain/commute/placeMatching';
 import { formatCoordinates, roundPoint, type PickedLocation } from '../../domain/commute/places';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useStationOffer } from '../../hooks/useStationOffer';
+import { useStationOffer } from '../../hooks/commute/useStationOffer';
 import { selectCityCenter } from '../../store/commute/commuteSelectors';
 import { Button } from '../ui/Button';
 import { PageSheet } from '../ui/PageSheet';

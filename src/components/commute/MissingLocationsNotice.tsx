@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useHomeMode } from '../../hooks/useHomeMode';
+import { useHomeMode } from '../../hooks/commute/useHomeMode';
 import { selectUnlocatedCommunities } from '../../store/commute/commuteSelectors';
 import { Notice } from '../ui/Notice';
 

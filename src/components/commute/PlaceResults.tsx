@@ -14,7 +14,7 @@ import { spacing } from '../../constants/theme';
 import type { Place } from '../../domain/commute/places';
 import { findCityCodeAt } from '../../domain/geo/cityLocator';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMapQuery } from '../../hooks/useMapQuery';
+import { useMapQuery } from '../../hooks/commute/useMapQuery';
 import { formatDistance, joinParts } from '../../i18n/formatters';
 import { getMapOutage } from '../../services/commute/mapApi';
 import { searchPlaces } from '../../store/commute/placeThunks';

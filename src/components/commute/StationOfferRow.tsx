@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PLACE_CATEGORY_ICONS } from '../../constants/commuteIcons';
 import { colors } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { StationOffer } from '../../hooks/useStationOffer';
+import type { StationOffer } from '../../hooks/commute/useStationOffer';
 import { formatDistance } from '../../i18n/formatters';
 import { CheckMark } from '../ui/CheckMark';
 import { Row } from '../ui/Row';

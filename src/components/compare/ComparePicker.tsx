@@ -10,7 +10,7 @@ import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '../../domain/compare/com
 import type { Listing } from '../../domain/listings/types';
 import { searchListings } from '../../domain/search/searchListings';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { selectRanking } from '../../store/ranking/selectors';
+import { selectRanking } from '../../store/ranking/rankingSelectors';
 import { SearchPicker } from '../pickers/SearchPicker';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

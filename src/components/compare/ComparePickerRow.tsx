@@ -10,7 +10,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useAccent } from '../../hooks/useAccent';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatScore } from '../../i18n/formatters';
-import { selectScoreBreakdown } from '../../store/ranking/selectors';
+import { selectScoreBreakdown } from '../../store/ranking/rankingSelectors';
 import { ListingThumbnail } from '../listings/ListingThumbnail';
 import { formatListingSummary } from '../scoring/formatListingSummary';
 import { AppText } from '../ui/AppText';

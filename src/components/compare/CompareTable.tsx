@@ -10,7 +10,7 @@ import { ChangeListingsButton } from './ChangeListingsButton';
 import { CompareBody } from './CompareBody';
 import { CompareHead } from './CompareHead';
 import { calculateTableLayout, TABLE_BORDER_WIDTH } from './tableLayout';
-import type { Comparison } from './useComparison';
+import type { Comparison } from '../../hooks/compare/useComparison';
 
 interface Props {
   comparison: Comparison;

@@ -8,13 +8,13 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useAccent } from '../../hooks/useAccent';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinParts } from '../../i18n/formatters';
-import { selectCalculationContext } from '../../store/ranking/selectors';
+import { selectCalculationContext } from '../../store/ranking/rankingSelectors';
 import { EstimateNote } from '../costs/EstimateNote';
 import { AppText } from '../ui/AppText';
 import { CompareBody } from './CompareBody';
 import { CompareHead } from './CompareHead';
 import { calculateTableLayout, TABLE_BORDER_WIDTH } from './tableLayout';
-import type { Comparison } from './useComparison';
+import type { Comparison } from '../../hooks/compare/useComparison';
 import { VerdictNotice } from './VerdictNotice';
 
 interface Props {

@@ -19,7 +19,7 @@ import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
 import { CompareTable } from './CompareTable';
 import { ShareComparisonSheet } from './ShareComparisonSheet';
-import { useComparison } from './useComparison';
+import { useComparison } from '../../hooks/compare/useComparison';
 import { VerdictNotice } from './VerdictNotice';
 
 interface Props {

@@ -11,7 +11,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { PageSheet } from '../ui/PageSheet';
 import { ComparisonImage } from './ComparisonImage';
-import type { Comparison } from './useComparison';
+import type { Comparison } from '../../hooks/compare/useComparison';
 
 interface Props {
   comparison: Comparison;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenMissingInput } from '../../hooks/useOpenMissingInput';
+import { useOpenMissingInput } from '../../hooks/scoring/useOpenMissingInput';
 import { Notice } from '../ui/Notice';
 import { getInlineFactorName, type VerdictText } from './describeVerdict';
 

@@ -5,7 +5,7 @@ import { calculateBuyCosts } from '../../domain/costs/buyCosts';
 import type { HomeListing } from '../../domain/listings/types';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectPreferences } from '../../store/ranking/selectors';
+import { selectPreferences } from '../../store/ranking/rankingSelectors';
 import { Panel } from '../ui/Panel';
 import { CostCard } from './CostCard';
 import { CostParts, getExtraCostParts, type CostPart } from './CostParts';

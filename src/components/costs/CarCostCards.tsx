@@ -6,7 +6,7 @@ import { CarLoanSummary } from './CarLoanSummary';
 import { CarPriceSummary } from './CarPriceSummary';
 import { EstimateNote } from './EstimateNote';
 import { MonthlyCostCard } from './MonthlyCostCard';
-import { useCarCosts } from './useCarCosts';
+import { useCarCosts } from '../../hooks/costs/useCarCosts';
 
 interface Props {
   car: CarValues;

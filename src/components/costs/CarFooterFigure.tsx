@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CarValues } from '../../../common/records/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { FooterFigure } from './FooterFigure';
-import { useCarCosts } from './useCarCosts';
+import { useCarCosts } from '../../hooks/costs/useCarCosts';
 
 interface Props {
   car: Partial<CarValues>;

@@ -9,7 +9,7 @@ import { formatNumber } from '../../i18n/formatters';
 import { CostCard } from './CostCard';
 import { CostLine } from './CostLine';
 import { describeLoan } from './describeLoan';
-import { useCarCosts } from './useCarCosts';
+import { useCarCosts } from '../../hooks/costs/useCarCosts';
 
 interface Props {
   car: Partial<CarValues>;

@@ -8,7 +8,7 @@ import { joinQuantity } from '../../i18n/formatters';
 import { AppText } from '../ui/AppText';
 import { CostCard } from './CostCard';
 import { CostParts, getExtraCostParts, type CostPart } from './CostParts';
-import { useCarCosts } from './useCarCosts';
+import { useCarCosts } from '../../hooks/costs/useCarCosts';
 
 interface Props {
   car: Partial<CarValues>;

@@ -7,7 +7,7 @@ import type { SharedListingValues } from '../../../common/records/types';
 import { colors, radii } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CostLine } from './CostLine';
-import { usePartColors } from './usePartColors';
+import { usePartColors } from '../../hooks/costs/usePartColors';
 
 export interface CostPart {
   label: string;

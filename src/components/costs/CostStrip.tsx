@@ -7,7 +7,7 @@ import { calculateRentCosts } from '../../domain/costs/rentCosts';
 import type { Listing } from '../../domain/listings/types';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectCalculationContext } from '../../store/ranking/selectors';
+import { selectCalculationContext } from '../../store/ranking/rankingSelectors';
 import { SummaryStrip, type SummaryFigure } from '../ui/SummaryStrip';
 
 interface Props {

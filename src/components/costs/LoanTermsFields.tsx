@@ -5,7 +5,11 @@ import { HOME_ORDINALS, MORTGAGE_TYPES, REPAYMENT_METHODS } from '../../../commo
 import { InputRow } from '../ui/InputRow';
 import { Panel } from '../ui/Panel';
 import { ChoiceRow } from './ChoiceRow';
-import { LENDER_FIELDS, type LoanNumberField, type LoanTermsForm } from './useLoanTermsForm';
+import {
+  LENDER_FIELDS,
+  type LoanNumberField,
+  type LoanTermsForm,
+} from '../../hooks/costs/useLoanTermsForm';
 
 interface Props {
   form: LoanTermsForm;

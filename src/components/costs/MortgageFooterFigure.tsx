@@ -7,7 +7,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinParts } from '../../i18n/formatters';
 import { selectListing } from '../../store/listings/listingSelectors';
-import { selectRanking } from '../../store/ranking/selectors';
+import { selectRanking } from '../../store/ranking/rankingSelectors';
 import { FooterFigure } from './FooterFigure';
 
 interface Props {

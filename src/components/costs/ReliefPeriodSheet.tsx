@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { PurchaseTaxRelief } from '../../../common/records/types';
 import { validateReliefDates } from '../../domain/costs/purchaseTax';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { usePreferenceInputs } from '../../hooks/usePreferenceInputs';
+import { usePreferenceInputs } from '../../hooks/forms/usePreferenceInputs';
 import { DateRow } from '../form/DateRow';
 import { Button } from '../ui/Button';
 import { InputRow } from '../ui/InputRow';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { calculateRentCosts } from '../../domain/costs/rentCosts';
 import type { HomeListing } from '../../domain/listings/types';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { useOpenEditor } from '../../hooks/listings/useOpenEditor';
 import { joinParts } from '../../i18n/formatters';
 import { Notice } from '../ui/Notice';
 import { CostCard } from './CostCard';

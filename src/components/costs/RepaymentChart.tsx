@@ -8,7 +8,7 @@ import { buildYearlySchedule, type Loan } from '../../domain/costs/loan';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../ui/AppText';
 import { CostLine } from './CostLine';
-import { usePartColors } from './usePartColors';
+import { usePartColors } from '../../hooks/costs/usePartColors';
 
 interface Props {
   loans: readonly Loan[];

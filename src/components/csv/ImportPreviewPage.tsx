@@ -10,7 +10,7 @@ import { findMissingFields } from '../../domain/csv/import/requiredFields';
 import type { ImportedRow, ImportSettings } from '../../domain/csv/import/types';
 import type { CsvTable } from '../../domain/csv/table/readTable';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useImportPreview } from '../../hooks/useImportPreview';
+import { useImportPreview } from '../../hooks/csv/useImportPreview';
 import { getCsvFieldLabel } from '../../i18n/describeCsv';
 import { joinParts } from '../../i18n/formatters';
 import type { ImportPreview } from '../../store/csv/previewImport';

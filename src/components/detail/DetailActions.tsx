@@ -12,8 +12,8 @@ import { LISTING_STATUSES, type ListingStatus } from '../../../common/records/en
 import type { Listing } from '../../domain/listings/types';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useListingActions } from '../../hooks/useListingActions';
-import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { useListingActions } from '../../hooks/listings/useListingActions';
+import { useOpenEditor } from '../../hooks/listings/useOpenEditor';
 import { saveListingStatus } from '../../store/listings/listingThunks';
 import { ChipGroup } from '../ui/ChipGroup';
 import { IconButton } from '../ui/IconButton';

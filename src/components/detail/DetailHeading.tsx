@@ -10,7 +10,7 @@ import { useAccent } from '../../hooks/useAccent';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeFloor, describeListing } from '../../i18n/describeListing';
 import { joinParts } from '../../i18n/formatters';
-import { selectListingRank, selectScoreBreakdown } from '../../store/ranking/selectors';
+import { selectListingRank, selectScoreBreakdown } from '../../store/ranking/rankingSelectors';
 import { ListingPriceLine } from '../listings/ListingPriceLine';
 import { ListingTags } from '../listings/ListingTags';
 import { AppText } from '../ui/AppText';

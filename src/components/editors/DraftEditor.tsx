@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { FormValues } from '../../domain/forms/formValues';
 import { useAppDispatch, useAppStore } from '../../hooks/storeHooks';
 import { useErrorToast } from '../../hooks/useAsyncAction';
-import { usePriceScale } from '../../hooks/usePriceScale';
+import { usePriceScale } from '../../hooks/forms/usePriceScale';
 import type { Draft } from '../../services/storage/drafts';
 import type { DraftSource } from '../../store/drafts/createDrafts';
 import { loadDraft, removeDraft, saveDraft } from '../../store/drafts/draftThunks';

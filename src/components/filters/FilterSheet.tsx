@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Mode } from '../../../common/records/enums';
 import { spacing } from '../../constants/theme';
 import { filterListings, isRangeFilter, type FilterKey } from '../../domain/listings/filters';
-import type { ListingQuery } from '../../hooks/useListingQuery';
+import type { ListingQuery } from '../../hooks/listings/useListingQuery';
 import { getFilterLabel } from '../../i18n/describeFilters';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -13,7 +13,7 @@ import { PageSheet } from '../ui/PageSheet';
 import { showToast } from '../ui/ToastHost';
 import { ChoiceFilter } from './ChoiceFilter';
 import { RangeFilter } from './RangeFilter';
-import { useFilterDraft } from './useFilterDraft';
+import { useFilterDraft } from '../../hooks/listings/useFilterDraft';
 
 interface Props {
   mode: Mode;

@@ -5,7 +5,7 @@ import type { RangeFilterKey } from '../../domain/listings/filters';
 import type { RangeText } from '../../domain/listings/parseRange';
 import { InputRow } from '../ui/InputRow';
 import { Panel } from '../ui/Panel';
-import type { RangeDraft } from './useFilterDraft';
+import type { RangeDraft } from '../../hooks/listings/useFilterDraft';
 
 interface Props {
   filterKey: RangeFilterKey;

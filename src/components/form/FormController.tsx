@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 
 import type { FormValues } from '../../domain/forms/formValues';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { SubmitContext, type SubmitForm } from './formContext';
 import { LeaveSheet } from './LeaveSheet';
 

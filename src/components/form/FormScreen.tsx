@@ -9,7 +9,7 @@ import type { FieldName } from '../../domain/forms/formFields';
 import type { FormValues } from '../../domain/forms/formValues';
 import { validateForm } from '../../domain/validation/formSchema';
 import { ModeContext } from '../../hooks/useAccent';
-import { useFieldScrolling } from '../../hooks/useFieldScrolling';
+import { useFieldScrolling } from '../../hooks/forms/useFieldScrolling';
 import { getFormIssueMessage } from '../../i18n/errorMessages';
 import { Screen } from '../ui/Screen';
 import { FormActionsProvider } from './FormActionsProvider';

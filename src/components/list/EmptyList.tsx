@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Mode } from '../../../common/records/enums';
-import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { useOpenEditor } from '../../hooks/listings/useOpenEditor';
 import { CardFan } from '../drawings/CardFan';
 import { Button } from '../ui/Button';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';

@@ -7,7 +7,7 @@ import type { Mode } from '../../../common/records/enums';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import { MODE_FILTER_KEYS, type FilterKey } from '../../domain/listings/filters';
 import { useAccent } from '../../hooks/useAccent';
-import type { ListingQuery } from '../../hooks/useListingQuery';
+import type { ListingQuery } from '../../hooks/listings/useListingQuery';
 import { FilterSheet } from '../filters/FilterSheet';
 import { SearchField } from '../ui/SearchField';
 import { Touchable } from '../ui/Touchable';

@@ -23,7 +23,7 @@ import { GROUP_BY_OPTIONS } from '../../domain/listings/grouping';
 import { MODE_SORT_KEYS } from '../../domain/listings/sorting';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { ListingQuery } from '../../hooks/useListingQuery';
+import type { ListingQuery } from '../../hooks/listings/useListingQuery';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { describeActiveFilter, getFilterLabel } from '../../i18n/describeFilters';
 import { Chip } from '../ui/Chip';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Mode } from '../../../common/records/enums';
 import type { Listing } from '../../domain/listings/types';
 import { useAccent } from '../../hooks/useAccent';
-import type { ListingSelection } from '../../hooks/useListingSelection';
+import type { ListingSelection } from '../../hooks/listings/useListingSelection';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';

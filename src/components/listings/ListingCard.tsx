@@ -7,7 +7,7 @@ import { getListingTitle } from '../../domain/listings/derivedValues';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeListing } from '../../i18n/describeListing';
-import { selectScoreBreakdown } from '../../store/ranking/selectors';
+import { selectScoreBreakdown } from '../../store/ranking/rankingSelectors';
 import { AppText } from '../ui/AppText';
 import { CheckMark } from '../ui/CheckMark';
 import { ScoreRing } from '../ui/ScoreRing';
@@ -50,7 +50,7 @@ export const ListingCard = memo(function ListingCardView(props: ListingItemProps
           <ListingPriceLine listing={listing} />
           {coveredCount < weightedCount && (
             <AppText variant="small" color={colors.placeholderText}>
-              {t('list.coverage', { coveredCount, weightedCount })}
+              {t('scoring.coverage', { coveredCount, count: weightedCount })}
             </AppText>
           )}
         </View>

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeSecondaryPrice } from '../../i18n/describeListing';
 import { formatPrice } from '../../i18n/formatters';
-import { selectCalculationContext } from '../../store/ranking/selectors';
+import { selectCalculationContext } from '../../store/ranking/rankingSelectors';
 import { Amount } from '../ui/Amount';
 import { AppText } from '../ui/AppText';
 

@@ -11,7 +11,10 @@ import { useAccent } from '../../hooks/useAccent';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeCar, describeListing } from '../../i18n/describeListing';
 import { formatPrice, formatScore, joinParts } from '../../i18n/formatters';
-import { selectCalculationContext, selectScoreBreakdown } from '../../store/ranking/selectors';
+import {
+  selectCalculationContext,
+  selectScoreBreakdown,
+} from '../../store/ranking/rankingSelectors';
 import { Amount } from '../ui/Amount';
 import { AppText } from '../ui/AppText';
 import { CheckMark } from '../ui/CheckMark';

@@ -14,7 +14,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useAccent } from '../../hooks/useAccent';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatNumber, joinQuantity } from '../../i18n/formatters';
-import { selectCalculationContext } from '../../store/ranking/selectors';
+import { selectCalculationContext } from '../../store/ranking/rankingSelectors';
 import { Tag } from '../ui/Tag';
 
 interface Props<Item extends Listing = Listing> {

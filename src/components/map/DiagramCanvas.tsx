@@ -7,7 +7,7 @@ import { layOutDiagram, type DiagramMarker } from '../../domain/commute/diagramL
 import type { Rectangle } from '../../domain/commute/labelLayout';
 import { getScaleDistanceM, projectPoint, type Viewport } from '../../domain/commute/mapViewport';
 import type { GeoPoint } from '../../../common/records/types';
-import { useLandmarks } from '../../hooks/useLandmarks';
+import { useLandmarks } from '../../hooks/commute/useLandmarks';
 import { DiagramBackdrop } from './DiagramBackdrop';
 import { DiagramMarkerView } from './DiagramMarkerView';
 import { DiagramRoute } from './DiagramRoute';

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Photo } from '../../domain/photos/types';
-import { usePhotoImport } from '../../hooks/usePhotoImport';
+import { usePhotoImport } from '../../hooks/photos/usePhotoImport';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { discardUnsavedPhotos } from '../../store/photos/photoThunks';
 import { MenuSheet } from '../ui/MenuSheet';

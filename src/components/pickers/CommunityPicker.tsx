@@ -7,7 +7,7 @@ import { normalizeText } from '../../../common/normalizeText';
 import type { Community } from '../../domain/communities/matching';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAccent } from '../../hooks/useAccent';
-import { useCommunitySearch } from '../../hooks/useCommunitySearch';
+import { useCommunitySearch } from '../../hooks/communities/useCommunitySearch';
 import { describeCommunity } from '../../i18n/describeCommunity';
 import { selectHomesByCommunity } from '../../store/communities/communitySelectors';
 import { Panel } from '../ui/Panel';

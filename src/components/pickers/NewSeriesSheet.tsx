@@ -13,7 +13,7 @@ import { validateFields } from '../../../common/records/validateFields';
 import { getCanonicalBrandName, type SeriesOption } from '../../domain/forms/seriesOptions';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useCloseGuard } from '../../hooks/useCloseGuard';
+import { useCloseGuard } from '../../hooks/forms/useCloseGuard';
 import { useDismissalAction } from '../../hooks/useDismissalAction';
 import { getIssueMessage } from '../../i18n/errorMessages';
 import { selectSeriesOptions } from '../../store/records/carModelSelectors';

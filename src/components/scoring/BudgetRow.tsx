@@ -6,7 +6,7 @@ import { BUDGET_FIELDS } from '../../domain/preferences';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatPrice, joinQuantity } from '../../i18n/formatters';
-import { selectPreferences } from '../../store/ranking/selectors';
+import { selectPreferences } from '../../store/ranking/rankingSelectors';
 import { PickerRow } from '../form/PickerRow';
 import { BudgetSheet } from './BudgetSheet';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { COMMUTE_RULES } from '../../../common/records/enums';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { selectPreferences } from '../../store/ranking/selectors';
+import { selectPreferences } from '../../store/ranking/rankingSelectors';
 import { PickerRow } from '../form/PickerRow';
 import { MenuSheet } from '../ui/MenuSheet';
-import { useSavePreferences } from './useSavePreferences';
+import { useSavePreferences } from '../../hooks/scoring/useSavePreferences';
 
 export function CommuteRuleRow(): ReactElement {
   const { t } = useTranslation();

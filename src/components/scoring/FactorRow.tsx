@@ -8,7 +8,7 @@ import { BUDGET_FIELDS } from '../../domain/preferences';
 import type { FactorBreakdown } from '../../domain/scoring/score';
 import { useAccent } from '../../hooks/useAccent';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useOpenMissingInput } from '../../hooks/useOpenMissingInput';
+import { useOpenMissingInput } from '../../hooks/scoring/useOpenMissingInput';
 import { formatNumber } from '../../i18n/formatters';
 import { AppText } from '../ui/AppText';
 import { ProgressBar } from '../ui/ProgressBar';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Mode } from '../../../common/records/enums';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { selectPreferences } from '../../store/ranking/selectors';
+import { selectPreferences } from '../../store/ranking/rankingSelectors';
 import { LoanTermsRow } from '../costs/LoanTermsRow';
 import { PickerRow } from '../form/PickerRow';
 import { Panel } from '../ui/Panel';

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/storeHooks';
-import { selectPreferences } from '../../store/ranking/selectors';
+import { selectPreferences } from '../../store/ranking/rankingSelectors';
 import { PickerRow } from '../form/PickerRow';
 import { BrandPicker } from '../pickers/BrandPicker';
-import { useSavePreferences } from './useSavePreferences';
+import { useSavePreferences } from '../../hooks/scoring/useSavePreferences';
 
 export function PreferredBrandsRow(): ReactElement {
   const { t } = useTranslation();

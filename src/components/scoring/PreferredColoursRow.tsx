@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { COLOUR_FAMILIES } from '../../../common/catalogs/colours';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { selectPreferences } from '../../store/ranking/selectors';
+import { selectPreferences } from '../../store/ranking/rankingSelectors';
 import { PickerRow } from '../form/PickerRow';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
-import { useSavePreferences } from './useSavePreferences';
+import { useSavePreferences } from '../../hooks/scoring/useSavePreferences';
 
 export function PreferredColoursRow(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { colors } from '../../constants/theme';
 import type { Listing } from '../../domain/listings/types';
 import { isOptionalFactor } from '../../domain/scoring/weights';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { selectScoreBreakdown } from '../../store/ranking/selectors';
+import { selectScoreBreakdown } from '../../store/ranking/rankingSelectors';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -8,7 +8,7 @@ import { colors, spacing } from '../../constants/theme';
 import { rankListings } from '../../domain/scoring/ranking';
 import type { Weights } from '../../domain/scoring/weights';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { selectEvaluatedListings } from '../../store/ranking/selectors';
+import { selectEvaluatedListings } from '../../store/ranking/rankingSelectors';
 import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
 import { TopListingRow } from './TopListingRow';

@@ -10,7 +10,7 @@ import { isOptionalFactor, MODE_FACTORS } from '../../domain/scoring/weights';
 import { Panel } from '../ui/Panel';
 import { PreferencesPanel } from './PreferencesPanel';
 import { TopListings } from './TopListings';
-import { useWeightDraft } from './useWeightDraft';
+import { useWeightDraft } from '../../hooks/scoring/useWeightDraft';
 import { WeightSlider } from './WeightSlider';
 
 interface Props {

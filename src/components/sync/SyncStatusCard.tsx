@@ -14,7 +14,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
-import { useSyncSummary } from './useSyncSummary';
+import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 
 /** What the status means, and the step that moves it on. */
 export function SyncStatusCard(): ReactElement {

@@ -8,7 +8,7 @@ import { joinParts } from '../../i18n/formatters';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { FirstSyncCard } from './FirstSyncCard';
-import { useSyncSummary } from './useSyncSummary';
+import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 
 const LINE_HEIGHT = 28;
 

@@ -9,8 +9,8 @@ import type { LocalWorkspace } from '../../domain/workspaces/types';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAccent } from '../../hooks/useAccent';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useProAction } from '../../hooks/useProAction';
-import { useWorkspaceName } from '../../hooks/useWorkspaceName';
+import { useProAction } from '../../hooks/account/useProAction';
+import { useWorkspaceName } from '../../hooks/workspaces/useWorkspaceName';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { ApiSchemas } from '../../services/api/types';
 import { createInvite, removeMember } from '../../store/workspaces/workspaceThunks';
@@ -20,7 +20,7 @@ import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
-import { useMembers } from './useMembers';
+import { useMembers } from '../../hooks/workspaces/useMembers';
 
 interface Props {
   workspace: LocalWorkspace;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useCloseGuard } from '../../hooks/useCloseGuard';
+import { useCloseGuard } from '../../hooks/forms/useCloseGuard';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { LeaveSheet } from '../form/LeaveSheet';
 import { AppText } from '../ui/AppText';

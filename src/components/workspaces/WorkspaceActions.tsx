@@ -12,7 +12,7 @@ import { getPendingRecords } from '../../domain/sync/queue';
 import type { LocalWorkspace } from '../../domain/workspaces/types';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useWorkspaceName } from '../../hooks/useWorkspaceName';
+import { useWorkspaceName } from '../../hooks/workspaces/useWorkspaceName';
 import { selectWorkspaces } from '../../store/workspaces/workspacesSlice';
 import {
   deleteWorkspace,

@@ -8,14 +8,14 @@ import { spacing } from '../../constants/theme';
 import type { WorkspaceRecords } from '../../domain/records/types';
 import { getActiveRecords } from '../../domain/records/workspaceRecords';
 import { useAccent } from '../../hooks/useAccent';
-import { useWorkspaceName } from '../../hooks/useWorkspaceName';
-import type { WorkspaceSummary } from '../../hooks/useWorkspaceSummaries';
+import { useWorkspaceName } from '../../hooks/workspaces/useWorkspaceName';
+import type { WorkspaceSummary } from '../../hooks/workspaces/useWorkspaceSummaries';
 import { formatNumber } from '../../i18n/formatters';
 import { AppText } from '../ui/AppText';
 import { SummaryStrip } from '../ui/SummaryStrip';
 import { Tag } from '../ui/Tag';
 import { Monogram } from './Monogram';
-import { useAccessLabel } from './useAccessLabel';
+import { useAccessLabel } from '../../hooks/workspaces/useAccessLabel';
 
 interface Props {
   summary: WorkspaceSummary;

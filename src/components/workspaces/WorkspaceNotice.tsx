@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { LocalWorkspace } from '../../domain/workspaces/types';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useProAction } from '../../hooks/useProAction';
-import { useWorkspaceName } from '../../hooks/useWorkspaceName';
+import { useProAction } from '../../hooks/account/useProAction';
+import { useWorkspaceName } from '../../hooks/workspaces/useWorkspaceName';
 import { selectInactiveStatus } from '../../store/sync/syncSelectors';
 import { createWorkspace, switchWorkspace } from '../../store/workspaces/workspaceThunks';
-import { STATUS_ICONS } from '../sync/useSyncSummary';
+import { STATUS_ICONS } from '../../hooks/sync/useSyncSummary';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import { useWorkspaceName } from '../../hooks/useWorkspaceName';
-import type { WorkspaceSummary } from '../../hooks/useWorkspaceSummaries';
+import { useWorkspaceName } from '../../hooks/workspaces/useWorkspaceName';
+import type { WorkspaceSummary } from '../../hooks/workspaces/useWorkspaceSummaries';
 import { joinParts } from '../../i18n/formatters';
 import { AppText } from '../ui/AppText';
 import { CheckMark } from '../ui/CheckMark';
 import { Touchable } from '../ui/Touchable';
 import { Monogram } from './Monogram';
-import { useAccessLabel } from './useAccessLabel';
+import { useAccessLabel } from '../../hooks/workspaces/useAccessLabel';
 
 interface Props {
   summary: WorkspaceSummary;

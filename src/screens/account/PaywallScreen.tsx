@@ -12,7 +12,7 @@ import { PurchaseButton } from '../../components/account/PurchaseButton';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useLapseAcknowledgement } from '../../hooks/useLapseAcknowledgement';
+import { useLapseAcknowledgement } from '../../hooks/account/useLapseAcknowledgement';
 import { selectPlanStatus } from '../../store/account/accountSlice';
 import type { RootScreenProps } from '../../types/navigation';
 

@@ -9,7 +9,7 @@ import { ProBenefits } from '../../components/account/ProBenefits';
 import { PurchaseButton } from '../../components/account/PurchaseButton';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useLapseAcknowledgement } from '../../hooks/useLapseAcknowledgement';
+import { useLapseAcknowledgement } from '../../hooks/account/useLapseAcknowledgement';
 import { selectIsPro } from '../../store/account/accountSlice';
 
 export function SubscriptionScreen(): ReactElement {

@@ -17,8 +17,8 @@ import { SectionTitle } from '../../components/ui/SectionTitle';
 import { StatusView } from '../../components/ui/StatusView';
 import { spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useCommunitySearch } from '../../hooks/useCommunitySearch';
-import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { useCommunitySearch } from '../../hooks/communities/useCommunitySearch';
+import { useOpenEditor } from '../../hooks/listings/useOpenEditor';
 import {
   selectCommunityMerges,
   selectListedCommunities,

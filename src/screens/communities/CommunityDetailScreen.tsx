@@ -18,7 +18,7 @@ import { StatusView } from '../../components/ui/StatusView';
 import { colors, radii, spacing } from '../../constants/theme';
 import type { HomeListing, Listing } from '../../domain/listings/types';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useCommunityDeletion } from '../../hooks/useCommunityDeletion';
+import { useCommunityDeletion } from '../../hooks/communities/useCommunityDeletion';
 import {
   selectHomesByCommunity,
   selectListedCommunities,

@@ -15,7 +15,7 @@ import { spacing } from '../../constants/theme';
 import type { StoredRecord } from '../../domain/records/types';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useLocationProposals } from '../../hooks/useLocationProposals';
+import { useLocationProposals } from '../../hooks/commute/useLocationProposals';
 import { selectUnlocatedCommunities } from '../../store/commute/commuteSelectors';
 import { saveProposedLocations } from '../../store/commute/commuteThunks';
 import type { RootScreenProps } from '../../types/navigation';

@@ -11,7 +11,7 @@ import { StatusView } from '../../components/ui/StatusView';
 import { MIN_COMPARED_COUNT } from '../../domain/compare/compareRows';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { ModeContext } from '../../hooks/useAccent';
-import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { useOpenEditor } from '../../hooks/listings/useOpenEditor';
 import { selectListing, selectListings } from '../../store/listings/listingSelectors';
 import type { RootScreenProps } from '../../types/navigation';
 

@@ -7,7 +7,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { EstimateNote } from '../../components/costs/EstimateNote';
 import { LoanTermsFields } from '../../components/costs/LoanTermsFields';
 import { MortgageFooterFigure } from '../../components/costs/MortgageFooterFigure';
-import { useLoanTermsForm } from '../../components/costs/useLoanTermsForm';
+import { useLoanTermsForm } from '../../hooks/costs/useLoanTermsForm';
 import { LeaveSheet } from '../../components/form/LeaveSheet';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
@@ -15,8 +15,8 @@ import { Screen } from '../../components/ui/Screen';
 import { showToast } from '../../components/ui/ToastHost';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { savePreferences } from '../../store/ranking/thunks';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import { savePreferences } from '../../store/ranking/rankingThunks';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function LoanTermsScreen({ navigation, route }: RootScreenProps<'LoanTerms'>): ReactElement {

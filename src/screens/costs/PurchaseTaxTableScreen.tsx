@@ -21,8 +21,8 @@ import { TAX_TABLE_RULE } from '../../domain/forms/preferenceFields';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectCalculationContext } from '../../store/ranking/selectors';
-import { savePreferences } from '../../store/ranking/thunks';
+import { selectCalculationContext } from '../../store/ranking/rankingSelectors';
+import { savePreferences } from '../../store/ranking/rankingThunks';
 
 interface EditedPeriod {
   period: PurchaseTaxRelief;

@@ -6,7 +6,7 @@ import { ImportFlow } from '../../components/csv/ImportFlow';
 import { ImportIntroduction } from '../../components/csv/ImportIntroduction';
 import { Screen } from '../../components/ui/Screen';
 import { StatusView } from '../../components/ui/StatusView';
-import { useCsvFile } from '../../hooks/useCsvFile';
+import { useCsvFile } from '../../hooks/csv/useCsvFile';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function CsvImportScreen({ route, navigation }: RootScreenProps<'CsvImport'>): ReactElement {

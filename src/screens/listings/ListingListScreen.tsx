@@ -18,8 +18,8 @@ import { StatusView } from '../../components/ui/StatusView';
 import { spacing } from '../../constants/theme';
 import { NO_FILTERS } from '../../domain/listings/filters';
 import { ModeContext } from '../../hooks/useAccent';
-import { useListingQuery } from '../../hooks/useListingQuery';
-import { useListingSelection } from '../../hooks/useListingSelection';
+import { useListingQuery } from '../../hooks/listings/useListingQuery';
+import { useListingSelection } from '../../hooks/listings/useListingSelection';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import type { TabRoutes } from '../../types/navigation';
 

@@ -12,8 +12,8 @@ import { spacing } from '../../constants/theme';
 import { resolveWeights } from '../../domain/scoring/weights';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { selectWeights } from '../../store/ranking/selectors';
-import { saveWeights } from '../../store/ranking/thunks';
+import { selectWeights } from '../../store/ranking/rankingSelectors';
+import { saveWeights } from '../../store/ranking/rankingThunks';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function WeightsScreen({ navigation, route }: RootScreenProps<'Weights'>): ReactElement {

@@ -22,7 +22,7 @@ import { spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAccent } from '../../hooks/useAccent';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
-import { useWorkspaceName } from '../../hooks/useWorkspaceName';
+import { useWorkspaceName } from '../../hooks/workspaces/useWorkspaceName';
 import { formatNumber } from '../../i18n/formatters';
 import { selectAccount } from '../../store/account/accountSlice';
 import { selectDeletedListings } from '../../store/listings/deletedListingSelectors';

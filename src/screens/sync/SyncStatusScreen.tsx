@@ -9,7 +9,7 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useWorkspaceName } from '../../hooks/useWorkspaceName';
+import { useWorkspaceName } from '../../hooks/workspaces/useWorkspaceName';
 import { formatNumber } from '../../i18n/formatters';
 import { selectLastSyncTime, selectUnsentCount } from '../../store/sync/syncSelectors';
 import { selectActiveWorkspace } from '../../store/workspaces/workspacesSlice';

@@ -11,7 +11,7 @@ import { WorkspaceHeader } from '../../components/workspaces/WorkspaceHeader';
 import { WorkspaceNotice } from '../../components/workspaces/WorkspaceNotice';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useWorkspaceSummaries } from '../../hooks/useWorkspaceSummaries';
+import { useWorkspaceSummaries } from '../../hooks/workspaces/useWorkspaceSummaries';
 import { selectSession } from '../../store/account/accountSlice';
 import { selectWorkspaceRecords } from '../../store/records/recordSelectors';
 import { switchWorkspace } from '../../store/workspaces/workspaceThunks';

@@ -13,8 +13,11 @@ import { AddWorkspacePanel } from '../../components/workspaces/AddWorkspacePanel
 import { WorkspaceRow } from '../../components/workspaces/WorkspaceRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useWorkspaceName } from '../../hooks/useWorkspaceName';
-import { useWorkspaceSummaries, type WorkspaceSummary } from '../../hooks/useWorkspaceSummaries';
+import { useWorkspaceName } from '../../hooks/workspaces/useWorkspaceName';
+import {
+  useWorkspaceSummaries,
+  type WorkspaceSummary,
+} from '../../hooks/workspaces/useWorkspaceSummaries';
 import { selectIsPro, selectSession } from '../../store/account/accountSlice';
 import { selectSyncStatus } from '../../store/sync/syncSelectors';
 import { syncNow } from '../../store/sync/syncThunks';

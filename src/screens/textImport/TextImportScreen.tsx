@@ -16,8 +16,8 @@ import { Panel } from '../../components/ui/Panel';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { colors, spacing } from '../../constants/theme';
-import { useExtraction } from '../../hooks/useExtraction';
-import { useImportDraft } from '../../hooks/useImportDraft';
+import { useExtraction } from '../../hooks/textImport/useExtraction';
+import { useImportDraft } from '../../hooks/textImport/useImportDraft';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function TextImportScreen({

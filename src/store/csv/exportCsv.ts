@@ -4,7 +4,7 @@ import chunk from 'lodash/chunk';
 import type { Mode } from '../../../common/records/enums';
 import { createCsvFormatter, createCsvTemplate } from '../../domain/csv/formatCsv';
 import type { Language } from '../../types/language';
-import { selectRanking } from '../ranking/selectors';
+import { selectRanking } from '../ranking/rankingSelectors';
 import type { AppThunk } from '../types';
 import { mapInSlices } from '../mapInSlices';
 

@@ -1,4 +1,4 @@
-import { buildUndoEdits } from '../../domain/forms/undoEdits';
+import { buildUndoEdits } from '../../domain/records/undoEdits';
 import type { EditBuilder, RecordEdit } from '../../domain/records/types';
 import type { AppThunk } from '../types';
 import { selectActiveWorkspaceId } from '../workspaces/workspacesSlice';

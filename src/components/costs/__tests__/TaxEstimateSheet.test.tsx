@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCommunity, buildHome } from '../../../../dev/recordBuilders';
 import { pressButton } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { selectPreferences } from '../../../store/ranking/selectors';
+import { selectPreferences } from '../../../store/ranking/rankingSelectors';
 
 async function openEstimate(params) {
   const records = [buildCommunity('community'), buildHome('home', 'community', { areaSqm: 141 })];

@@ -1,6 +1,6 @@
 import { buildCommunity, buildHome } from '../../../../dev/recordBuilders';
 import { NOW, saveEdits } from '../../forms/__tests__/recordFixtures';
-import { buildUndoEdits } from '../../forms/undoEdits';
+import { buildUndoEdits } from '../../records/undoEdits';
 import { buildMergeEdits, findMerges } from '../merging';
 
 function listMerges(records) {

@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCommunity, buildHome } from '../../../../dev/recordBuilders';
 import { pressButton, typeText } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { selectPreferences } from '../../../store/ranking/selectors';
-import { savePreferences } from '../../../store/ranking/thunks';
+import { selectPreferences } from '../../../store/ranking/rankingSelectors';
+import { savePreferences } from '../../../store/ranking/rankingThunks';
 
 // The default 20% down payment leaves a loan of 1,000,000.
 const RECORDS = [buildCommunity('community'), buildHome('home', 'community', { price: 1_250_000 })];

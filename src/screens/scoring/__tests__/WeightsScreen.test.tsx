@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCar, buildCommunity, buildHome } from '../../../../dev/recordBuilders';
 import { pressButton, pressMenuItem } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { selectPreferences, selectWeights } from '../../../store/ranking/selectors';
+import { selectPreferences, selectWeights } from '../../../store/ranking/rankingSelectors';
 
 const RECORDS = [
   buildCommunity('nearMetro', { name: '地铁口', metroDistanceM: 300, schoolRating: 3 }),

@@ -10,8 +10,8 @@ import {
   selectRanking,
   selectScoreBreakdown,
   selectWeights,
-} from '../selectors';
-import { savePreferences, saveWeights } from '../thunks';
+} from '../rankingSelectors';
+import { savePreferences, saveWeights } from '../rankingThunks';
 
 const RECORDS = [
   buildCommunity('nearMetro', { metroDistanceM: 300, schoolRating: 3 }),
