@@ -7,8 +7,9 @@ const PERCENTAGE = `(?:${NUMBER} ?%|${COUNT}成|百分之${NUMBER}|一半)`;
 const DOWN_PAYMENT_PATTERNS = [
   regex`${labelOf('首付 首付比例 首付款 down_payment')}(?:最低|低至|付|按)?${ABOUT}(${PERCENTAGE})`,
   regex`(${PERCENTAGE}) ?的?(?:首付|down|deposit)`,
-  regex`首付[^，,。\n%]{1,12}\((${PERCENTAGE})\)`,
+  regex`首付[^，。\n%]{1,12}\((${PERCENTAGE})\)`,
   regex`(?<![\d.])([0零])首付`,
+  regex`首付[ :]?(0)元`,
 ];
 
 const YEARS = `${COUNT} ?年`;
@@ -18,7 +19,7 @@ const TERM_PATTERNS = [
   regex`(${COUNT} ?期)(?![间限房])`,
   regex`${LOAN}(?:(?!利息|满|还)${IN_CLAUSE}){0,12}?(${YEARS}|${COUNT} ?个月)${NOT_ANOTHER_TERM}(?!的?总?利息)`,
   regex`(?<![前满])(${YEARS}|${COUNT} ?个月)期?${HAN}{0,2}?(?:[免无]息|[0零]息|[0零]利率|低息|贷款|分期|月供|按揭|期限)`,
-  regex`(?<![前满])(${YEARS})期?[，, ]?(?:年化|年?利率|年?费率|月供)`,
+  regex`(?<![前满])(${YEARS})期?[，, /]{0,3}(?:年化|年?利率|年?费率|月供)`,
   regex`${LOAN}[^，,。\n]{0,12}[，, ](?:分|贷|做)?(${YEARS})(?=[，,。 ]|$|还清|期)`,
   regex`分(${YEARS})还`,
   // 两年利息 is often the interest up to an early repayment, so only a longer span is the term.

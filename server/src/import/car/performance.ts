@@ -29,7 +29,7 @@ const KILOWATT_PATTERNS = [
   regex`${NOT_AFTER_CHARGING}(${NUMBER}) ?${KILOWATTS}${NOT_BEFORE_CHARGING}`,
 ];
 const HORSEPOWER_PATTERNS = [
-  regex`(?:功率|马力)${columnUnitOf('(?:ps|hp|匹)')}(${NUMBER})`,
+  regex`(?:功率|马力|电动机)${columnUnitOf('(?:ps|hp|匹)')}(${NUMBER})`,
   regex`(${NUMBER}) ?${anyOf('匹 马力 ps hp bhp horsepower')}`,
   regex`马力[\s:]{0,2}${ABOUT}(${NUMBER})`,
 ];
@@ -53,7 +53,7 @@ const RANGE_PATTERNS = [
   regex`${RANGE_LABEL}${columnUnitOf('km')}${RANGE}`,
   regex`${RANGE_LABEL}[\s:]{0,2}${TEST_CYCLE}? ?${ABOUT}${RANGE}(?: ?${KILOMETRES})?`,
   regex`${RANGE} ?${KILOMETRES}(?=的?${TEST_CYCLE}?(?:纯电)?续航| (?:of |cltc |electric ){0,3}range)`,
-  regex`(?:${TEST_CYCLE}(?:纯电)?|${NOT_ANOTHER_RANGE}\brange)[a-z :()]{0,12}${RANGE} ?${KILOMETRES}`,
+  regex`(?:${TEST_CYCLE}(?:纯电)?|纯电|${NOT_ANOTHER_RANGE}\brange)[a-z :()]{0,12}${RANGE} ?${KILOMETRES}`,
 ];
 
 function findPower(text: string): Finding<number> | undefined {

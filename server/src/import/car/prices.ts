@@ -11,8 +11,10 @@ import {
 import { anyOf, regex } from '../text/patterns';
 
 const CAR_PRICE_RANGE = { min: 8_000, max: 20_000_000 };
+const NEW_CAR_PRICE_RANGE = { ...CAR_PRICE_RANGE, min: 30_000 };
 const DISCOUNT_RANGE = { min: 500, max: 1_000_000 };
 const INSURANCE_RANGE = { min: 1_500, max: 80_000 };
+const COMPULSORY_INSURANCE_RANGE = { min: 400, max: 2_500 };
 const PLATE_FEE_RANGE = { min: 50, max: 20_000 };
 /** No new car sells for less than this share of its guide price. */
 const MIN_NEW_CAR_SHARE = 1 / 3;
@@ -21,25 +23,27 @@ const MIN_HAGGLED_SHARE = 0.6;
 
 const LABELS = createWordTable({
   guide:
-    '指导价 指导 厂商指导价 官方指导价 官方价 官价 官方售价 零售价 统一价 统一售价 listed_at 厂价 官网价 msrp list_price guide_price sticker_price rrp',
+    '指导价 指导 厂商指导价 官方指导价 官方 官方价 官价 官方售价 零售价 统一价 统一售价 listed_at 厂价 官网价 msrp list_price guide_price sticker_price rrp',
   final: `
-    现价 现售 现在 现 现报价 最终裸车 优惠后 优惠完 优惠之后 优惠下来 等于 做到 谈到 给到 砍到 降到 降至 成交价 成交 开票价 开票 发票价
+    现价 现售 现在 现 现报价 最终裸车 优惠后 优惠完 优惠之后 优惠下来 等于 做到 最低 谈到 给到 还到 砍到 降到 降至 成交价 成交 实际车价 开票价 开票 发票价
     our_price now after_discount
   `,
-  bare: '裸车 裸车到手 裸车价 净车价 净车',
+  bare: '裸车 裸车到手 裸车价 裸车购买价 净车价 净车',
   asking: `
-    本店价 店内价 终端价 参考价 车价 车款 售价 报价 车主报价 一口价 卖价 标价 要价 特价 秒杀价 活动价 会员价 购入价 转让价 卖 仅售 只售 拿走
+    本店价 店内价 终端价 参考价 车价 车身价 最低价 惊爆价 权益价 限时价 促销价 车款 售价 报价 车主报价 一口价 卖价 标价 要价 特价 秒杀价 活动价 会员价 购入价 转让价 卖 仅售 只售 拿走 开走 带回家 开回家
     price asking sale_price selling_for offer offered
   `,
   unspecified: '价格 总价',
   original: '原价 新车价',
   discount:
     '优惠 现金优惠 直降 下调 立减 让利 让 减 少了 您少 你少 再少 能少 直接少 可以少 现金少 便宜 降 降了 降幅 折扣 discount off',
-  insurance: '保险 保险花了 保费 交强险+商业险 全险 车险 首保险 insurance',
+  insurance: '保险 保险花了 保费 交强险+商业险 商业险+交强险 全险 车险 首保险 insurance',
+  compulsoryInsurance: '交强险 交强',
+  commercialInsurance: '商业险 商业保险',
   plateFee:
-    '上牌 上牌服务费 上牌费 上牌花了 上户 车牌 牌照 牌照费 挂牌 挂牌费 代上牌 registration plate plates',
+    '上牌 上牌服务 上牌服务费 上牌费 上牌花了 上户 车牌 牌照 牌照费 挂牌 挂牌费 代上牌 registration plate plates',
   other: `
-    落地 落地价 上路 到手 包牌 全款 合计 总计 总共 一共 共计 总花费 办完 办下来 算下来 购置税 购车税 税 稅 税费 车船税 交强险 商业险 商业保险 三者 车损
+    落地 落地价 上路 到手 包牌 全款 合计 总计 总共 一共 共计 总花费 办完 办下来 算下来 购置税 购车税 税 稅 税费 车船税 三者 车损
     首付 首期 月供 贷 贷款 尾款 利息 息 分期 手续费 服务费 金融 出库 杂费 装潢 装饰 精品 加装 选装 保养 延保 双保 套餐 礼包 油卡 车衣 贴膜 膜
     定金 订金 意向金 押金 补贴 补 国补 省补 厂补 置换 置换优惠 置换价 报废 返 送 价值 抵 预算 工资 花 花了 油费 已降 已降价 省 比新车 比新车便宜 含税价
     续保 第二年保险 车商 收车 只给 估价 当年 当时买 买的时候 拍牌 牌价
@@ -93,12 +97,21 @@ function findSalePrice(
     selectAmounts(amounts, 'bare', range).at(0) ??
     selectAmounts(amounts, 'asking', range).at(0) ??
     selectAmounts(amounts, 'unspecified', range).at(0);
-  // A used car's advertisement has one price, and often no label for it.
-  const unlabelled = isUsed ? amounts.filter(amount => amount.hasUnit) : [];
   return (
     applyHaggling(quote, selectAmounts(amounts, 'final', range)) ??
-    selectAmounts(unlabelled, undefined, range).at(0)
+    (isUsed || !guidePrice ? findUnlabelledPrice(amounts, isUsed) : undefined)
   );
+}
+
+/** An advertisement often has no label for its price. That of a new car opens with the price. */
+function findUnlabelledPrice(amounts: CarAmount[], isUsed: boolean): Finding<number> | undefined {
+  // Prices are round figures, which tells them from codes.
+  const candidates = amounts.filter(
+    ({ hasUnit, value }) => hasUnit || (value >= NEW_CAR_PRICE_RANGE.min && value % 100 === 0),
+  );
+  return isUsed
+    ? selectAmounts(candidates, undefined, CAR_PRICE_RANGE).at(0)
+    : selectAmounts(candidates.slice(0, 1), undefined, NEW_CAR_PRICE_RANGE).at(0);
 }
 
 /** In `车价35万，优惠4万` the discount is still to come off, so the price is the guide price. */
@@ -108,6 +121,14 @@ function findPriceBeforeDiscount(
 ): Finding<number> | undefined {
   const previousAmount = discount && amounts.findLast(amount => amount.start < discount.start);
   return selectAmounts(previousAmount ? [previousAmount] : [], 'asking', CAR_PRICE_RANGE).at(0);
+}
+
+function sumInsuranceParts(amounts: CarAmount[]): Finding<number> | undefined {
+  const compulsory = selectAmounts(amounts, 'compulsoryInsurance', COMPULSORY_INSURANCE_RANGE).at(
+    0,
+  );
+  const commercial = selectAmounts(amounts, 'commercialInsurance', INSURANCE_RANGE).at(0);
+  return compulsory && commercial && withValue(commercial, compulsory.value + commercial.value);
 }
 
 function findPlateFee(text: string, amounts: CarAmount[]): Finding<number> | undefined {
@@ -148,7 +169,8 @@ export function extractCarPrices(text: string, isUsed: boolean): Findings {
     guidePrice,
     salePrice,
     discount: findDiscount(statedDiscount, guidePrice, salePrice),
-    insurance: selectAmounts(amounts, 'insurance', INSURANCE_RANGE).at(0),
+    insurance:
+      selectAmounts(amounts, 'insurance', INSURANCE_RANGE).at(0) ?? sumInsuranceParts(amounts),
     plateFee: isUsed ? undefined : findPlateFee(text, amounts),
   };
 }

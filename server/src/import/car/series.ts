@@ -45,6 +45,7 @@ const COMPARISON = anyOf(
   '对比 比 不如 朋友的 同事的 以前的 之前的 之前开 原来开 旧车 老车 置换 换掉 卖了 看过 放弃 than vs',
 );
 const OTHER_CAR_LEAD_IN = regex`${COMPARISON}[了是的 ]{0,2}$`;
+const FOR_SALE = regex`^(?:[想要][出卖]|转让|出售)`;
 
 /** Series such as 海豚 and 高尔夫, which the catalog finds only together with their brand. */
 const COMMON_WORD_SERIES = regex`${anyOf(
@@ -60,7 +61,8 @@ const BMW_CODE = regex`(?<![a-z\d.])([357])[2-4][05] ?(?:li|i|le)(?![a-z\d])`;
 
 /** False for a car that the text names only to compare with, or to trade in. */
 export function isMainCar(text: string, span: Span): boolean {
-  return !hasMatch(getTextBefore(text, span, 8), OTHER_CAR_LEAD_IN);
+  const isForSale = hasMatch(getTextAfter(text, span, 4), FOR_SALE);
+  return isForSale || !hasMatch(getTextBefore(text, span, 8), OTHER_CAR_LEAD_IN);
 }
 
 function createMention(text: string, { start, end }: Span, brand?: string): SeriesMention {

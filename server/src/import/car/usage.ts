@@ -15,12 +15,13 @@ import {
 } from '../text/patterns';
 
 const USED_CAR_TERM = anyOf(`
-  二手 过户 一手车 车况 表显 实表 无事故 原版原漆 自用 车主报价 比新车 新车价 新车含税 上牌时间 上牌日期
+  二手 转让 个人一手 个人车 过户 一手车 车况 表显 实表 无事故 没事故 想出 想卖 原版原漆 自用 车主报价 比新车 新车价 新车含税 上牌时间 上牌日期
   首次上牌 年的车 不刀 可刀 小刀 used second-hand pre-owned one_owner registered
 `);
 const USED_CAR_PATTERNS = [
   regex`${USED_CAR_TERM}`,
-  regex`[年月]份?上的?牌`,
+  regex`[年月]份?(?:上的?牌|的户)`,
+  regex`\d{4}年 ?[/|] ?[\d.]{1,5}万公里`,
   regex`[卖出]一?[台辆]`,
 ];
 
@@ -41,7 +42,7 @@ const OTHER_DISTANCE_LABEL = anyOf(`
 const OTHER_DISTANCE_SUFFIX = anyOf(
   '质保 保修 续航 保养 首保 一次 以内 内 免费 range of_range warranty cltc',
 );
-const WARRANTY_YEARS = String.raw`[\d两三四五六八]年内?/?`;
+const WARRANTY_YEARS = String.raw`(?<!\d{2})[\d两三四五六八]年内?/?`;
 const NOT_AFTER_OTHER_LABEL = String.raw`(?<!${OTHER_DISTANCE_LABEL}[^，,。\n\d]{0,6}|${WARRANTY_YEARS}|${RANGE_START})`;
 const NOT_BEFORE_OTHER_SUFFIX = `(?! ?(?:${OTHER_DISTANCE_SUFFIX}|${HAN}{2,3}[版型款]))`;
 

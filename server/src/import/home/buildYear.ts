@@ -1,7 +1,7 @@
 import { parseYear } from '../../../../common/parsers/date';
 import type { Findings } from '../fields';
 import { findFirst } from '../text/findings';
-import { anyOf, labelOf, regex, TOKEN_END, TOKEN_START } from '../text/patterns';
+import { anyOf, COUNT, labelOf, regex, TOKEN_END, TOKEN_START } from '../text/patterns';
 
 const FULL_YEAR = String.raw`(?<![\d.])(?:19|20)\d{2}(?!\d)`;
 const SPOKEN_DIGITS = '零一二三四五六七八九';
@@ -10,7 +10,7 @@ const SPOKEN_YEAR = `(?:[零一八九][${SPOKEN_DIGITS}]|二[零一二三四五�
 const YEAR = String.raw`(?:${FULL_YEAR}|(?<![\d.])[01289]\d(?=年)|${SPOKEN_YEAR}(?=年))`;
 const YEAR_LABEL = labelOf(`
   建筑年代 建造年代 建成年代 建筑年份 建造年份 建成年份 建筑时间 建造时间 建成时间 竣工时间 竣工日期 交房时间 交付时间
-  建成于 建于 年代 年份 房龄 楼龄 建成 竣工 year_built built_in completed_in built completed
+  建成于 建于 年代 年份 房龄 楼龄 建成 竣工 次新 year_built built_in completed_in built completed
 `);
 const BUILT = anyOf('建 竣工 交付 交房 交的房 盖 落成 封顶');
 const BUILDING = anyOf(
@@ -21,7 +21,7 @@ const OTHER_DATE_LABEL = anyOf('挂牌 交易 发布 维护 入住 装修 购入
 const YEAR_PATTERNS = [
   regex`${YEAR_LABEL}(${FULL_YEAR})年?`,
   regex`(${YEAR}) ?年?[底初]?${BUILT}[成造的]?`,
-  regex`(?<![满住了用龄])(${YEAR})年的?${BUILDING}(?![本产贷租东主]|(?<=[^\d]\d\d年的?[房楼])龄)子?`,
+  regex`(?<![满住了用龄])(${YEAR})年的?(?:${COUNT}层)?${BUILDING}(?![本产贷租东主]|(?<=[^\d]\d\d年的?[房楼])龄)子?`,
   regex`(?:小区|房子|楼)是?(${YEAR})年的`,
   regex`${TOKEN_START}(${YEAR})年的${TOKEN_END}`,
   regex`(?<!${OTHER_DATE_LABEL}[\s:]{0,2})${TOKEN_START}(${FULL_YEAR})年${TOKEN_END}(?! ?\d{1,2} ?月)`,

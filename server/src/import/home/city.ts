@@ -33,7 +33,7 @@ export const AMBIGUOUS_REGION_NAMES = new Set(
 
 export const CITY = anyOf(getCities().map(city => city.shortName));
 export const REGION_LEAD_IN = anyOf(
-  '在 于 有 是 的 套 坐标 省 市 自治区 出售 出租 急售 转租 整租 合租 推荐 城市 区域',
+  '在 于 有 是 的 套 坐标 省 市 自治区 出售 出租 急售 转租 整租 合租 推荐 城市 区域 上车 入手 看中 看了',
 );
 
 const LANDMARK_ENDING = anyOf(`

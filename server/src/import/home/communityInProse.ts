@@ -76,7 +76,7 @@ const SCORES_OF_TEXT_BEFORE = [
 const SCORES_OF_TEXT_AFTER = [
   [regex`^(?:那套|这套|的房子|的房|有套|有一套|小区|${BUILDING_NUMBER})`, 2],
   [
-    regex`^[\s，,|/]{0,3}(?:${MASK}|${COUNT} ?(?:[室房居]|[家户]合)|套[一二三四]|[主次]{1,2}卧|[开单]间|精装|[整合出]租|步行|[电步]梯|朝[南北])`,
+    regex`^[\s，,|/]{0,3}(?:${MASK}|${COUNT} ?(?:[室房居]|[家户]合)|\d{2,3}(?:\.\d{1,2})?[平㎡]|套[一二三四]|[主次]{1,2}卧|[开单]间|精装|[整合出]租|步行|[电步]梯|朝[南北])`,
     1,
   ],
   [regex`^(?:旁|附近|对面|边上|商圈|板块|地铁(?![步走\d一二三四五六七八九十])|站|、)`, -3],
@@ -92,7 +92,7 @@ const CELL_SCORES = [
   [regex`(?<=${LINE_START}(?:${MASK}{2,5} )?[整合]租 )${CELL}(?=\n| ?\d室)`, 4],
   [regex`(?<=${LINE_START}${MASK}{2,5}[ -]${HAN}{2,7}[ -])${CELL}(?=\n| ?/)`, 4],
   [regex`(?<=${LINE_START}(?:${MASK}{2,5} )?)${CELL}(?= \d室\d厅)`, 1.5],
-  [regex`(?<=\t)${CELL}(?=\t(?:${COUNT}[室房居]|[主次]卧|[开单]间))`, 1.5],
+  [regex`(?<=^|[\t\n])${CELL}(?=\t(?:${COUNT}[室房居]|[主次]卧|[开单]间))`, 1.5],
 ] as const;
 const PROSE_PHRASE = regex`${PROSE_WORD}(?<![的了是在叫离距等及有近旁带送])|\d[室房居]`;
 const TOKEN_BOUNDARY = regex`^${TOKEN_END}`;

@@ -43,6 +43,7 @@ const MOBILE_NUMBER = String.raw`(?<![a-z\d](?<!v|vx|wx|tel|86))1[3-9]\d[ -]?\d{
 const PHONE_PATTERNS = [
   regex`(?<!(?:编号|码|id)[ :]{0,2})${MOBILE_NUMBER}`,
   regex`(?<=${labelOf('电话 座机 热线 联系方式 tel phone call')})(?:0\d{2,3}-?\d{7,8}|400-?\d{3}-?\d{4})(?![\d转])`,
+  regex`(?<=联系${HAN}{1,4}[ :]{0,2})0\d{2,3}-\d{7,8}(?![\d转])`,
 ];
 
 const SURNAMES = `
@@ -73,12 +74,14 @@ const AGENT_PATTERNS = [
   regex`(?:${SURNAME}${TITLE}|${FAMILIAR_NAME})${BEFORE_PHONE}`,
   regex`(?<=${CONTACT_LABEL} ?: ?)${FULL_NAME}(?=[\s\d(，,]|$)(?<!(?:房东|业主|中介) ?:.{0,4})`,
   regex`(?<=${TOKEN_START}|${CONTACT_LABEL}|${CONTACT_VERB})${FULL_NAME}${BEFORE_PHONE}`,
-  regex`(?<=${CONTACT_VERB}我?[ :]?|链家的?|贝壳的?|—|-)${FAMILIAR_NAME}(?![区学])`,
+  regex`(?<=${CONTACT_VERB}我?[ :]?|${PLATFORMS.source}的?|—|-)${FAMILIAR_NAME}(?![区学])`,
   regex`${SURNAME}${TITLE}${NOT_A_GREETING}`,
   regex`(?<=\d{4}[ (]{1,2})${FAMILIAR_NAME}${TOKEN_END}`,
-  regex`(?<=经纪人 )${FULL_NAME}${TOKEN_END}`,
+  regex`(?<=(?:经纪人|管家|联系人) )${FULL_NAME}${TOKEN_END}`,
+  regex`${TOKEN_START}${FULL_NAME}(?= ?\(${CONTACT_LABEL}\)| (?:综合|资深|金牌)经纪人)`,
   caseSensitiveRegex`\b(?:Mr|Mrs|Ms|Miss)\.? ${ENGLISH_NAME}`,
   caseSensitiveRegex`(?<=${ENGLISH_LEAD_IN}:? )(?!Agent|WeChat)${ENGLISH_NAME}(?: ${ENGLISH_NAME})?\b`,
+  caseSensitiveRegex`(?<=\d{4} \()(?!Agent|Owner|Landlord|Wechat|Mobile)${ENGLISH_NAME}(?=\))`,
 ];
 
 /** An English name stays as written. A host name or a Chinese phrase gives the platform's name. */

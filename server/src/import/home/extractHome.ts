@@ -41,11 +41,13 @@ const OFFER = regex`${anyOf(`
   出售 出租 急售 急卖 要卖 想卖 转租 招租 直租 房源 房东 二手房 总价 售价 挂牌 月租 租金 看房 拎包
   for_sale for_rent to_rent
 `)}`;
-/** Requests and renovation quotes describe a home, but offer none. */
-const NOT_AN_OFFER = regex`^[^]{0,12}求[租购]|\d{4}元?以[下内]|装修(?:报价|预算|套餐)|半包|工期`;
+/** Requests, tradesmen's quotes, furniture sales and policy news describe a home, but offer none. */
+const NOT_AN_OFFER = regex`^[^]{0,12}求[租购]|\d{4}元?以[下内]|^[^]{0,30}装修预算|装修(?:报价|套餐)|半包|工期|自提(?![点柜])|包邮|搬家公司|^[^]{0,12}新政`;
+const OTHER_PROPERTY = anyOf('车位 车库 商铺 店铺 门面 仓库 厂房 写字楼 办公室');
+const OTHER_PROPERTY_OFFER = regex`^[^带含送室房居]{0,8}(?:${OTHER_PROPERTY}(?:出[租售]|转[让租]|招租)|(?:出[租售]|转让)${OTHER_PROPERTY})`;
 
 function isHomeListing(text: string, findings: Findings): boolean {
-  if (hasMatch(text, NOT_AN_OFFER)) return false;
+  if (hasMatch(text, NOT_AN_OFFER) || hasMatch(text, OTHER_PROPERTY_OFFER)) return false;
   const countFound = (keys: ImportKey[]): number => keys.filter(key => findings[key]).length;
   const [homeCount, supportingCount] = [countFound(HOME_KEYS), countFound(SUPPORTING_KEYS)];
   const isOffer = hasMatch(text, OFFER);

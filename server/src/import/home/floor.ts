@@ -15,7 +15,7 @@ import {
 const UNIT = '(?:层|楼|f(?![a-z]))';
 const ORDINAL = '(?:st|nd|rd|th)';
 const LEVEL = '(?:[低中高]楼?层|[底顶]层|[低中高]区|中间楼?层)';
-const FLOOR_LABEL = labelOf('所在楼层 所在层 楼层 楼_层 floor');
+const FLOOR_LABEL = labelOf('所在楼层 所在层 层次 楼层 楼_层 floor');
 const TOTAL_LABEL = labelOf('总楼层 楼层总数 总层数 总层高 总高 楼高 总层 total_floors');
 
 /** The floor and the total are the two groups of each pattern. */
@@ -26,7 +26,8 @@ const FLOOR_PAIRS = [
   regex`(${COUNT})${ORDINAL}? floor (?:of|out of|in an?) (?:an? )?(${COUNT})`,
   regex`(${COUNT})${ORDINAL} of (${COUNT}) (?:floors|stor)`,
   regex`(?<![\d/])(${COUNT})/(${COUNT})(?=[，, ](?:[有无带没]?[电楼步]梯|朝|[南北][向北]))`,
-  regex`(${COUNT}) ?${UNIT} ?\((${COUNT})${UNIT}?\)`,
+  regex`(?<=(?:洋房|多层|[电步]梯) ?)(${COUNT})/(${COUNT})(?![梯户])`,
+  regex`(${COUNT}) ?${UNIT} ?\([共总]?(${COUNT})${UNIT}?\)`,
 ];
 
 const BUILDING = anyOf(
@@ -42,7 +43,7 @@ const TOTAL_PATTERNS = [
 ];
 
 // 一层两户 is the flats on each floor, 上下两层 a duplex, and 一楼是商铺 another floor.
-const NOT_BEFORE_FLOOR = `(?<![共总负下上唯统每送高]|总高|[-~]|${RANGE_START}|[a-z])`;
+const NOT_BEFORE_FLOOR = `(?<![共总负下上唯统每送高非]|不是|总高|[-~]|${RANGE_START}|[a-z])`;
 const NOT_AFTER_FLOOR = `(?![盘下上道梯]|${COUNT}[户梯]|[是为]|以[上下]|复式|别墅|loft)`;
 const FLOOR_PATTERNS = [
   regex`(?<!总|[低中高])${FLOOR_LABEL}第?(${COUNT})(?: ?${UNIT}|(?![ ]?[室房居平㎡年万梯/]))`,

@@ -35,7 +35,7 @@ const STATION_END_PATTERNS = [
   regex`${AFTER_LINE}${NAME}?(?=地铁|换乘站|${NOT_A_STATION}站(?!点|地))`,
   regex`${NAME}?(?=地铁[站口])`,
   regex`(?<!${HAN})${HAN}{2,4}(?= 地铁[站口])`,
-  regex`${AFTER_LINE}${NAME}?(?=${DISTANCE})`,
+  regex`${AFTER_LINE}${NAME}?(?=(?:走过去|步行|走路)? ?${DISTANCE})`,
   regex`(?<=地铁|[距离近到])${NAME}?(?=${NOT_A_STATION}站(?!点|地))`,
   regex`${NAME}?(?=${NOT_A_STATION}站(?!点|地))`,
   regex`${NAME}?(?=地铁(?![房盘线沿上]|${COUNT}号))`,

@@ -11,10 +11,10 @@ const ROOM = anyOf('主卧 次卧 卧室 房间 单间');
 const ORIENTATION_PATTERNS = [
   regex`${labelOf('朝向 朝_向 朝向楼层')}[是为]?[朝正]?(${DIRECTION_LIST})`,
   regex`(?:${TOKEN_START}|(?<=\d[厅卫]))(?<![(-])(${DIRECTION_LIST})${TOKEN_END}(?!\))`,
-  regex`(南北|东西)(?:双?通透?|朝?向|户型|对流|采光|[两二三四2-4][房居室])`,
+  regex`(南北|东西)(?:双?通透?|朝?向|户型|对流|采光|的|[两二三四2-4][房居室])`,
   regex`(?<!坐)朝向?正?(${DIRECTION})(?![走二三四]环?)`,
   regex`(${DIRECTION})朝?向(?![阳东南西北])`,
-  regex`(?:[正全纯]|(?<=平米?)|${TOKEN_START})([南北])(?=[大主次]{0,2}卧|户型|的|${TOKEN_END})`,
+  regex`(?:[正全纯双]|(?<=平米?)|${TOKEN_START})([南北])(?=[大主次]{0,2}卧|户型|的|${TOKEN_END})`,
   regex`(${ENGLISH_DIRECTION})[ -]facing`,
   regex`(?:${anyOf('faces facing')} |${labelOf('orientation aspect')})(?:due )?(${ENGLISH_DIRECTION})\b`,
 ];

@@ -15,7 +15,7 @@ import {
 
 const STATED_TYPE_PATTERNS = [
   regex`${labelOf('租赁方式 出租方式 租赁类型')}([整合]租)`,
-  regex`(?<![不可非拒绝能]|接受|适合)([整合]租)(?!房?也?可|勿扰|的话)`,
+  regex`(?<![不可非拒绝能]|不是|接受|适合)([整合]租)(?!房?也?可|勿扰|的话|的?[吗么?]|还是)`,
 ];
 /** Ziroom calls its shared flats 友家. */
 const SHARED_PRODUCT = regex`友家(?=·)`;
@@ -25,7 +25,7 @@ const SHARING = anyOf(`
 `);
 const RENTAL_TYPE_CUES = [
   [
-    regex`(?<!不)(?:整套出租|出租整套|整套转租|整套都)|\b(?:whole|entire) (?:flat|apartment|unit|place)`,
+    regex`(?<!不)(?:整套出租|出租整套|整套转租|整套都|独门独户)|\b(?:whole|entire) (?:flat|apartment|unit|place)`,
     'whole',
   ],
   [regex`(?<![无没有])${SHARING}`, 'shared'],
@@ -59,8 +59,8 @@ const PAYMENT_PERIOD_PATTERNS = [
   regex`(?:pay|paid|payable)(?: rent)? (?:every )?(${COUNT}|${ENGLISH_COUNT}) months`,
 ];
 const PAYMENT_CYCLE_PATTERNS = [
-  regex`(?<!不可|不能|不接受|不支持|\d|个(?=月))(?:半年|季度?|年|月)[一起]?[付交](?![通付易房款\d])`,
-  regex`(?<!不可|不能|不接受|不支持|个)(?:半年|季度?|年|月)一?付`,
+  regex`(?<!不可|不能|不接受|不支持|\d|个(?=月))(?:半年|季度?|年|月)[一起]?[付交](?![通付易房款\d]|另议)`,
+  regex`(?<!不可|不能|不接受|不支持|个)(?:半年|季度?|年|月)一?付(?!另议)`,
   regex`按(?:半年|季度?|年|月)(?:支?付|交)`,
   regex`(?:pay|paid|payable|payments?)(?: rent)?:? (?:monthly|quarterly|yearly|annually)|(?:monthly|quarterly) payments?`,
 ];

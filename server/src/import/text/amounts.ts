@@ -20,19 +20,19 @@ export interface Amount<Role> extends Finding<number> {
   labelStart?: number;
 }
 
-const MEASURE_UNIT = anyOf('平米 平方 ㎡ 米 公里 千米 % 马力 千瓦 里程 三者');
+const MEASURE_UNIT = anyOf('平米 平方 ㎡ 米 公里 千米 % 马力 千瓦 里程 三者 辆 美元');
 /** These also start words (楼层, 户型), so they count only directly after a figure that has no 万. */
 const COUNTER = anyOf(`
   平 室 厅 卫 层 楼 号 弄 栋 幢 单元 期 年 款 个月 个点 个油 日 天 周 分 秒 小时 点 岁 成 折 人 次 座 匹
-  度 牛 站 路 线 梯 户 间 台 辆 条 居 系 级 房一 房两 房二
+  度 牛 站 路 线 梯 户 间 台 条 居 系 级 房一 房两 房二
 `);
-const NON_MONEY_UNIT = `(?: ?${MEASURE_UNIT}|(?<![万w])${COUNTER}(?![付租卧]))`;
+const NON_MONEY_UNIT = `(?: ?${MEASURE_UNIT}|(?<![万w])${COUNTER}(?![付租卧]|(?<=成)交))`;
 const MONTH_OF_DATE = String.raw`(?<=(?<!\d)\d{1,2})月`;
-const CURRENCY_SUFFIX = anyOf('元 块钱 块 rmb cny yuan');
+const CURRENCY_SUFFIX = anyOf('元 块钱 块 rmb cny yuan r');
 const NOT_BEFORE_UNIT = String.raw`(?![多来]?${NON_MONEY_UNIT}|${MONTH_OF_DATE}|[a-z]|房\d)`;
 const MAGNITUDE = `(?:[百千]万|[万千亿]|[wk](?![a-z]))`;
 // The digits that speech puts after a magnitude: the 7 of 33万7, the 9千9 of 20万9千9.
-const REMAINDER = String.raw`(?<!\.\d{1,4} ?${MAGNITUDE})(?:\d{1,4}|${HAN_DIGIT})(?:千\d?${HAN_DIGIT}?)?(?!\.?\d|[万w房口])`;
+const REMAINDER = String.raw`(?<!\.\d{1,4} ?${MAGNITUDE})(?:零[1-9]百|\d{1,4}|${HAN_DIGIT})(?:千\d?${HAN_DIGIT}?)?(?!\.?\d|[万w房口])`;
 // A distance in metres has no decimals, so 4.28m is money.
 const MILLION = String.raw`(?:${anyOf('million mil')}|(?<=\.\d{1,3})m(?![a-z\d²]))`;
 // Digits after a letter, a colon or a slash belong to a code, a time or a date.
@@ -53,11 +53,12 @@ const FILLER = anyOf(`
   约 大约 大概 是 为 有 在 仅 仅需 仅售 只要 只需 才 要 需 共 合计 了 的 费 费用 价 价格 格 钱 金额 总额 另 另加 另算 另计
   预计 预估 差不多 左右 款 啊 就 也 还 每月 一个月 月 标 又 给 元 万 万元
 `);
-const PARENTHESIS = regex`\([^()]{0,12}\)`;
+/** A parenthesis, or the rate of `契税1.5%约4万`, may stand between a label and its figure. */
+const REMARK = regex`\([^()]{0,12}\)|[\d.]{1,4}%(?=约|大约|大概)`;
 const TIGHT_GAP = regex`^(?:${FILLER}|[\s:=≈→~"】[\]]){0,8}$`;
 const CHINESE_GAP = regex`^[: ]{0,2}(?:${HAN}|\d{1,2}年){1,10}(?::|[，, ](?:大概|大约|约|差不多))?$`;
 /** In a chat the label is in the question, and the figure starts the answer. */
-const ANSWER_GAP = regex`^${HAN}{0,2}?(?:多少钱?|呢|什么价)[?呢啊]?\n[^\n:]{1,4}: ?${FILLER}?$`;
+const ANSWER_GAP = regex`^${HAN}{0,2}?(?:多少钱?|呢|什么价)[?呢啊]?\n[^\n:]{1,4}: ?(?:第一年|首年)?${FILLER}?$`;
 const ENGLISH_GAP = regex`^[a-z :]{1,22}$`;
 /** `无中介费 2200` and `带车位 350万` name something included, and the figure is the price. */
 const INCLUDED_PREFIX = regex`[无免包含带送低没]有?$`;
@@ -94,7 +95,7 @@ export function createAmountFinder<Role extends string>(
   function findLabel(text: string, figure: Span, windowStart: number): Partial<Amount<Role>> {
     const before = text
       .slice(windowStart, figure.start)
-      .replace(PARENTHESIS, remark => ' '.repeat(remark.length));
+      .replace(REMARK, remark => ' '.repeat(remark.length));
     const label = findAll(before, labelPattern, labels.getValue).at(-1);
     const gap = before.slice(label?.end).replace(/ +/g, ' ');
     const leading = label &&
