@@ -24,6 +24,13 @@ test('shows a missing score as a dash', () => {
   expect(formatScore(null)).toBe('—');
 });
 
+test.each([
+  [84, '84.0'],
+  [100, '100'],
+])('shows the score %d as %s', (score, expectedText) => {
+  expect(formatScore(score)).toBe(expectedText);
+});
+
 test('shows a calendar date as that day in any time zone', () => {
   expect(FORMATTERS.zh.formatDate('2027-01-03')).toBe('2027年1月3日');
 });

@@ -30,6 +30,20 @@ test('both languages have the same placeholders', () => {
 });
 
 test.each([
+  ['zh', zh],
+  ['en', en],
+])('in %s, a Settings row has the title of the screen that it opens', (_language, strings) => {
+  expect(strings.settings).toMatchObject({
+    account: strings.account.title,
+    communities: strings.community.title,
+    loanTerms: strings.costs.loanTerms.title,
+    purchaseTaxTable: strings.costs.taxTable.title,
+    weights: strings.scoring.weights.title,
+    workspaces: strings.sync.workspace.title,
+  });
+});
+
+test.each([
   [['zh-Hans-CN', 'en-US'], 'zh'],
   [['fr-FR', 'zh-TW'], 'zh'],
   [['en-GB', 'zh-CN'], 'en'],

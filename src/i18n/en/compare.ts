@@ -15,6 +15,7 @@ export const compare = {
   hiddenRows_other: '{{count}} equal rows hidden',
   noDifferences: 'Every row is the same',
   best: 'best',
+  unitPrice: 'Price per m²',
   sections: {
     costs: 'Costs',
     commutes: 'Commute',
@@ -29,7 +30,7 @@ export const compare = {
     raiseWeight: 'Raise the {{factor}} weight to {{weight}} and {{name}} takes the lead.',
     noReversal: 'No single weight change reverses it.',
     missingData: 'The lead comes only from missing data: {{name}} has none for {{factor}}.',
-    fillIn: 'Add the {{factor}} data',
+    fillIn: 'Add data for {{factor}}',
     tie: '{{names}} tie at {{score}}',
     tieHint: 'The score does not separate them, so look at the costs and details below.',
     unscored: 'The scores cannot be compared yet',

@@ -86,7 +86,7 @@ export const costs = {
     apply: 'Use this estimate',
   },
   loanTerms: {
-    title: 'Loan terms',
+    title: 'Mortgage terms',
     summary: '{{percentage}}% down · {{term}}',
     purchase: 'Purchase',
     mortgage: 'Mortgage',
@@ -115,9 +115,9 @@ export const costs = {
     providentFundAmount: 'Fund amount',
     scope:
       'These terms apply to every home to buy in this workspace. A blank field uses its default.',
-    reset: 'Reset loan terms',
+    reset: 'Reset mortgage terms',
     checkFields: 'Not saved yet. Check the fields marked in red.',
-    saved: 'Loan terms saved',
+    saved: 'Mortgage terms saved',
   },
   taxTable: {
     title: 'Purchase tax',

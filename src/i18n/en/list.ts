@@ -19,8 +19,8 @@ export const list = {
   unreadable_other:
     '{{count}} records could not be read. They have been kept as they are, and the rest are unaffected.',
   searchHint: {
-    buy: 'Community, number or agent',
-    rent: 'Community, number or agent',
+    buy: 'Community or agent',
+    rent: 'Community or agent',
     car: 'Brand, series or dealer',
   },
   noMatches: 'No matches',
@@ -83,7 +83,6 @@ export const list = {
   discount: '{{amount}} off',
   overBudget: '{{amount}} over budget',
   overBudgetShort: 'Over budget',
-  coverage: '{{coveredCount}} of {{weightedCount}} factors',
   coverageShort: '{{coveredCount}}/{{weightedCount}}',
   selectedCount: {
     buy: '{{count}} selected',

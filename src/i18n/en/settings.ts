@@ -9,7 +9,7 @@ export const settings = {
   destinations: 'Commute destinations',
   weights: 'Weights',
   loanTerms: 'Mortgage terms',
-  purchaseTaxTable: 'Purchase tax table',
+  purchaseTaxTable: 'Purchase tax',
   appearance: 'Appearance',
   language: 'Language',
   languages: { system: 'Same as device', zh: '简体中文', en: 'English' },
@@ -72,7 +72,7 @@ export const settings = {
       text: 'The search words, the two ends of a route, and the point around which places and stations are looked up. None of it is stored.',
     },
     textImport: {
-      title: 'Text import',
+      title: 'AI import',
       text: 'The text that you paste, to extract its fields. It is not stored.',
     },
     account: {

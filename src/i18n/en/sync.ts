@@ -31,7 +31,7 @@ export const sync = {
       'You are signed out. Keep editing: your changes are sent when you sign in to the same account.',
     otherAccount:
       'This workspace belongs to another account. It syncs again when that account signs in.',
-    lapsed: 'Pro has ended. Everything stays on this phone, and sync resumes when you renew.',
+    lapsed: 'Pro has expired. Everything stays on this phone, and sync resumes when you renew.',
     offline: 'Keep editing. Changes are saved on this phone and sent when you are back online.',
     syncing: 'You can keep using the app meanwhile.',
     refused: 'They are still on this phone. Everything else is in sync.',

@@ -1,5 +1,5 @@
 export const textImport = {
-  title: 'Import text',
+  title: 'AI import',
   textLabel: 'Listing text',
   placeholder: {
     buy: 'Paste a listing page or an agent’s message.\n\nFor example: Riverside Garden, 3 bedrooms, 89 sqm, 12th floor of 18, south-facing, asking RMB 3.78 million.',
@@ -17,7 +17,7 @@ export const textImport = {
   extract: 'Extract',
   extracting: 'Extracting…',
   needsText: 'Paste a listing first.',
-  needsPro: 'Importing text needs Pro. Your text is kept.',
+  needsPro: 'AI import needs Pro. Your text is kept.',
   needsConnection: 'You are offline. Your text is kept.',
   proNotice: 'With Pro, a pasted listing fills the form for you.',
   offlineNotice: 'You are offline. The text stays here until you can extract it.',

@@ -22,7 +22,7 @@ export const workspace = {
   formerAccount:
     'Kept from a deleted account, so it cannot be synced. You can copy its listings to another workspace.',
   name: 'Name',
-  namePlaceholder: 'Such as Our first home',
+  namePlaceholder: 'e.g. Our first home',
   create: {
     action: 'New workspace',
     description: 'Start an empty one, and invite others to it',

@@ -61,7 +61,7 @@ export const account = {
   },
   plans: {
     title: '选择套餐',
-    extendTitle: '续期',
+    extendTitle: '续费',
     monthly: '月卡',
     yearly: '年卡',
     months_one: '个月',
@@ -75,7 +75,7 @@ export const account = {
     sync: '云同步',
     syncDescription: '记录和照片在多台手机间同步',
     sharing: '共享工作区',
-    sharingDescription: '最多 {{count}} 位专业版用户一起挑',
+    sharingDescription: '最多 {{count}} 位专业版用户共同记录',
   },
   paywall: {
     title: '住行记专业版',
@@ -86,7 +86,7 @@ export const account = {
   subscription: {
     title: '订阅',
     activate: '开通专业版',
-    extend: '立即续期',
+    extend: '立即续费',
     restore: '恢复购买',
     restored: '专业版已生效，{{date}}到期',
     nothingToRestore: '该账号没有生效中的专业版',
@@ -102,7 +102,7 @@ export const account = {
   errors: {
     invalidSignInCode: '验证码错误或已过期，请核对或重新获取',
     emailRejected: '该邮箱无法接收邮件，请检查是否输错',
-    mailUnavailable: '验证码暂时发送不了，请稍后再试',
+    mailUnavailable: '验证码发送失败，请稍后再试',
     rateLimited: '操作太频繁，请 {{minutes}} 分钟后再试',
     invalidActivationCode: '激活码无效，请核对后重试',
     activationCodeUsed: '该激活码已被使用。如果是你本人使用的，请点“恢复购买”',

@@ -25,7 +25,7 @@ export const costs = {
     firstRentPayment: '首期房租',
     onRoadPrice: '落地价',
     purchaseTax: '购置税',
-    insuranceAndPlateFee: '保险和上牌',
+    insuranceAndPlateFee: '保险和上牌费',
     oneOffFees: '其他费用',
     monthlyFees: '每月杂费',
     monthlyPayment: '月供',
@@ -41,7 +41,7 @@ export const costs = {
     car: '落地价加利息',
   },
   estimateNote: '以上为估算，税率和利率核对于 {{date}}，请以当地政策和合同为准。',
-  deedTaxOnly: '只含契税，未填房本年限',
+  deedTaxOnly: '只含契税，未填房屋年限',
   assumedLeaseTerms: '付款方式未填全，暂按押{{depositMonths}}付{{paymentMonths}}估算。',
   setLeaseTerms: '填写付款方式',
   purchaseTaxNotes: {
@@ -96,7 +96,7 @@ export const costs = {
     agencyFeePct: '中介费率',
     mortgageType: '贷款方式',
     mortgageTypes: {
-      commercial: '商业贷',
+      commercial: '商贷',
       providentFund: '公积金',
       combined: '组合贷',
     },
@@ -116,7 +116,7 @@ export const costs = {
     saved: '房贷方案已保存',
   },
   taxTable: {
-    title: '购置税减免',
+    title: '购置税政策',
     formula: '购置税 = 裸车价 ÷ 1.13 × 10%',
     explanation: '纯电、插混和增程车按购车日期所在的时段减免，其余日期全额缴纳。二手车无需缴纳。',
     periods: '新能源减免时段',

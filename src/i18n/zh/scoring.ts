@@ -21,8 +21,8 @@ export const scoring = {
   years_other: '{{count}}年',
   months_one: '{{count}}个月',
   months_other: '{{count}}个月',
-  coverage_one: '{{coveredCount}}/{{count}} 项有数据',
-  coverage_other: '{{coveredCount}}/{{count}} 项有数据',
+  coverage_one: '已评 {{coveredCount}}/{{count}} 项',
+  coverage_other: '已评 {{coveredCount}}/{{count}} 项',
   breakdown: {
     title: '评分明细',
     adjustWeights: '调整权重',
@@ -55,7 +55,7 @@ export const scoring = {
   },
   preferences: {
     budgetTitle: '设置预算',
-    needsRentBudget: '设置月租预算后，「租金负担」才会计入评分。',
+    needsRentBudget: '设置月租预算后，“租金负担”才会计入评分。',
     budget: {
       buy: '总价预算',
       rent: '月租预算',
@@ -63,7 +63,7 @@ export const scoring = {
     },
     budgetHint: '超出预算的记录会被标出。留空表示不设预算。',
     none: '未设置',
-    commuteRule: '通勤时间取值',
+    commuteRule: '通勤计分方式',
     commuteRules: {
       shortest: '最短',
       average: '平均',

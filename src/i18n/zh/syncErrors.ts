@@ -1,5 +1,5 @@
 export const syncErrors = {
-  unreachable: '连接不上服务器，请检查网络后重试',
+  unreachable: '无法连接服务器，请检查网络后重试',
   timeout: '服务器响应超时，请重试',
   invalidResponse: '网络返回异常。如果当前 Wi-Fi 需要认证，请先完成认证再重试',
   unauthenticated: '登录已失效，请重新登录',

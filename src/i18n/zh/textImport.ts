@@ -1,5 +1,5 @@
 export const textImport = {
-  title: '导入文本',
+  title: 'AI 导入',
   textLabel: '原文',
   placeholder: {
     buy: '粘贴房源详情或中介发来的消息。\n\n例如：江畔花园 三室两厅 89平 南北通透，12/18层，满五唯一，总价378万。',
@@ -17,7 +17,7 @@ export const textImport = {
   extract: '开始识别',
   extracting: '正在识别…',
   needsText: '请先粘贴要识别的内容',
-  needsPro: '导入文本需要专业版，原文已保留',
+  needsPro: 'AI 导入需要专业版，原文已保留',
   needsConnection: '当前没有网络，原文已保留',
   proNotice: '开通专业版后，粘贴一段文字即可自动填表。',
   offlineNotice: '当前没有网络。原文会保留，联网后即可识别。',
