@@ -19,6 +19,7 @@ test('weights', async ({ page, t, capture }) => {
   await pressButton(page, t('common.save'));
   await capture('weights-budget-error');
   await page.keyboard.press('Escape');
+  await pressButton(page, t('editor.leave.discard'));
 
   await page.getByRole('radio', { name: t('modes.car') }).click();
   await pressButton(page, t('scoring.preferences.colours'));

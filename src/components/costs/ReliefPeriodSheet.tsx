@@ -6,8 +6,10 @@ import { StyleSheet } from 'react-native';
 import type { PurchaseTaxRelief } from '../../../common/records/types';
 import { validateReliefDates } from '../../domain/costs/purchaseTax';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCloseGuard } from '../../hooks/forms/useCloseGuard';
 import { usePreferenceInputs } from '../../hooks/forms/usePreferenceInputs';
 import { DateRow } from '../form/DateRow';
+import { LeaveSheet } from '../form/LeaveSheet';
 import { Button } from '../ui/Button';
 import { InputRow } from '../ui/InputRow';
 import { PageSheet } from '../ui/PageSheet';
@@ -39,6 +41,9 @@ export function ReliefPeriodSheet({
     reliefCap: initialPeriod.reliefCap,
   });
   const dateIssue = validateReliefDates({ startDate, endDate }, otherPeriods);
+  const hasChanges =
+    inputs.hasChanges || startDate !== initialPeriod.startDate || endDate !== initialPeriod.endDate;
+  const guard = useCloseGuard(hasChanges && !isRunning, onClose);
 
   const savePeriod = async () => {
     const { reliefPct, reliefCap } = inputs.values;
@@ -65,7 +70,8 @@ export function ReliefPeriodSheet({
           style={styles.save}
         />
       }
-      onClose={onClose}
+      hasChanges={hasChanges}
+      onClose={guard.requestClose}
     >
       <Panel>
         <DateRow label={t('costs.taxTable.startDate')} value={startDate} onChange={setStartDate} />
@@ -86,6 +92,7 @@ export function ReliefPeriodSheet({
           onPress={() => runAction(onDelete)}
         />
       )}
+      <LeaveSheet {...guard.leaveSheetProps} />
     </PageSheet>
   );
 }

@@ -24,7 +24,7 @@ export function LoanTermsScreen({ navigation, route }: RootScreenProps<'LoanTerm
   const dispatch = useAppDispatch();
   const { runAction, isRunning } = useAsyncAction();
   const form = useLoanTermsForm();
-  const guard = useDiscardGuard(!isEmpty(form.changes));
+  const guard = useDiscardGuard(form.inputs.hasChanges || !isEmpty(form.changes));
 
   const saveTerms = async () => {
     Keyboard.dismiss();

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCar, buildCommunity, buildHome } from '../../../../dev/recordBuilders';
-import { pressButton, pressMenuItem } from '../../../../dev/testing/interactions';
+import { pressButton, pressMenuItem, typeText } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { selectPreferences, selectWeights } from '../../../store/ranking/rankingSelectors';
 
@@ -103,6 +103,17 @@ describe('preferences', () => {
     const { store } = await openWeights('buy', [budget]);
     saveBudget('');
     await waitFor(() => expect(selectPreferences(store.getState()).budgetBuy).toBeNull());
+  });
+
+  it('asks before it closes the budget sheet with a typed amount', async () => {
+    await openWeights('buy', [budget]);
+    pressButton(/^Budget/);
+    await typeText('Budget', '3500000');
+
+    pressButton('Close');
+    pressButton('Keep editing');
+
+    expect(screen.getByDisplayValue('3500000')).toBeOnTheScreen();
   });
 
   it('saves the commute rule', async () => {
