@@ -24,7 +24,7 @@ const STICKY_INDICES = [1];
 
 /** Scrolls in both directions while its head and labels stay in view. */
 export function CompareTable({
-  comparison: { columns, sections },
+  comparison: { columns, sections, maxNumberLength },
   header,
   footer,
   onChangeListings,
@@ -33,10 +33,10 @@ export function CompareTable({
   const insets = useSafeAreaInsets();
   const [scrollX] = useState(() => new Animated.Value(0));
   const [pageWidth, setPageWidth] = useState(0);
-  const layout = calculateTableLayout(
-    pageWidth - 2 * (spacing.page + TABLE_BORDER_WIDTH),
-    columns.length,
-  );
+  const layout = calculateTableLayout(pageWidth - 2 * (spacing.page + TABLE_BORDER_WIDTH), {
+    columns,
+    maxNumberLength,
+  });
 
   return (
     <ScrollView

@@ -42,10 +42,12 @@ export function CompareTableRow({ row, columns, layout, scrollX }: Props): React
         const isBest = row.bestIndexes.includes(index);
         const isNumeric = typeof row.values[index] === 'number';
         const textColor = text === null ? colors.placeholderText : colors.text;
+        const note = row.kind === 'score' ? columns[index].coverage : null;
         const description = [
           label,
           columns[index].name,
           text ?? t('common.noData'),
+          note,
           isBest && t('compare.best'),
         ];
         return (
@@ -69,6 +71,11 @@ export function CompareTableRow({ row, columns, layout, scrollX }: Props): React
             >
               {text ?? BLANK_CELL}
             </AppText>
+            {note !== null && (
+              <AppText variant="small" color={colors.secondaryText} isCentered>
+                {note}
+              </AppText>
+            )}
           </View>
         );
       })}

@@ -30,7 +30,7 @@ const SCROLL_X = new Animated.Value(0);
 /** The whole comparison without its private rows, scaled to fit the available width. */
 export function ComparisonImage({
   ref,
-  comparison: { title, columns, sections, verdict },
+  comparison: { title, columns, sections, verdict, maxNumberLength },
 }: Props): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -39,7 +39,7 @@ export function ComparisonImage({
   const [previewWidth, setPreviewWidth] = useState(0);
   const [imageHeight, setImageHeight] = useState(0);
 
-  const layout = calculateTableLayout(MIN_TABLE_WIDTH, columns.length);
+  const layout = calculateTableLayout(MIN_TABLE_WIDTH, { columns, maxNumberLength });
   const imageWidth = layout.contentWidth + 2 * (TABLE_BORDER_WIDTH + spacing.page);
   const scale = Math.min(1, previewWidth / imageWidth) || 1;
   const table = { columns, layout, scrollX: SCROLL_X };

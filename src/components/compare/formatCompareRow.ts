@@ -41,14 +41,16 @@ export function formatCompareRow(
     case 'score':
       return { label: t('common.score'), cells: formatCells(row.values, formatScore) };
     case 'field':
+      // With its unit, a unit price is wider than a column, so the label holds the unit.
+      if (row.key === 'unitPrice') {
+        return {
+          label: t('compare.unitPrice'),
+          cells: row.values.map(value => formatters.formatUnitPrice(Number(value)).value),
+        };
+      }
       return {
         label: t(`fields.${row.key}`),
-        cells: row.values.map(value =>
-          // With its unit, a unit price is wider than a column.
-          row.key === 'unitPrice'
-            ? joinQuantity(formatters.formatMoney(Number(value)))
-            : formatListingField(row.key, value, t, formatters),
-        ),
+        cells: row.values.map(value => formatListingField(row.key, value, t, formatters)),
       };
     case 'cost':
       return {

@@ -32,7 +32,7 @@ describe('the verdict', () => {
 
   it('links to the blank field that makes a lead', async () => {
     const { navigation } = await openCompare(['nearMetro', 'incomplete']);
-    await act(async () => pressButton(/^Add the school/));
+    await act(async () => pressButton(/^Add data for school/));
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'HomeEditor',
       params: { listingId: 'incomplete', focusField: 'schoolRating' },
@@ -44,6 +44,22 @@ describe('the table', () => {
   it('marks the best value of a row', async () => {
     await openCompare(['goodSchool', 'nearMetro']);
     expect(screen.getByLabelText('Price, 地铁口, ¥3,000,000, best')).toBeOnTheScreen();
+  });
+
+  it('says how many factors a score rests on when some lack data', async () => {
+    await openCompare(['nearMetro', 'incomplete']);
+    expect(screen.getByLabelText(/^Score, 缺数据, 94\.1, 1 of 6 factors/)).toBeOnTheScreen();
+  });
+
+  it('states the unit of the unit price in the row label', async () => {
+    await openCompare(['goodSchool', 'nearMetro']);
+    expect(screen.getByLabelText(/^Price per m², 学区房, ¥[\d,]+$/)).toBeOnTheScreen();
+  });
+
+  it('tells two homes in one community apart by price when nothing else differs', async () => {
+    const records = [...HOMES, buildHome('dearer', 'nearMetro', { price: 3_200_000 })];
+    await openCompare(['nearMetro', 'dearer'], { records });
+    expect(screen.getByRole('button', { name: '地铁口 (¥3,200,000)' })).toBeOnTheScreen();
   });
 
   it('hides equal rows on request', async () => {
