@@ -6,8 +6,10 @@ import type { HomeListing } from '../../domain/listings/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenEditor } from '../../hooks/listings/useOpenEditor';
 import { joinParts } from '../../i18n/formatters';
+import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { CostCard } from './CostCard';
+import { CostLine } from './CostLine';
 import { CostParts, getExtraCostParts, type CostPart } from './CostParts';
 import { MonthlyCostCard } from './MonthlyCostCard';
 
@@ -59,6 +61,13 @@ export function RentCostCards({ listing: { id, fields } }: Props): ReactElement 
         basePart={{ label: t('fields.rent'), amount: fields.price }}
         monthlyCost={costs.monthlyCost}
       />
+      <Card>
+        <CostLine
+          label={t('costs.figures.rent.totalCost')}
+          note={t('costs.totalCostNotes.rent')}
+          quantity={formatters.formatMoney(costs.totalCost)}
+        />
+      </Card>
     </>
   );
 }

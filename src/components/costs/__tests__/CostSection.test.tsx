@@ -47,6 +47,11 @@ describe('CostSection', () => {
     expect(screen.getByLabelText('Monthly cost, ¥3,080')).toBeOnTheScreen();
   });
 
+  it('says that the first-year cost of a rental leaves out the deposit', async () => {
+    await openDetail('rent', { price: 2_800 });
+    expect(screen.getByText('Without the deposit')).toBeOnTheScreen();
+  });
+
   it('does not call a loan with a blank rate interest-free', async () => {
     await openDetail('car', { loanYears: 3 });
     expect(screen.getByText('No rate entered, so 0% is assumed')).toBeOnTheScreen();
