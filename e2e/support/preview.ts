@@ -69,7 +69,10 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true });
 }
 
-/** The card or row of each listing in the current list, in order. Its label starts with its title. */
+/**
+ * The card or row of each rendered listing. Its label starts with its title. The list recycles its
+ * elements, so after a sort, an edit or a scroll their order can differ from the order on screen.
+ */
 export function getListingCards(page: Page): Locator {
   return page.getByTestId('listing').filter({ visible: true });
 }
