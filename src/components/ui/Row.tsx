@@ -56,7 +56,8 @@ export function Row({
         <AppText
           variant="caption"
           color={colors.secondaryText}
-          numberOfLines={2}
+          // A single word, such as an email address, is cut short and not broken.
+          numberOfLines={value.includes(' ') ? 2 : 1}
           style={styles.value}
         >
           {value}
@@ -101,6 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: 9,
     backgroundColor: colors.raisedSurface,
   },
-  labels: { flex: 1, gap: 1 },
-  value: { maxWidth: '48%', textAlign: 'right' },
+  // A long value gives way before a word of the label breaks.
+  labels: { flex: 1, minWidth: 92, gap: 1 },
+  value: { flexShrink: 1, maxWidth: '48%', textAlign: 'right' },
 });
