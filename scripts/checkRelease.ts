@@ -1,9 +1,10 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from './projectDirectory';
 import { buildBundle } from './release/buildBundle';
 import { checkAutolinking, checkCodegen, listNativePackages } from './release/checkNativeModules';
-import { PLATFORMS, PROJECT_DIRECTORY } from './release/project';
+import { PLATFORMS } from './release/project';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/release');
 

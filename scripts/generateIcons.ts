@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import playwrightConfig from '../playwright.config';
 import { drawIcon, type IconShape } from './icons/drawIcon';
+import { PROJECT_DIRECTORY } from './projectDirectory';
 
 interface IconFile {
   path: string;
@@ -42,7 +43,7 @@ async function generateIcons(): Promise<void> {
       const omitBackground = file.shape !== 'square';
       await page
         .locator('svg')
-        .screenshot({ path: path.join(__dirname, '..', file.path), omitBackground });
+        .screenshot({ path: path.join(PROJECT_DIRECTORY, file.path), omitBackground });
     }
   } finally {
     await browser.close();

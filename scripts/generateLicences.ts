@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from './projectDirectory';
+
 interface Licence {
   name: string;
   /** Empty for a font. */
@@ -17,7 +19,6 @@ interface PackageManifest {
   dependencies?: Record<string, string>;
 }
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_PATH = 'src/assets/licences.generated.json';
 
 /** Development dependencies whose data ships in common/data. */

@@ -6,7 +6,7 @@ import type { DocumentPicker, PhotoPickResult, PickedPhoto, Sharing } from '../.
 function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept, multiple });
   return new Promise(resolve => {
-    input.onchange = () => resolve([...(input.files ?? [])]);
+    input.onchange = () => resolve(Array.from(input.files ?? []));
     input.oncancel = () => resolve([]);
     input.click();
   });

@@ -1,5 +1,6 @@
-import { PREFERENCES_ID, type CarValues, type HomeValues } from '../../common/records/types';
+import { PREFERENCES_ID, type HomeValues } from '../../common/records/types';
 import type { RecordEdit } from '../../src/domain/records/types';
+import { SAMPLE_CARS } from './sampleCars';
 import { SAMPLE_COMMUNITIES, SAMPLE_DESTINATIONS } from './samplePlaces';
 
 export const SAMPLE_CITY_CODE = '330100';
@@ -164,107 +165,6 @@ const HOMES_TO_RENT: SampleHome[] = [
   },
 ];
 
-const QUOTE = {
-  modelYear: 2026,
-  insurance: 5_000,
-  plateFee: 500,
-  downPaymentPct: 30,
-  loanYears: 3,
-};
-const PASSAT = {
-  ...QUOTE,
-  brand: '大众',
-  series: '帕萨特',
-  trim: '330TSI 精英版',
-  bodyType: 'sedan',
-  powerType: 'petrol',
-  guidePrice: 194_900,
-  powerKw: 137,
-  accel0to100: 8.3,
-  trimLevel: 3,
-} as const;
-const SONG = {
-  ...QUOTE,
-  brand: '比亚迪',
-  series: '宋L',
-  trim: 'DM-i 112km 超越型',
-  bodyType: 'suv',
-  powerType: 'phev',
-  guidePrice: 155_800,
-  powerKw: 160,
-  accel0to100: 8.2,
-  rangeKm: 112,
-  trimLevel: 4,
-} as const;
-
-const CARS: CarValues[] = [
-  {
-    ...PASSAT,
-    colour: '银色',
-    discount: 33_000,
-    dealer: '滨江店',
-    dealerRating: 4,
-    annualRatePct: 2.5,
-    loanRateType: 'flat',
-    extraCosts: [{ label: '金融服务费', amount: 4_000, period: 'once' }],
-    status: 'shortlisted',
-  },
-  {
-    ...PASSAT,
-    colour: '黑色',
-    discount: 27_000,
-    dealer: '城西店',
-    dealerRating: 5,
-    annualRatePct: 0,
-  },
-  {
-    ...SONG,
-    colour: '白色',
-    discount: 5_000,
-    dealer: '萧山店',
-    dealerRating: 4,
-    annualRatePct: 0,
-    status: 'shortlisted',
-  },
-  {
-    ...SONG,
-    colour: '绿色',
-    discount: 9_000,
-    dealer: '余杭店',
-    dealerRating: 3,
-    annualRatePct: 3.6,
-  },
-  {
-    ...QUOTE,
-    brand: '特斯拉',
-    series: 'Model Y',
-    trim: '后轮驱动版',
-    bodyType: 'suv',
-    powerType: 'bev',
-    colour: '红色',
-    guidePrice: 263_500,
-    discount: 0,
-    powerKw: 220,
-    accel0to100: 5.9,
-    rangeKm: 593,
-    trimLevel: 3,
-    dealer: '直营',
-    annualRatePct: 0,
-  },
-  {
-    brand: '别克',
-    series: 'GL8',
-    trim: 'ES陆尊 653T 豪华型',
-    bodyType: 'mpv',
-    powerType: 'petrol',
-    colour: '蓝色',
-    isUsed: true,
-    modelYear: 2022,
-    mileageKm: 48_000,
-    guidePrice: 189_000,
-  },
-];
-
 function createHomeEdits(mode: HomeValues['mode'], homes: SampleHome[]): RecordEdit[] {
   return homes.map(({ community, ...fields }, index) => ({
     type: 'home',
@@ -281,7 +181,7 @@ export const SAMPLE_RECORDS: RecordEdit[] = [
   })),
   ...createHomeEdits('buy', HOMES_TO_BUY),
   ...createHomeEdits('rent', HOMES_TO_RENT),
-  ...CARS.map((fields, index): RecordEdit => ({
+  ...SAMPLE_CARS.map((fields, index): RecordEdit => ({
     type: 'car',
     id: `sample-car-${index + 1}`,
     fields,

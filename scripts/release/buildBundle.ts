@@ -1,14 +1,9 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 import { findDevelopmentSources } from './findDevelopmentSources';
-import {
-  assertNone,
-  PROJECT_DIRECTORY,
-  runCommand,
-  runReactNative,
-  type PhonePlatform,
-} from './project';
+import { assertNone, runCommand, runReactNative, type PhonePlatform } from './project';
 
 export interface BundleSummary {
   moduleCount: number;

@@ -1,13 +1,8 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import {
-  assertNone,
-  PLATFORMS,
-  PROJECT_DIRECTORY,
-  runReactNative,
-  type PhonePlatform,
-} from './project';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { assertNone, PLATFORMS, runReactNative, type PhonePlatform } from './project';
 
 interface PackageManifest {
   dependencies: Record<string, string>;

@@ -1,10 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+
 export const PLATFORMS = ['ios', 'android'] as const;
 export type PhonePlatform = (typeof PLATFORMS)[number];
-
-export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 

@@ -9,7 +9,7 @@ import { purchasePlan } from '../../store/account/billingThunks';
 import { useAppDispatch } from '../storeHooks';
 import { useEntitlementToast } from './useEntitlementToast';
 
-export type CodePrompt =
+type CodePrompt =
   { status: 'closed' | 'waiting' | 'submitting' } | { status: 'refused'; error: unknown };
 
 export interface Purchase {

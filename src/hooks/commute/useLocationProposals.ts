@@ -9,7 +9,7 @@ import { proposeLocations } from '../../store/commute/placeThunks';
 import { useMapQuery, type MapQuery } from './useMapQuery';
 
 /** By community id. Null means that nothing matched; a community still to be searched is absent. */
-export type LocationProposals = ReadonlyMap<string, LocationProposal | null>;
+type LocationProposals = ReadonlyMap<string, LocationProposal | null>;
 
 interface ProposalSearch {
   proposals: LocationProposals;

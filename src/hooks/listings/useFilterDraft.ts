@@ -57,8 +57,9 @@ export function useFilterDraft(mode: Mode, appliedFilters: ListingFilters): Filt
     setRangeText(key, text) {
       setTypedRanges({ ...typedRanges, [key]: text });
       const result = parseRangeText(text, getScale(key));
-      if (!result.error)
+      if (!result.error) {
         setFilters({ ...filters, ranges: { ...filters.ranges, [key]: result.range } });
+      }
     },
     toggleChoice(key, value) {
       setFilters({

@@ -12,7 +12,7 @@ export function getPhotoUri(files: PhotoFiles, { id, mimeType }: Photo): string 
 }
 
 /** False for a synced photo whose bytes have not been downloaded yet. */
-export function hasPhotoFile(files: PhotoFiles, { id, mimeType }: Photo): Promise<boolean> {
+function hasPhotoFile(files: PhotoFiles, { id, mimeType }: Photo): Promise<boolean> {
   return files.hasFile(getPhotoFileName(id, mimeType));
 }
 
@@ -53,8 +53,9 @@ export async function copyStoredPhotos(
 ): Promise<Photo[]> {
   const originals: PhotoOriginal[] = [];
   for (const photo of photos) {
-    if (await hasPhotoFile(files, photo))
+    if (await hasPhotoFile(files, photo)) {
       originals.push({ ...photo, uri: getPhotoUri(files, photo) });
+    }
   }
   return storePhotoFiles(files, originals);
 }

@@ -7,7 +7,7 @@ import type { Language } from '../../types/language';
 import type { RootState } from '../types';
 
 export const LIST_STYLES = ['standard', 'compact'] as const;
-export type ListStyle = (typeof LIST_STYLES)[number];
+type ListStyle = (typeof LIST_STYLES)[number];
 
 /** Preferences of this device. Those that affect a score or a cost are a synced record instead. */
 export interface DeviceSettings {
