@@ -1,7 +1,7 @@
 import type { Orientation } from '../records/enums';
 import { foldText } from './text';
 
-const FILLER_PATTERN = /坐[东南西北]|朝向?|通透|[向正纯全卧]|facing|faces?|[[\]'":]/g;
+const FILLER_PATTERN = /坐[东南西北]|(?:房屋)?朝向?|通透|[向正纯全卧]|facing|faces?|[[\]'":]/g;
 const SEPARATOR_PATTERN = /[\s/,、|+&;和及]+|\band\b/;
 const LETTER_BY_DIRECTION: Record<string, string> = {
   东: 'e',

@@ -19,9 +19,10 @@ import {
 import { createLabel, type CsvField } from './types';
 import { BODY_TYPE_LABELS, POWER_TYPE_LABELS } from './valueLabels';
 
-const MODEL_YEAR_PATTERN = /((?:19|20)\d{2}|(?<![\da-z])\d{2}) ?年?款/i;
+// A year without 款 must be recent, because 标致 2008 is a series.
+const MODEL_YEAR_PATTERN = /((?:19|20)\d{2}|(?<![\da-z])\d{2}) ?年?款|(?<= )(20[12]\d)(?= )/i;
 const NAME_HEADER_PATTERN =
-  /^(?:车型|型号|车名|名称|名字|标题|车辆|汽车|车|model|name|title|car|vehicle|full)$/;
+  /^(?:车型|型号|车名|名称|名字|标题|车辆|汽车|车|model|name|title|car|vehicle|full|chexing|cheming|mingcheng)$/;
 const KILOMETRES = createLabel('公里', 'km');
 
 /** Splits `奔驰GLC 2022款 GLC 300 L` into what precedes the model year, the year and the trim. */
@@ -30,7 +31,7 @@ function parseCarName(text: string): {
   modelYearInName?: number;
   trim?: string;
 } {
-  const name = text.replace(/\s+/g, ' ');
+  const name = text.replace(/^(?:【[^】]*】|二手)\s*/, '').replace(/\s+/g, ' ');
   const match = MODEL_YEAR_PATTERN.exec(name);
   if (!match) return { seriesInName: name };
   const series = name.slice(0, match.index).trim();
@@ -38,7 +39,7 @@ function parseCarName(text: string): {
   return {
     ...(series !== '' && { seriesInName: series }),
     ...(trim !== '' && { trim }),
-    modelYearInName: parseYear(`${match[1]}款`) ?? undefined,
+    modelYearInName: parseYear(`${match[1] ?? match[2]}款`) ?? undefined,
   };
 }
 
@@ -86,8 +87,9 @@ export const CAR_NAME_FIELDS: readonly CsvField[] = [
     key: 'trim',
     label: createLabel('配置', 'Trim'),
     names: '款型 车款 版本 车型配置 spec variant version',
-    hint: /^(?:车型|型号|model)$/,
+    hint: /^(?:车型|型号|model|chexing)$/,
     isTypical: isModelName,
+    isSignature: cell => isModelName(cell, false) && /..[型版]$/.test(cell),
   }),
   defineCombinedField(
     {
@@ -168,7 +170,7 @@ export const CAR_SPECIFICATION_FIELDS: readonly CsvField[] = [
       key: 'mileageKm',
       label: createLabel('表显里程', 'Mileage'),
       exportUnit: KILOMETRES,
-      names: '行驶里程 里程 里程数 公里数 行驶公里数 行驶距离 odometer licheng',
+      names: '行驶里程 里程 里程数 公里数 行驶公里数 行驶距离 行驶 odometer licheng',
       hint: /^(?!.*(?:续航|保|range)).*(?:里程|公里|mileage|^miles?$|^kms?|kilomet)/,
       isSignature: cell => /(?:^|[|/／丨]\s*)[\d.]+万公里/.test(cell),
       units: {

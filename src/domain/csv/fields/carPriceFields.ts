@@ -18,7 +18,7 @@ const SALE_PRICE_FIELD = defineMoneyField({
   label: createLabel('售价', 'Price after discount'),
   names:
     '裸车价 成交价 现价 报价 车主报价 经销商报价 经销商价 二手价 二手车价 二手车价格 二手价格 当前价格 销售价格 一口价 定价 价格 车价 ' +
-    'saleprice sellprice askingprice dealerprice usedprice currentprice nowprice pricenow shprice price 最低价 最低价格 最低售价 minprice',
+    'saleprice sellprice askingprice dealerprice usedprice currentprice nowprice pricenow shprice shoujia xianjia price jiage 最低价 最低价格 最低售价 minprice',
   units: PRICE_UNITS,
 });
 
@@ -27,9 +27,10 @@ export const CAR_PRICE_FIELDS: readonly CsvField[] = [
     key: 'guidePrice',
     label: createLabel('指导价', 'Guide price'),
     names:
-      '厂商指导价 官方指导价 新车指导价 指导价格 官方价 新车价 新车价格 新车售价 原价 新车含税价 ' +
-      'msrp officialprice listprice newcarprice newprice originalprice originprice',
-    hint: /^(?!.*(?:最高|max)).*(?:指导价|guid.*price)/,
+      '厂商指导价 官方指导价 新车指导价 指导价格 官方价 新车价 新车价格 新车售价 原价 新车含税价 新车含税 ' +
+      'msrp officialprice listprice newcarprice newprice originalprice originprice zhidaojia yuanjia',
+    // A plain price is the sale price, unless another column is, such as a dealer's price.
+    hint: /^(?!.*(?:最高|max)).*(?:指导价|guid.*price)|^(?:价格|price)$/,
     units: PRICE_UNITS,
   }),
   defineMoneyField({

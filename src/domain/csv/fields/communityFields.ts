@@ -65,7 +65,7 @@ export const COMMUNITY_NAME_FIELD = defineTextField({
   key: 'communityName',
   label: createLabel('小区', 'Community'),
   names:
-    '楼盘 所在小区 社区 公寓 项目 xiaoqu loupan complex compound estate residence resblock village residential',
+    '楼盘 所在小区 社区 公寓 项目 xiaoqu loupan complex compound estate residence resblock village residential buildingname garden',
   hint: /^(?!.*(?:[价介址型率]|链接|位置|url|link|id$|addr)).*(?:小区|楼盘|communit|xiaoqu)/,
   isTypical: (cell, isNamed) => isSinglePlace(cell, isNamed) && parseHomeTitle(cell) === null,
   isSignature: cell => isCommunityName(cell) && isSinglePlace(cell, false),
@@ -148,10 +148,10 @@ export const COMMUNITY_FIELDS: readonly CsvField[] = [
       label: createLabel('建成年份', 'Build year'),
       names:
         '建筑年代 建造年代 建成年代 建造年份 建筑年份 建造时间 建成时间 建筑时间 竣工时间 竣工年份 yearbuilt builtyear buildtime',
-      hint: /^(?:年[代份]|[房楼]龄|years?|age)$|^(?:建|buil[dt]|construct)/,
+      hint: /^(?:年[代份]|[房楼]龄|years?|age)$|^建|建[成造]|竣工|buil[dt]|construct|nian(?:dai|fen)/,
       isSignature: cell => /^\d{4}年建/.test(cell),
     },
-    parseYear,
+    text => parseYear(text.replace(/^建[\u4e00-\u9fff]{1,3}[:：]/, '')),
   ),
   defineNumberField(
     {

@@ -14,8 +14,11 @@ const MAX_VALUE_LENGTH = 300;
 const YES = createLabel('是', 'Yes');
 const NO = createLabel('否', 'No');
 const BRACKETED_UNIT_PATTERN = /[(（](万?元|万|ps|hp|马力|kw|km|万?公里)(?:\/套)?[)）]$/i;
-/** A remark that could hold a unit is not matched, so that its cell is reported. */
-const BRACKETED_REMARK_PATTERN = /\s*[(（][^()（）万千元年季天平㎡/]*[)）]$/;
+/** A remark that could hold a unit is not matched, unless the amount has its own: `3850元/月(季付价)`. */
+const BRACKETED_REMARK_PATTERN =
+  /\s*[(（][^()（）万千元年季天平㎡/]*[)）]$|(?<=\/月)\s*(?:[(（][^()（）]*[)）]|押.付.)$/;
+/** Python writes a range as a list, in either order: `[35.49, 24.99]`. */
+const NUMBER_PAIR_PATTERN = /^\[(\d+(?:\.\d+)?), (\d+(?:\.\d+)?)\]$/;
 
 export const YUAN = createLabel('元', 'CNY');
 
@@ -66,7 +69,10 @@ export function defineTextField(
 /** Reads a range as its lower bound, and ignores a remark in brackets, as in `350万(可谈)`. */
 export function defineNumberField(definition: Definition, parse: Parser<number>): CsvField {
   const parseCell: Parser<number> = (cell, scale) => {
-    const text = cell.replace(BRACKETED_UNIT_PATTERN, '$1').replace(BRACKETED_REMARK_PATTERN, '');
+    const text = cell
+      .replace(NUMBER_PAIR_PATTERN, (_, first, second) => String(Math.min(first, second)))
+      .replace(BRACKETED_UNIT_PATTERN, '$1')
+      .replace(BRACKETED_REMARK_PATTERN, '');
     return parse(takeLowerBound(unescapeText(text) ?? text), scale);
   };
   return defineParsedField(definition, parseCell, String);

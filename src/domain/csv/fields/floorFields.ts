@@ -4,7 +4,7 @@ import { findBuildYear, findFloorText } from './homeText';
 import { createLabel, type CsvField } from './types';
 import { FLOOR_LEVEL_LABELS } from './valueLabels';
 
-const FLOOR_HEADER_PATTERN = /^(?!.*层高).*(?:楼层|层数|楼高|flo|storey|louceng|level)/;
+const FLOOR_HEADER_PATTERN = /^(?!.*层高).*(?:楼层|层数|楼高|flo|storey|louceng|level|height)/;
 
 function hasLevelAndTotal(cell: string): boolean {
   const floorInfo = cell.length < 50 && !/[|室]/.test(cell) ? parseFloor(cell) : null;
@@ -35,7 +35,7 @@ export const FLOOR_FIELDS: readonly CsvField[] = [
       label: createLabel('总楼层', 'Total floors'),
       names:
         '楼层总数 总层数 总层高 总高 楼高 层数 楼层数 totalfloor floortotal floors floorcount storeys 楼层 floor',
-      hint: /总.*层|层.*总|(?:total|sum|all|max).*flo|flo.*(?:total|sum)/,
+      hint: /总.*层|层.*总|(?:total|sum|all|max).*flo|flo.*(?:total|sum)|(?:total|building|_t)_?height/,
       isTypical: cell =>
         Object.keys(parseFloor(cell, 'totalFloors') ?? {}).join() === 'totalFloors',
     },

@@ -58,6 +58,8 @@ export const SIZE_FIELDS: readonly CsvField[] = [
     key: 'layoutRooms',
     label: createLabel('室', 'Bedrooms'),
     names: '室数 卧室 卧室数 卧室数量 房间数 居室 bedroom bedroomnum rooms room roomnum beds',
+    hint: /户型|房型/,
+    isTypical: (cell, isNamed) => isNamed || /[室房居]$/.test(cell),
   }),
   defineCountField({
     key: 'layoutHalls',
@@ -76,7 +78,8 @@ export const SIZE_FIELDS: readonly CsvField[] = [
       example: '3室2厅1卫',
       names: '房型 格局 厅室 huxing floorplan',
       hint: /户型|房型|类型|type|room|model|layout/,
-      isTypical: cell => cell.length < 25 && !/平|㎡/.test(cell) && parseLayout(cell) !== null,
+      // A column of room counts alone, such as 三居, must not displace a full layout.
+      isTypical: cell => cell.length < 25 && !/平|㎡|^.(?:居室?|[室房])\+?$/.test(cell),
       isSignature: isLayout,
       owns: ['layoutRooms', 'layoutHalls'],
     },
@@ -95,6 +98,16 @@ export const FEATURE_FIELDS: readonly CsvField[] = [
     },
     ORIENTATION_LABELS,
     parseOrientation,
+  ),
+  defineCombinedField(
+    {
+      key: 'secondOrientation',
+      label: createLabel('第二朝向', 'Second orientation'),
+      names: '朝向2 direction2 directions2 orientation2',
+      owns: [],
+    },
+    cell =>
+      parseOrientation(cell) === null ? null : { secondOrientation: parseOrientation(cell) },
   ),
   defineEnumField(
     {

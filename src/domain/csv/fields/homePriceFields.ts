@@ -45,7 +45,7 @@ export const RENT_PRICE_FIELDS: readonly CsvField[] = [
       key: 'price',
       label: createLabel('月租金', 'Monthly rent'),
       exportUnit: YUAN,
-      names: '租金 月租 房租 rent rental rentprice zujin 价格 price',
+      names: '租金 月租 房租 rent rental rentprice zujin 价格 price jiage',
       hint: /^(?!.*(?:area|size|unit|面积|押|方式)).*(?:租金|月租|rent)/,
       isSignature: cell => /^[\d,]+ ?元?\/月$/.test(cell),
       units: RENT_UNITS,

@@ -25,11 +25,12 @@ const LAYOUT_PATTERN = /[\d一二两三四五][室房居厅]/;
 /** Lianjia's `community - neighbourhood`. */
 const SPACED_PAIR_PATTERN = /^([^\s-]*[\u4e00-\u9fff][^\s-]*)\s+-\s*([\u4e00-\u9fff][^\s-]*)$/;
 const METRO_PATTERN =
-  /^(?:小区)?距?离?(?:地铁)?(\d{1,2}号线(?:\([^)]*\))?|[\u4e00-\u9fff]{2,4}线)? ?(\D+?)(?:地铁)?站? ?(?:步行)?约?([\d.]+ ?(?:米|m|公里|km))$/;
+  /^(?:小区|地铁: ?)?距?离?(?:地铁)?(\d{1,2}号线(?:\([^)]*\))?|[\u4e00-\u9fff]{2,4}线)? ?(\D+?)(?:地铁)?站? ?(?:步行)?约?([\d.]+ ?(?:米|m|公里|km))$/;
 const CHAIN_START_PATTERN = /(?:^|\s)([\u4e00-\u9fff]{2}[区县]?)-[\u4e00-\u9fff]/;
 const LOCATION_SEPARATOR_PATTERN = /[\s\-–—/|>,，[\]]+/;
 const LEASE_TITLE_PATTERN =
   /^(?:[整合直]租|友家)\s*[·•・]\s*(?:(.+?)(?:(?:\s+\d{1,2}|\d)(?:居|室|房)|\s*(?:未知室|开间))|([^\s，,！!]{2,12})$)/;
+const PRICED_TITLE_PATTERN = /^([^\s，,·]{2,20}?) ?\d室\d厅 ?[\d.]+[万元]$/;
 const SALE_TITLE_PATTERN = /^(\S+)\s+\d{1,2}室\d厅/;
 const AREA_PATTERN = /(?<![\d.]|套内\D{0,3})\d+(?:\.\d+)?(?:-[\d.]+)? ?(?:m2|平)/;
 const ORIENTATION_PATTERN =
@@ -43,9 +44,10 @@ function omitBlanks(values: object): UntypedFields | null {
   return Object.keys(filledValues).length > 0 ? filledValues : null;
 }
 
+/** In a listing, 商水 is a commercial water supply and not the county in Henan. */
 export function isDistrictName(text: string): boolean {
   return (
-    findCitiesByDistrict(text).length > 0 ||
+    (text !== '商水' && findCitiesByDistrict(text).length > 0) ||
     /^(?:高新|经开|园区|[^\d小社]{1,4}(?:新|开发|园|高新|经开)区)$/.test(text)
   );
 }
@@ -78,7 +80,9 @@ function findDistrictIndex(text: string, parts: string[]): number {
  * district. The one name in `余杭-乔司` can be a street or a community, so it is offered as both.
  */
 export function parseLocation(text: string): UntypedFields | null {
-  const allParts = text.split(LOCATION_SEPARATOR_PATTERN).filter(part => part !== '');
+  const allParts = text
+    .split(LOCATION_SEPARATOR_PATTERN)
+    .filter(part => part !== '' && !/^距.*\d/.test(part));
   const city =
     allParts.length > 1 && !isDistrictName(allParts[0]) ? findCityByName(allParts[0]) : undefined;
   const parts = city ? allParts.slice(1) : allParts;
@@ -97,14 +101,21 @@ export function parseLocation(text: string): UntypedFields | null {
   });
 }
 
-/** Splits a location that has no separator, such as `怀柔雁栖京加线`. 朝阳路 is a road, not in 朝阳. */
+function findPrefix(text: string, isMatch: (prefix: string) => boolean): string {
+  return [4, 3, 2].map(length => text.slice(0, length)).find(isMatch) ?? '';
+}
+
+/** Splits a location that has no separator: `怀柔雁栖京加线`, `北京市朝阳区`. 朝阳路 is a road, not in 朝阳. */
 export function parseJoinedLocation(text: string): UntypedFields | null {
-  const length = [4, 3, 2].find(
-    prefixLength => findCitiesByDistrict(text.slice(0, prefixLength)).length > 0,
-  );
-  const street = text.slice(length).trim();
-  if (length === undefined || /^(?:[东南西北中大]?[路街道门]|.?$)/.test(street)) return null;
-  return { district: text.slice(0, length), street };
+  const isDistrict = (name: string) => findCitiesByDistrict(name).length > 0;
+  const cityName = findPrefix(text, isDistrict)
+    ? ''
+    : findPrefix(text, name => findCityByName(name) !== undefined);
+  const district = findPrefix(text.slice(cityName.length), isDistrict);
+  const street = text.slice(cityName.length + district.length).trim();
+  if (district === '' || /^(?:[东南西北中大]?[路街道门]|.$)/.test(street)) return null;
+  if (cityName === '' && street === '') return null;
+  return omitBlanks({ cityCode: findCityByName(cityName)?.code, district, street: street || null });
 }
 
 /** Reads a title that a site generated, such as `整租·美立方 1室1厅 西`. A seller's slogan gives null. */
@@ -112,8 +123,11 @@ export function parseHomeTitle(text: string): UntypedFields | null {
   const [, nameBeforeLayout, soleName] = LEASE_TITLE_PATTERN.exec(text) ?? [];
   const saleName = SALE_TITLE_PATTERN.exec(text)?.[1];
   const communityName =
-    nameBeforeLayout ?? soleName ?? (saleName && isCommunityName(saleName) ? saleName : null);
-  if (communityName === null) return null;
+    nameBeforeLayout ??
+    soleName ??
+    PRICED_TITLE_PATTERN.exec(text)?.[1] ??
+    (saleName && isCommunityName(saleName) ? saleName : null);
+  if (communityName === null || /[，,！!+]|精装|拎包/.test(communityName)) return null;
   const description = text.slice(text.indexOf(communityName) + communityName.length);
   return omitBlanks({
     communityName,

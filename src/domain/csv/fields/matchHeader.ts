@@ -8,7 +8,7 @@ export const MAX_HEADER_LENGTH = 60;
 const UNIT_PATTERN =
   /[([【].*[)\]】]|[/_ ](?:万|元|平|m2|米|公里|(?:k?m|kw|w|wan|yuan|cny|rmb|sqm)\b).*$|(?<=价格?|金)万?元?$|(?<=面积)(?:m2|平方?米)$/g;
 const PREFIX_PATTERN =
-  /^(?:房屋|房源|房子|所在|所属|车辆|汽车|house|hourse|home|listing|car|vehicle)(?=.)/;
+  /^(?:房屋|房源|房子|所在|所属|车辆|汽车|house|hourse|home|listing|location|car|vehicle)(?=.)/;
 const SUFFIX_PATTERN = /(?<=.)(?:名称|名字|名|信息|情况|区间|范围|name|info|text|str)$/;
 
 /** The header without case, punctuation or unit: `Total_Price (万元)` becomes `totalprice`. */

@@ -29,6 +29,9 @@ const MIN_USED_MILEAGE_KM = 100;
 /** Brands of used cars that the catalog, which lists what is sold today, leaves out. */
 const OTHER_BRAND_PATTERN =
   /^(?:众泰|中华|海马|江铃|金杯|宝沃|陆风|猎豹|力帆|观致|纳智捷|菲亚特|道奇|克莱斯勒|双龙|东南|福田|依维柯|五十铃|欧宝|悍马|迈凯伦|阿斯顿.马丁|知豆|汉腾|华泰|昌河|开瑞|高合|爱驰|思皓|极越|创维|合创|北汽(?:新能源|幻速|威旺|绅宝))/;
+/** What follows the catalog's name in a variant of a series, such as 骐达TIIDA or 福克斯两厢. */
+const VARIANT_SUFFIX_PATTERN =
+  /(?<=[\u4e00-\u9fff]\d?) ?(?:[a-z][a-z\d ]*|双擎.*|纯电|[两三]厢|经典)$/i;
 const ELECTRIFIED_PATTERN = /新能源|[混电擎]|增程|ev|dm|hybrid|e-tron/i;
 
 /** Uses the catalog's spelling for a variant of it, such as 吉利汽车 or 奥迪A6L, so that filters see one brand. */
@@ -76,9 +79,21 @@ function resolveModel(
     writtenBrand ??
     catalogSeries?.brand ??
     findCarBrand(series)?.name ??
+    findCarSeries(series.replace(VARIANT_SUFFIX_PATTERN, ''))?.brand ??
     OTHER_BRAND_PATTERN.exec(name)?.[0] ??
     maker;
   return { brand: brand && normalizeBrand(brand), series, catalogSeries };
+}
+
+/** Some sites write the series after the year: `2019款 奥迪A4L 40 TFSI`, `大众 2019款 朗逸 1.5L`. */
+function moveSeriesFromTrim(cells: CarCells): CarCells {
+  const { series, seriesInName, trim } = cells;
+  if (series || !trim || (seriesInName && !findCarBrand(seriesInName))) return cells;
+  const [firstWord, ...otherWords] = trim.split(' ');
+  const brand = cells.brand ?? seriesInName;
+  return findCarSeries(firstWord, brand)
+    ? { ...cells, brand, series: firstWord, trim: otherWords.join(' ') || undefined }
+    : cells;
 }
 
 /** Stores a sale price as a discount. Without a guide price or a discount, it is the guide price. */
@@ -98,7 +113,14 @@ export function createCarCompleter(
   ownedKeys: ReadonlySet<string>,
 ): (cells: CarCells) => Partial<CarValues> {
   const resolveCachedModel = memoize(resolveModel, (...names) => names.join('\n'));
-  return ({ seriesInName, modelYearInName, maker, salePrice: _salePrice, ...fields }) => {
+  return cells => {
+    const {
+      seriesInName,
+      modelYearInName,
+      maker,
+      salePrice: _salePrice,
+      ...fields
+    } = moveSeriesFromTrim(cells);
     const { brand, series, catalogSeries } = resolveCachedModel(
       fields.series ?? seriesInName,
       fields.brand,

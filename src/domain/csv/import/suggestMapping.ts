@@ -1,5 +1,7 @@
 import orderBy from 'lodash/orderBy';
+import sortBy from 'lodash/sortBy';
 
+import { TEN_THOUSAND } from '../../../../common/parsers/number';
 import { foldText } from '../../../../common/parsers/text';
 import type { Mode } from '../../../../common/records/enums';
 import { isShortText } from '../fields/defineField';
@@ -21,6 +23,9 @@ interface Column extends ColumnSample {
 const EVIDENCE = { nameAndValues: 40, hintAndValues: 30, valuesAlone: 20, nameAlone: 10 };
 const MIN_FIT = { name: 0.3, hint: 0.5, signature: 0.4 };
 const MIN_CONTRADICTING_COUNT = 5;
+/** A column with fewer different values holds categories, not names. */
+const MIN_DISTINCT_NAME_FRACTION = 0.2;
+const BUILDING_HEIGHTS = { minCount: 40, maxLowFraction: 0.05 };
 
 /** Headers of numbers that resemble a field and are not it, such as a unit price or a warranty. */
 const DECOY_HEADER_PATTERN =
@@ -31,9 +36,10 @@ const FOREIGN_UNIT_PATTERN =
 /** A description can resemble anything, so its values alone map it to no field. */
 const PROSE_HEADER_PATTERN = /描述|介绍|卖点|desc|intro/;
 const PRICE_HEADER_PATTERN = /价|金额|pri|money|cost|amount|^total(?!.*(?:count|num|view))/;
-const OTHER_AMOUNT_HEADER_PATTERN = /首付|押金|定金|贷|税|费|down|deposit|loan|tax|fee/;
+const OTHER_AMOUNT_HEADER_PATTERN =
+  /首付|押金|定金|[贷税费差省降]|最高|down|deposit|loan|tax|fee|pay|diff|sav|max/;
 const TITLE_HEADER_PATTERN =
-  /^(?:名称|名字|标题|房源|房屋|位置|地址|name|title|location|position|address|property)$/;
+  /^(?:名称|名字|标题|房源|房屋|位置|地址|name|title|location|position|address|property|mingcheng|biaoti)$/;
 
 function isDecoy({ header }: Column): boolean {
   return DECOY_HEADER_PATTERN.test(header) || FOREIGN_UNIT_PATTERN.test(header);
@@ -100,25 +106,56 @@ function assignBestPairings(columns: Column[], fields: CsvField[]): (string | nu
   return fieldKeys;
 }
 
+function isPriceCandidate(column: Column, field: CsvField): boolean {
+  const hasPriceLook =
+    PRICE_HEADER_PATTERN.test(column.header) ||
+    measureFit(column.cells, cell => /\d万元?$/.test(cell)) >= MIN_FIT.hint;
+  return (
+    hasPriceLook &&
+    !isDecoy(column) &&
+    !OTHER_AMOUNT_HEADER_PATTERN.test(column.header) &&
+    measureTypicalFit(column, field, false) >= MIN_FIT.hint
+  );
+}
+
 /** Without a price column by name, the only column that looks like one is it. Two are left to the user. */
 function assignPriceFallback(
   columns: Column[],
   fieldKeys: (string | null)[],
   field: CsvField,
 ): void {
-  const candidates = columns.filter((column, index) => {
-    const hasPriceLook =
-      PRICE_HEADER_PATTERN.test(column.header) ||
-      measureFit(column.cells, cell => /\d万元?$/.test(cell)) >= MIN_FIT.hint;
-    return (
-      fieldKeys[index] === null &&
-      hasPriceLook &&
-      !isDecoy(column) &&
-      !OTHER_AMOUNT_HEADER_PATTERN.test(column.header) &&
-      measureTypicalFit(column, field, false) >= MIN_FIT.hint
-    );
-  });
+  const candidates = columns.filter(
+    (column, index) => fieldKeys[index] === null && isPriceCandidate(column, field),
+  );
   if (candidates.length === 1) fieldKeys[columns.indexOf(candidates[0])] = field.key;
+}
+
+function findMedianPrice({ cells }: Column, field: CsvField): number {
+  const amounts = sortBy(
+    cells.map(cell => Number(field.read(cell, 1)?.[field.key])).filter(Boolean),
+  );
+  const median = amounts[Math.floor(amounts.length / 2)];
+  return field.units?.isOther(median) ? median * TEN_THOUSAND : median;
+}
+
+/** Of a used car's two prices, the higher is the price when new, unless a header says otherwise. */
+function assignUsedCarPrices(
+  columns: Column[],
+  fieldKeys: (string | null)[],
+  field: CsvField,
+): void {
+  const priceColumns = columns.filter((column, index) =>
+    fieldKeys[index] === null
+      ? isPriceCandidate(column, field)
+      : ['guidePrice', 'salePrice'].includes(fieldKeys[index]),
+  );
+  if (priceColumns.length !== 2) return;
+  const [lowerIndex, higherIndex] = sortBy(priceColumns, column =>
+    findMedianPrice(column, field),
+  ).map(column => columns.indexOf(column));
+  if (fieldKeys[lowerIndex] === 'guidePrice' || fieldKeys[higherIndex] === 'salePrice') return;
+  fieldKeys[lowerIndex] = 'salePrice';
+  fieldKeys[higherIndex] = 'guidePrice';
 }
 
 /** Without a community anywhere in the file, a listing's title or address is its name. */
@@ -134,9 +171,24 @@ function assignNameFallback(columns: Column[], fieldKeys: (string | null)[], mod
     (column, index) =>
       [null, 'title', 'street'].includes(fieldKeys[index]) &&
       column.headerForms.some(form => TITLE_HEADER_PATTERN.test(form)) &&
-      measureFit(column.cells, isShortText) >= MIN_FIT.hint,
+      measureFit(column.cells, isShortText) >= MIN_FIT.hint &&
+      new Set(column.cells).size >= column.cells.length * MIN_DISTINCT_NAME_FRACTION,
   );
   if (columnIndex !== -1) fieldKeys[columnIndex] = 'communityName';
+}
+
+/** Among many homes, some are on the first three floors. Numbers without those are buildings' heights. */
+function correctFloorColumn(columns: Column[], fieldKeys: (string | null)[]): void {
+  const columnIndex = fieldKeys.indexOf('floor');
+  if (columnIndex === -1 || fieldKeys.includes('totalFloors')) return;
+  const numbers = columns[columnIndex].cells.map(Number).filter(Number.isFinite);
+  const lowCount = numbers.filter(number => number <= 3).length;
+  if (
+    numbers.length >= BUILDING_HEIGHTS.minCount &&
+    lowCount <= numbers.length * BUILDING_HEIGHTS.maxLowFraction
+  ) {
+    fieldKeys[columnIndex] = 'totalFloors';
+  }
 }
 
 function findExportedField(header: string, mode: Mode): string | null {
@@ -170,10 +222,14 @@ export function suggestMapping(table: CsvTable, mode: Mode): (string | null)[] {
   );
 
   const priceField = findField(mode, mode === 'car' ? 'salePrice' : 'price');
+  if (priceField && !isExport && fieldKeys.includes('mileageKm')) {
+    assignUsedCarPrices(columns, fieldKeys, priceField);
+  }
   const lacksPrice = findMissingFields(mode, fieldKeys).some(
     key => key === 'price' || key === 'guidePrice',
   );
   if (priceField && lacksPrice) assignPriceFallback(columns, fieldKeys, priceField);
   if (mode !== 'car') assignNameFallback(columns, fieldKeys, mode);
+  correctFloorColumn(columns, fieldKeys);
   return fieldKeys;
 }
