@@ -46,7 +46,7 @@ export const ListHeader = memo(function ListHeaderView({ mode }: Props): ReactEl
             onPress={() => setIsChoosingCity(true)}
             style={styles.cityButton}
           >
-            <MapPin size={13} color={accent.color} />
+            <MapPin size={13} color={accent.color} style={styles.cityIcon} />
             <AppText
               variant="overline"
               color={accent.color}
@@ -94,5 +94,6 @@ const styles = StyleSheet.create({
     gap: 4,
     marginVertical: -14,
   },
+  cityIcon: { flexShrink: 0 },
   cityText: { flexShrink: 1 },
 });

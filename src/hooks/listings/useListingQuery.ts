@@ -7,6 +7,7 @@ import type { Listing } from '../../domain/listings/types';
 import { getListingSearchKey, searchListings } from '../../domain/search/searchListings';
 import { selectListings } from '../../store/listings/listingSelectors';
 import { selectCalculationContext, selectRanking } from '../../store/ranking/rankingSelectors';
+import { selectActiveWorkspaceId } from '../../store/workspaces/workspacesSlice';
 import { useAppSelector } from '../storeHooks';
 import { useSearchPreparation } from '../useSearchPreparation';
 
@@ -35,6 +36,16 @@ export function useListingQuery(mode: Mode): ListingQuery {
   const ranking = useAppSelector(state => selectRanking(state, mode));
   const context = useAppSelector(selectCalculationContext);
   useSearchPreparation(allListings, getListingSearchKey);
+
+  // A query belongs to one workspace. An empty list hides its controls, so it would stay unseen.
+  const workspaceId = useAppSelector(selectActiveWorkspaceId);
+  const scope = allListings.length > 0 ? workspaceId : null;
+  const [queryScope, setQueryScope] = useState(scope);
+  if (scope !== queryScope) {
+    setQueryScope(scope);
+    setSearchText('');
+    setFilters(NO_FILTERS);
+  }
 
   // The typed character shows first; the list follows in an interruptible render.
   const deferredSearchText = useDeferredValue(searchText);

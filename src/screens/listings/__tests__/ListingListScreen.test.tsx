@@ -2,9 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import { buildCommunity, buildHome } from '../../../../dev/recordBuilders';
+import { createPhone } from '../../../../dev/testing/accountTestSupport';
 import { pressButton } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { saveRecords } from '../../../store/records/recordThunks';
+import { createWorkspace } from '../../../store/workspaces/workspaceThunks';
 
 const records = [
   buildCommunity('vanke', { name: '万科城市花园', district: '余杭区' }),
@@ -36,6 +38,17 @@ test('a search without results says "No matches"', async () => {
   await renderApp({ records });
   fireEvent.changeText(screen.getByRole('searchbox'), 'zzz');
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
+});
+
+test('a search in one workspace does not hide the homes of the next', async () => {
+  const { adapters } = await createPhone('pro');
+  const { store } = await renderApp({ adapters, records });
+  fireEvent.changeText(screen.getByRole('searchbox'), 'zzz');
+
+  await act(() => store.dispatch(createWorkspace('0b6f5a52-7c1e-4d0a-9b53-2f4a8e6d1c37', 'Ours')));
+  await act(() => store.dispatch(saveRecords(records)));
+
+  await waitFor(() => expect(getCards()).toHaveLength(2));
 });
 
 test('the shortlist chip leaves only shortlisted homes', async () => {
