@@ -7,7 +7,7 @@ export function getDrawnRoutes(page: Page) {
 }
 
 export async function selectPlace(page: Page, placeName: string) {
-  await page.getByRole('searchbox', { name: 'Compound, office or station' }).fill(placeName);
+  await page.getByRole('searchbox', { name: 'Community, office or station' }).fill(placeName);
   await page
     .getByRole('dialog')
     .last()

@@ -7,8 +7,10 @@ import { validateValue, type ValueIssue } from '../../../common/records/validate
 import type { CommuteRow } from '../../domain/commute/commuteRows';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCloseGuard } from '../../hooks/forms/useCloseGuard';
 import { getIssueMessage } from '../../i18n/errorMessages';
 import { saveManualMinutes } from '../../store/commute/commuteThunks';
+import { LeaveSheet } from '../form/LeaveSheet';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { InputRow } from '../ui/InputRow';
@@ -24,7 +26,9 @@ export function ManualMinutesSheet({ communityId, row, onClose }: Props): ReactE
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { runAction, isRunning } = useAsyncAction();
-  const [text, setText] = useState(row.manualMinutes?.toString() ?? '');
+  const savedText = row.manualMinutes?.toString() ?? '';
+  const [text, setText] = useState(savedText);
+  const guard = useCloseGuard(text !== savedText && !isRunning, onClose);
   const [issue, setIssue] = useState<ValueIssue | null>(null);
 
   const saveMinutes = (minutes: number | null) =>
@@ -42,7 +46,11 @@ export function ManualMinutesSheet({ communityId, row, onClose }: Props): ReactE
   };
 
   return (
-    <BottomSheet isVisible title={t('commute.manual.title', { name: row.name })} onClose={onClose}>
+    <BottomSheet
+      isVisible
+      title={t('commute.manual.title', { name: row.name })}
+      onClose={guard.requestClose}
+    >
       <Panel footnote={t('commute.manual.hint')}>
         <InputRow
           label={t('commute.manual.label')}
@@ -65,6 +73,7 @@ export function ManualMinutesSheet({ communityId, row, onClose }: Props): ReactE
           onPress={() => saveMinutes(null)}
         />
       )}
+      <LeaveSheet {...guard.leaveSheetProps} />
     </BottomSheet>
   );
 }

@@ -16,10 +16,14 @@ export function LoanTermsRow({ listingId }: Props): ReactElement {
   const navigation = useNavigation();
   const { mortgageDownPaymentPct, mortgageYears } = useAppSelector(selectPreferences);
   const term = t('scoring.years', { count: mortgageYears });
+  const summary =
+    mortgageDownPaymentPct === 100
+      ? t('costs.loanTerms.paidInFull')
+      : t('costs.loanTerms.summary', { percentage: mortgageDownPaymentPct, term });
   return (
     <PickerRow
       label={t('costs.loanTerms.title')}
-      value={t('costs.loanTerms.summary', { percentage: mortgageDownPaymentPct, term })}
+      value={summary}
       onPress={() => navigation.navigate('LoanTerms', { listingId })}
     />
   );

@@ -7,7 +7,7 @@ export const commute = {
     emptyTitle: 'How long to work from here?',
     emptyMessage: 'Add the places you travel to, and every home shows how long the trip takes.',
     noLocationTitle: 'Where is this community?',
-    noLocationMessage: 'Set it once for all of its listings.',
+    noLocationMessage: 'Set it once for all of its homes.',
     estimateNote:
       'Estimates, without live traffic. For metro or bus, tap a row and type the minutes.',
     openMap: 'Open the map',
@@ -49,7 +49,7 @@ export const commute = {
   manual: {
     title: 'Commute to {{name}}',
     label: 'One way',
-    hint: 'If you go by metro or bus, type how long it takes. The score then uses this time, for every listing in the community.',
+    hint: 'If you go by metro or bus, type how long it takes. The score then uses this time, for every home in the community.',
     useRoute: 'Use the route’s estimate',
   },
   destinations: {
@@ -74,12 +74,9 @@ export const commute = {
     locationRequired: 'Set the location',
     travelMode: 'Travel mode',
     delete: 'Delete destination',
-    discardTitle: 'Discard your changes?',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   picker: {
-    search: 'Compound, office or station',
+    search: 'Community, office or station',
     currentLocation: 'Use current location',
     pinOnMap: 'Drop a pin on the map',
     tapHint: 'Search, or tap the map to drop a pin',
@@ -116,7 +113,7 @@ export const commute = {
     mall: 'Mall',
     park: 'Park',
     hospital: 'Hospital',
-    residential: 'Compound',
+    residential: 'Community',
     school: 'School',
     office: 'Offices',
     other: 'Place',

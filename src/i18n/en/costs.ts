@@ -88,6 +88,7 @@ export const costs = {
   loanTerms: {
     title: 'Mortgage terms',
     summary: '{{percentage}}% down · {{term}}',
+    paidInFull: 'Paid in full',
     purchase: 'Purchase',
     mortgage: 'Mortgage',
     homeOrdinal: 'This will be your family’s',

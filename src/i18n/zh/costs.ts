@@ -85,6 +85,7 @@ export const costs = {
   loanTerms: {
     title: '房贷方案',
     summary: '首付 {{percentage}}% · {{term}}',
+    paidInFull: '全款',
     purchase: '购房情况',
     mortgage: '贷款',
     homeOrdinal: '家庭第几套房',

@@ -48,9 +48,9 @@ export const settings = {
     purge: '彻底删除',
     purgeNamed: '彻底删除{{title}}',
     purgeAll: '清空',
-    purgeTitle_one: '彻底删除这 {{count}} 条记录？',
-    purgeTitle_other: '彻底删除这 {{count}} 条记录？',
-    purgeMessage: '记录和照片将被清除，无法恢复。共享工作区的成员也会失去它们。',
+    purgeTitle_one: '彻底删除 {{count}} 条记录？',
+    purgeTitle_other: '彻底删除 {{count}} 条记录？',
+    purgeMessage: '记录和照片将被清除，无法恢复。共享工作区的成员也将无法查看。',
   },
   privacyPage: {
     title: '不收集你的数据',

@@ -6,15 +6,15 @@ import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { DestinationFields } from '../../components/commute/DestinationFields';
+import { LeaveSheet } from '../../components/form/LeaveSheet';
 import { Button } from '../../components/ui/Button';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
-import { showToast } from '../../components/ui/ToastHost';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction, useErrorToast } from '../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDestinationForm } from '../../hooks/commute/useDestinationForm';
 import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { deleteDestination, saveDestination } from '../../store/commute/commuteThunks';
 import { selectDestinations } from '../../store/records/recordSelectors';
 import type { RootScreenProps } from '../../types/navigation';
@@ -26,7 +26,7 @@ export function DestinationEditorScreen({
   const { destinationId, mode } = route.params ?? {};
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showError = useErrorToast();
+  const showUndoToast = useUndoToast();
   const { runAction, isRunning } = useAsyncAction();
   const destination = useAppSelector(state =>
     selectDestinations(state).find(({ id }) => id === destinationId),
@@ -50,8 +50,7 @@ export function DestinationEditorScreen({
   const handleDelete = ({ id, fields }: NonNullable<typeof destination>) =>
     runAction(async () => {
       const undoDeletion = await dispatch(deleteDestination(id));
-      const action = { label: t('common.undo'), onPress: () => undoDeletion().catch(showError) };
-      showToast({ message: t('commute.destinations.deleted', { name: fields.name }), action });
+      showUndoToast(t('commute.destinations.deleted', { name: fields.name }), undoDeletion);
       closeScreen();
     });
 
@@ -80,15 +79,7 @@ export function DestinationEditorScreen({
       }
     >
       <DestinationFields form={form} showsErrors={hasSubmitted} suggestsNames={!destinationId} />
-      <ConfirmSheet
-        isVisible={guard.isAsking}
-        title={t('commute.editor.discardTitle')}
-        confirmLabel={t('commute.editor.discard')}
-        cancelLabel={t('commute.editor.keepEditing')}
-        isDestructive
-        onConfirm={guard.discardChanges}
-        onCancel={guard.keepEditing}
-      />
+      {guard.isAsking && <LeaveSheet onDiscard={guard.discardChanges} onStay={guard.keepEditing} />}
     </Screen>
   );
 }

@@ -62,6 +62,14 @@ describe('typed minutes', () => {
     expect(await findButton('Office, Typed in, 45 min')).toBeOnTheScreen();
   });
 
+  it('are not dropped without a question when the sheet closes', async () => {
+    await openDetail();
+    await pressControl(/^Office, /);
+    fireEvent.changeText(screen.getByLabelText('One way'), '45');
+    await pressControl('Close');
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
   it('give way to the route again', async () => {
     await openDetail();
     await typeMinutes('45');
@@ -80,7 +88,7 @@ describe('typed minutes', () => {
 describe('Set location', () => {
   async function selectOwnSearchResult() {
     await pressControl('Set location');
-    await pressControl(/^西溪云庐, Compound/);
+    await pressControl(/^西溪云庐, Community/);
     return screen.findByRole('checkbox', { name: /^Nearest metro: 蒋村/ });
   }
 

@@ -20,6 +20,12 @@ describe('CostSection', () => {
     expect(screen.getByText('Deed tax only: holding period not set')).toBeOnTheScreen();
   });
 
+  it('names no loan term for a home that is paid in full', async () => {
+    const fields = { mortgageDownPaymentPct: 100 };
+    await openDetail('buy', {}, [{ type: 'preferences', id: 'preferences', fields }]);
+    expect(screen.getByRole('button', { name: 'Mortgage terms, Paid in full' })).toBeOnTheScreen();
+  });
+
   it('steps through the years of a mortgage with a screen reader', async () => {
     await openDetail('buy', {});
     const chart = screen.getByRole('slider', { name: 'Repayments by year' });

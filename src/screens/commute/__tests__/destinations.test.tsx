@@ -31,7 +31,7 @@ async function openPicker(phone = createMapPhone()) {
 }
 
 function typeQuery(text) {
-  fireEvent.changeText(screen.getByLabelText('Compound, office or station'), text);
+  fireEvent.changeText(screen.getByLabelText('Community, office or station'), text);
 }
 
 async function confirmAndSave() {
@@ -150,7 +150,7 @@ describe('the editor', () => {
     fireEvent.changeText(screen.getByLabelText('Name'), 'Studio');
     await pressControl('Close');
     expect(app.navigation.getCurrentRoute().name).toBe('DestinationEditor');
-    await pressControl('Discard');
+    await pressControl('Discard changes');
     expect(app.navigation.getCurrentRoute().name).toBe('Destinations');
   });
 
