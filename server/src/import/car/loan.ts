@@ -1,11 +1,11 @@
 import { parseLoanYears, parsePercentage } from '../../../../common/parsers/measures';
 import type { Findings } from '../fields';
-import { findFirst, withValue } from '../text/findings';
-import { ABOUT, COUNT, HAN, IN_CLAUSE, labelOf, NUMBER, regex } from '../text/patterns';
+import { findFirst, replaceValue } from '../text/findings';
+import { ABOUT, buildLabelSource, COUNT, HAN, IN_CLAUSE, NUMBER, regex } from '../text/patterns';
 
 const PERCENTAGE = `(?:${NUMBER} ?%|${COUNT}成|百分之${NUMBER}|一半)`;
 const DOWN_PAYMENT_PATTERNS = [
-  regex`${labelOf('首付 首付比例 首付款 down_payment')}(?:最低|低至|付|按)?${ABOUT}(${PERCENTAGE})`,
+  regex`${buildLabelSource('首付 首付比例 首付款 down_payment')}(?:最低|低至|付|按)?${ABOUT}(${PERCENTAGE})`,
   regex`(${PERCENTAGE}) ?的?(?:首付|down|deposit)`,
   regex`首付[^，。\n%]{1,12}\((${PERCENTAGE})\)`,
   regex`(?<![\d.])([0零])首付`,
@@ -39,7 +39,7 @@ const RATE_PATTERNS = [
 ];
 const INTEREST_FREE = regex`(?<![不没无非]|没有)免息|(?<![\d.])[0零](?:利息|利率|息)|无息|interest[ -]free|zero interest`;
 
-function parseShare(token: string): number | null {
+function parsePercentageToken(token: string): number | null {
   return parsePercentage(token.replace('百分之', '').replace('一半', '50%'));
 }
 
@@ -50,13 +50,13 @@ function parseTerm(token: string): number | null {
 }
 
 export function extractLoan(text: string): Findings {
-  const rate = findFirst(text, RATE_PATTERNS, parseShare);
+  const rate = findFirst(text, RATE_PATTERNS, parsePercentageToken);
   // A 费率 is charged on the whole principal, so it costs about twice the same annual rate.
   const isFlatRate = rate && text.slice(rate.start, rate.end).includes('费率');
   return {
-    downPaymentPct: findFirst(text, DOWN_PAYMENT_PATTERNS, parseShare),
+    downPaymentPct: findFirst(text, DOWN_PAYMENT_PATTERNS, parsePercentageToken),
     loanYears: findFirst(text, TERM_PATTERNS, parseTerm),
     annualRatePct: rate ?? findFirst(text, [INTEREST_FREE], () => 0),
-    loanRateType: isFlatRate ? withValue(rate, 'flat' as const) : undefined,
+    loanRateType: isFlatRate ? replaceValue(rate, 'flat' as const) : undefined,
   };
 }

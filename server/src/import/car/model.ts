@@ -6,7 +6,7 @@ import { findCarBrand } from '../../../../common/catalogs/carSeries';
 import { parseYear } from '../../../../common/parsers/date';
 import type { Findings } from '../fields';
 import { findAll, findFirst, hasMatch, type Finding, type Span } from '../text/findings';
-import { HAN, labelOf, regex } from '../text/patterns';
+import { buildLabelSource, HAN, regex } from '../text/patterns';
 import { findSeries, isMainCar, type SeriesMention } from './series';
 import { findTrim } from './trim';
 
@@ -15,7 +15,7 @@ const FULL_YEAR = String.raw`(?<!\d\.?)((?:19|20)\d{2})(?!\d)`;
 const MODEL_YEAR_PATTERNS = [
   regex`${FULL_YEAR} ?[年新]?款`,
   regex`(?<![a-z\d]\.?)([012]\d) ?[年新]?款`,
-  regex`(?<!registration |reg\. )${labelOf('年款 车型年份 model_year year')}${FULL_YEAR}`,
+  regex`(?<!registration |reg\. )${buildLabelSource('年款 车型年份 model_year year')}${FULL_YEAR}`,
   regex`${FULL_YEAR} model\b(?! [3sxy]\b)`,
 ];
 const ENGLISH_YEAR = regex`(?<!(?:in|since|registered) )\b20\d{2}(?=[ ,](?![\d年]|yuan|rmb|km))`;

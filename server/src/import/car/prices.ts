@@ -5,10 +5,10 @@ import {
   findFirst,
   getTextAfter,
   hasMatch,
-  withValue,
+  replaceValue,
   type Finding,
 } from '../text/findings';
-import { anyOf, regex } from '../text/patterns';
+import { buildAlternation, regex } from '../text/patterns';
 
 const CAR_PRICE_RANGE = { min: 8_000, max: 20_000_000 };
 const NEW_CAR_PRICE_RANGE = { ...CAR_PRICE_RANGE, min: 30_000 };
@@ -54,9 +54,9 @@ const findAmounts = createAmountFinder(LABELS);
 type CarAmount = Amount<ReturnType<typeof LABELS.getValue>>;
 
 /** `税保险上牌3.8` and `装潢+上牌8000` give one figure for several items. */
-const LISTED_ITEM = regex`${anyOf('税 保险 装潢 装饰 精品 杂费 上牌 服务费 出库 裸车')}费?[+加和与、及]?$`;
-const ADDED_ITEM = regex`^(?:费|价)?[+加和与、及]?${anyOf('购置税 税 保险 装潢 装饰 精品 杂费 上牌 出库')}|^费?[+加和与、及]服务费`;
-const CONDITIONAL_LEAD_IN = regex`${anyOf('置换 报废 保险 增购 老客户 大客户 比')}[^，,。\s\d]{0,6}$`;
+const LISTED_ITEM = regex`${buildAlternation('税 保险 装潢 装饰 精品 杂费 上牌 服务费 出库 裸车')}费?[+加和与、及]?$`;
+const ADDED_ITEM = regex`^(?:费|价)?[+加和与、及]?${buildAlternation('购置税 税 保险 装潢 装饰 精品 杂费 上牌 出库')}|^费?[+加和与、及]服务费`;
+const CONDITIONAL_LEAD_IN = regex`${buildAlternation('置换 报废 保险 增购 老客户 大客户 比')}[^，,。\s\d]{0,6}$`;
 /** A monthly amount, or a price class such as 20万的车. */
 const NOT_A_PRICE_SUFFIX = regex`^ ?(?:/|per |a )(?:月|mo)|^多?(?:的车(?!价)|级|以[内下上]|价位)`;
 const FREE_PLATE = regex`(?:上牌|上户)费?[ :]{0,2}(?:免费|免了|全免|(?:我们|店里)?赠?送|0(?![\d.]))|(?:免费?|包|送)上牌|free registration`;
@@ -128,7 +128,7 @@ function sumInsuranceParts(amounts: CarAmount[]): Finding<number> | undefined {
     0,
   );
   const commercial = selectAmounts(amounts, 'commercialInsurance', INSURANCE_RANGE).at(0);
-  return compulsory && commercial && withValue(commercial, compulsory.value + commercial.value);
+  return compulsory && commercial && replaceValue(commercial, compulsory.value + commercial.value);
 }
 
 function findPlateFee(text: string, amounts: CarAmount[]): Finding<number> | undefined {
@@ -146,7 +146,9 @@ function findDiscount(
   salePrice?: Finding<number>,
 ): Finding<number> | undefined {
   const difference = guidePrice && salePrice ? guidePrice.value - salePrice.value : 0;
-  return difference > 0 && difference !== stated?.value ? withValue(salePrice, difference) : stated;
+  return difference > 0 && difference !== stated?.value
+    ? replaceValue(salePrice, difference)
+    : stated;
 }
 
 export function extractCarPrices(text: string, isUsed: boolean): Findings {

@@ -18,7 +18,7 @@ import {
   type Span,
 } from '../text/findings';
 import { trimNameEnd } from '../text/names';
-import { anyOf, separatedLabelOf, regex } from '../text/patterns';
+import { buildAlternation, buildSeparatedLabelSource, regex } from '../text/patterns';
 
 export interface SeriesMention extends Span {
   /** The series without its brand and its power suffix. */
@@ -34,21 +34,23 @@ const MAX_UNKNOWN_NAME_LENGTH = 10;
 
 /** Listing sites write the series before the model year, as in `宋L DM-i 2025款 超越型`. */
 const TITLE_PATTERNS = [
-  regex`(?<=${separatedLabelOf('车系')})[^\n，,。:|]{1,20}?(?=[\n，,。|]|$| \S{2,4}:)`,
+  regex`(?<=${buildSeparatedLabelSource('车系')})[^\n，,。:|]{1,20}?(?=[\n，,。|]|$| \S{2,4}:)`,
   regex`(?<=^|\n|> |车型[ :]{1,2})[^\n，,。:!?【】>]{1,24}?(?= (?:19|20)\d{2}款)`,
 ];
 const YEAR_AT_LINE_END = regex`^ \d{4}款(?:\n|$)`;
-const POWER_WORD = anyOf('新能源 插电混动 插混 混动 增程 增程版 纯电 纯电版 双擎 双擎e+ (进口)');
+const POWER_WORD = buildAlternation(
+  '新能源 插电混动 插混 混动 增程 增程版 纯电 纯电版 双擎 双擎e+ (进口)',
+);
 const POWER_SUFFIX = regex` ?(?:${POWER_WORD}|dm-?[ip]?|em-[ip]|phev|(?<!mini ?)ev)$`;
 const SIZE_SUFFIX = regex`^(?:l|plus|pro|max)(?![a-z\d])`;
-const COMPARISON = anyOf(
+const COMPARISON = buildAlternation(
   '对比 比 不如 朋友的 同事的 以前的 之前的 之前开 原来开 旧车 老车 置换 换掉 卖了 看过 放弃 than vs',
 );
 const OTHER_CAR_LEAD_IN = regex`${COMPARISON}[了是的 ]{0,2}$`;
 const FOR_SALE = regex`^(?:[想要][出卖]|转让|出售)`;
 
 /** Series such as 海豚 and 高尔夫, which the catalog finds only together with their brand. */
-const COMMON_WORD_SERIES = regex`${anyOf(
+const COMMON_WORD_SERIES = regex`${buildAlternation(
   getAllCarSeries().flatMap(series =>
     series.isCommonWord && series.name.length > 1 ? series.name : [],
   ),

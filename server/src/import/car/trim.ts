@@ -1,6 +1,12 @@
 import { findAll, findFirst, hasMatch, keepToken, type Finding, type Span } from '../text/findings';
 import { trimNameEnd } from '../text/names';
-import { anyOf, HAN, separatedLabelOf, regex, TOKEN_START } from '../text/patterns';
+import {
+  buildAlternation,
+  buildSeparatedLabelSource,
+  HAN,
+  regex,
+  TOKEN_START,
+} from '../text/patterns';
 import { PAINT_ENDING } from './colour';
 import type { SeriesMention } from './series';
 
@@ -8,7 +14,7 @@ const MAX_TRIM_LENGTH = 60;
 /** The most characters, such as a brand, between a model year and the series that follows it. */
 const MAX_YEAR_GAP = 8;
 
-const TRIM_WORD = anyOf(`
+const TRIM_WORD = buildAlternation(`
   自动 手动 无级 双离合 两驱 四驱 后驱 前驱 全驱 三厢 两厢 双擎 混动 纯电 增程 长续航 标准续航 超长续航
   高性能 双电机 单电机 智驾 激光雷达 运动 豪华 尊贵 尊享 尊荣 旗舰 精英 舒适 时尚 领先 卓越 进取 风尚
   臻选 智享 悦享 经典 冠军 荣耀 皓夜 曜夜 行政 顶配 高配 中配 低配 次顶配 大师 艾维亚 套装 国v 国vi (进口)
@@ -20,10 +26,10 @@ const TRIM = regex`^(?:(?:${CODE}|${EDITION}|${TRIM_WORD}) ?){1,10}`;
 /** A listing site's title, `雅阁 2025款 运动系列 豪华版`, holds nothing else. */
 const TITLE_YEAR = regex` \d{4}款 [^\n，,。:!?|]{2,44}(?:\n|$)`;
 const REST_OF_LINE = regex`^[^\n]{2,44}`;
-const POWER_SUFFIX = anyOf('新能源 dm-i dmi dm-p em-i em-p phev ev');
+const POWER_SUFFIX = buildAlternation('新能源 dm-i dmi dm-p em-i em-p phev ev');
 const LEAD_IN = regex`^(?:[ 的]|，(?=\d\.\d[a-z手自])|(?:20)?\d{2} ?年?款|20\d{2} |第.次改款|改款[二三]?|${POWER_SUFFIX}){0,8}`;
 
-const NEXT_FIELD = anyOf(`
+const NEXT_FIELD = buildAlternation(`
   指导价 裸车 落地 优惠 售价 报价 价格 现车 颜色 上牌 行驶 里程 厂商 官方 今天 车型 这 那 的 了 是 我
   买 提 订 怎么 多少 全款 贷款 首付 msrp price for at with in is from quote registered petrol
   electric black white grey gray silver blue red
@@ -35,7 +41,7 @@ const NEXT_COLOUR = ` ${HAN}{1,3}(?:色|${PAINT_ENDING}(?!${HAN}))`;
 const TRIM_END = regex`${NEXT_FIELD}|${NEXT_FIGURE}|${NEXT_COLOUR}| 增程式| 纯电动|\.(?: |$)`;
 const TRAILING_POWER_TYPE = regex`(?:^| )(?:增程|纯电|混动) ?$`;
 const BARE_FIGURE = regex`^(?:\d{0,2}|[\d.]{4,9})$`;
-const TRIM_LABEL = regex`${separatedLabelOf('配置 版本 车款 款型 型号 trim variant')}`;
+const TRIM_LABEL = regex`${buildSeparatedLabelSource('配置 版本 车款 款型 型号 trim variant')}`;
 const LONE_EDITION = regex`${TOKEN_START}(?=\d{3}(?:km)?${HAN}{2,4}[版型])`;
 const CONTINUED_NAME = regex`^(?:[a-z\d]| ?\d{3})`;
 

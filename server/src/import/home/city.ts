@@ -6,7 +6,7 @@ import {
 } from '../../../../common/catalogs/cities';
 import { findAll, findFirst, hasMatch, keepToken, type Finding } from '../text/findings';
 import {
-  anyOf,
+  buildAlternation,
   caseSensitiveRegex,
   HAN,
   regex,
@@ -31,12 +31,12 @@ export const AMBIGUOUS_REGION_NAMES = new Set(
   `),
 );
 
-export const CITY = anyOf(getCities().map(city => city.shortName));
-export const REGION_LEAD_IN = anyOf(
+export const CITY = buildAlternation(getCities().map(city => city.shortName));
+export const REGION_LEAD_IN = buildAlternation(
   '在 于 有 是 的 套 坐标 省 市 自治区 出售 出租 急售 转租 整租 合租 推荐 城市 区域 上车 入手 看中 看了',
 );
 
-const LANDMARK_ENDING = anyOf(`
+const LANDMARK_ENDING = buildAlternation(`
   地铁 公园 大学 医院 机场 火车站 客运站 科技园 北苑 黄庄 像素 实验 外国语 小学 中学 银行 户口
 `);
 /** What makes a region's name the start of a road's or a landmark's: 南京西路, 朝阳公园. */
@@ -45,11 +45,11 @@ export const LANDMARK_CONTINUATION = regex`^(?:[东南西北中]?(?:[路街站�
 export const COMMUNITY_CONTINUATION = regex`^(?![果梨]园|园区).?(?:${COMMUNITY_SUFFIX}|${WEAK_COMMUNITY_SUFFIX}${TOKEN_END})`;
 
 const NAME_START = `(?:(?<!${HAN})|(?<=${REGION_LEAD_IN}))`;
-const SITE_SECTION = anyOf('贝壳 链家 二手房 租房 安居客 58 的');
+const SITE_SECTION = buildAlternation('贝壳 链家 二手房 租房 安居客 58 的');
 const FULL_NAME = regex`${NAME_START}(${CITY})市(?![场中区])`;
 const SEPARATE_NAME = regex`(?<!${HAN})(${CITY})(?:${TOKEN_END}|(?=${SITE_SECTION}))`;
 const JOINED_NAME = regex`${NAME_START}(${CITY})(?![区县])`;
-const ENGLISH_NAME = caseSensitiveRegex`${anyOf(getCities().map(city => city.englishName))}(?! (?:Road|Street|District|Station))`;
+const ENGLISH_NAME = caseSensitiveRegex`${buildAlternation(getCities().map(city => city.englishName))}(?! (?:Road|Street|District|Station))`;
 
 export function isDistrictOfMajorCity(name: string): boolean {
   return findCitiesByDistrict(name).some(city => MAJOR_CITIES.has(city.shortName));

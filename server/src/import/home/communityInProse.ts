@@ -12,7 +12,14 @@ import {
   type Span,
 } from '../text/findings';
 import { ENGLISH_NAME, trimNameStart } from '../text/names';
-import { anyOf, caseSensitiveRegex, COUNT, HAN, regex, TOKEN_END } from '../text/patterns';
+import {
+  buildAlternation,
+  caseSensitiveRegex,
+  COUNT,
+  HAN,
+  regex,
+  TOKEN_END,
+} from '../text/patterns';
 import {
   BUILDING_NUMBER,
   COMMUNITY_PART,
@@ -50,7 +57,7 @@ const WEAK_NAME = regex`.${WEAK_COMMUNITY_SUFFIX}$`;
 const NOT_A_COMMUNITY = [
   regex`${LANDMARK}$`,
   regex`(?<!天)[路街线站]$`,
-  regex`^.?${anyOf('家园 小区 社区 公寓 花园 别墅 大厦 广场')}$`,
+  regex`^.?${buildAlternation('家园 小区 社区 公寓 花园 别墅 大厦 广场')}$`,
   regex`^${COMMUNITY_PART}$`,
   regex`^[^\u4e00-\u9fff]{1,30}$`,
 ];
@@ -62,10 +69,10 @@ const SPELLING_SCORES = [
   [DEVELOPER_NAME, 3],
   [WEAK_NAME, 1.5],
 ] as const;
-const NEARBY = anyOf(
+const NEARBY = buildAlternation(
   '临近 紧邻 毗邻 靠近 紧靠 距 距离 离 直达 到 至 周边 周围 附近有 旁边是 旁边有 对面是 隔壁',
 );
-const LEAD_IN = anyOf('出售 出租 急售 转租 整租 合租 推荐 在 的 一套 附近');
+const LEAD_IN = buildAlternation('出售 出租 急售 转租 整租 合租 推荐 在 的 一套 附近');
 /** `MASK` stands for the district, the station or the street. */
 const SCORES_OF_TEXT_BEFORE = [
   [regex`(?:房子|房源|房|就|住|家)(?:在|位于)$|(?:看了|看的是?|去看|一趟|看中了?|小区是|叫)$`, 2],
@@ -97,7 +104,7 @@ const CELL_SCORES = [
 const PROSE_PHRASE = regex`${PROSE_WORD}(?<![的了是在叫离距等及有近旁带送])|\d[室房居]`;
 const TOKEN_BOUNDARY = regex`^${TOKEN_END}`;
 
-const ENGLISH_SUFFIX = anyOf(`
+const ENGLISH_SUFFIX = buildAlternation(`
   Garden Gardens Court Mansion Mansions Residence Residences Apartments Tower Towers Villa Villas
   City Bay Plaza Place Park Compound Estate Heights Manor Riviera Homes Palace Town
 `);

@@ -1,10 +1,10 @@
 import type { Findings } from '../fields';
 import { createWordTable, findFirst, keepToken } from '../text/findings';
 import {
-  anyOf,
+  buildAlternation,
+  buildLabelSource,
   caseSensitiveRegex,
   HAN,
-  labelOf,
   regex,
   TOKEN_END,
   TOKEN_START,
@@ -32,17 +32,17 @@ const PLATFORMS = createWordTable({
 // 自如装修 describes a style, and 出入自如 is an idiom.
 const PLATFORM = regex`(?<!出入|进出|收放|比|非|不是|备注)${PLATFORMS.source}(?!装修|风格|精装|同款)`;
 
-const LISTING_NUMBER_LABEL = labelOf(
+const LISTING_NUMBER_LABEL = buildLabelSource(
   '编号 房源号 房源编码 房屋编码 房源id 房源码 listing_no. listing_no listing_id ref ref.',
 );
-const OTHER_NUMBER = anyOf('经纪人 备案 证书 执照 机构 信息卡 核验 合同 订单');
+const OTHER_NUMBER = buildAlternation('经纪人 备案 证书 执照 机构 信息卡 核验 合同 订单');
 const CODE_WITH_DIGIT = String.raw`(?=[a-z_-]{0,12}\d)[a-z\d][a-z\d_-]{3,31}`;
 const LISTING_NUMBER = regex`(?<!${OTHER_NUMBER})${LISTING_NUMBER_LABEL}#?(${CODE_WITH_DIGIT})`;
 
 const MOBILE_NUMBER = String.raw`(?<![a-z\d](?<!v|vx|wx|tel|86))1[3-9]\d[ -]?\d{4}[ -]?\d{4}(?!\d)`;
 const PHONE_PATTERNS = [
   regex`(?<!(?:编号|码|id)[ :]{0,2})${MOBILE_NUMBER}`,
-  regex`(?<=${labelOf('电话 座机 热线 联系方式 tel phone call')})(?:0\d{2,3}-?\d{7,8}|400-?\d{3}-?\d{4})(?![\d转])`,
+  regex`(?<=${buildLabelSource('电话 座机 热线 联系方式 tel phone call')})(?:0\d{2,3}-?\d{7,8}|400-?\d{3}-?\d{4})(?![\d转])`,
   regex`(?<=联系${HAN}{1,4}[ :]{0,2})0\d{2,3}-\d{7,8}(?![\d转])`,
 ];
 
@@ -52,19 +52,19 @@ const SURNAMES = `
   焦俞左柳甘祝包宁尚符舒阮柯纪梅童凌毕单季裴霍涂成苗谷盛曲翁冉骆蓝路游辛靳管柴蒙鲍华喻祁蒲滕屈饶解牟艾尤穆农司卓古吉缪简项连麦于傅
 `;
 const SURNAME = `(?:欧阳|司马|上官|诸葛|[${SURNAMES.replace(/\s/g, '')}])`;
-const TITLE = anyOf('先生 女士 小姐 经理 老师 阿姨 师傅 店长 同学 太太 叔叔 大姐 主管');
+const TITLE = buildAlternation('先生 女士 小姐 经理 老师 阿姨 师傅 店长 同学 太太 叔叔 大姐 主管');
 const FAMILIAR_NAME = `(?:[小老阿]${SURNAME}|${SURNAME}[姐哥总叔姨生])`;
-const NOT_A_NAME = anyOf(
+const NOT_A_NAME = buildAlternation(
   '方式 电话 微信 直租 房东 管家 方便 常年 随时 安全 高层 包水 包物 单间 简装 毛坯 金牌 周末 向南 路口 左右 尚未',
 );
 const FULL_NAME = `(?!${NOT_A_NAME})${SURNAME}${HAN}{1,2}`;
-const CONTACT_LABEL = anyOf(
+const CONTACT_LABEL = buildAlternation(
   '经纪人 联系人 置业顾问 房产顾问 维护人 管家 房东 业主 中介 发布人 姓名',
 );
-const CONTACT_VERB = anyOf('联系 找 我是 我叫 咨询 致电 call');
+const CONTACT_VERB = buildAlternation('联系 找 我是 我叫 咨询 致电 call');
 const BEFORE_PHONE = String.raw`(?=[^\d\u4e00-\u9fff]{0,4}(?:(?:联系)?(?:电话|手机|微信)[ :]{0,2})?1[3-9]\d[ -]?\d{4})`;
 const NOT_A_GREETING = '(?![ ,，]?[您你]好)';
-const ENGLISH_LEAD_IN = anyOf(`
+const ENGLISH_LEAD_IN = buildAlternation(`
   Contact contact Call call Agent agent Text text ask_for This_is this_is I'm I_am
 `);
 const ENGLISH_NAME = '[A-Z][a-z]{1,15}';

@@ -15,10 +15,10 @@ import {
   type Finding,
 } from '../text/findings';
 import {
-  anyOf,
+  buildAlternation,
+  buildLabelSource,
   caseSensitiveRegex,
   HAN,
-  labelOf,
   regex,
   startsWithHan,
   TOKEN_START,
@@ -42,12 +42,12 @@ const NAME_LENGTHS = [6, 5, 4, 3, 2];
 const FACING_THE_SUN = regex`^朝阳(?:[的面房]|大?[主次]?卧)`;
 const ENDS_WITH_CITY = regex`${CITY}市?$`;
 /** Listing sites treat these as districts, though the catalog of divisions has none of them. */
-const DEVELOPMENT_ZONE = regex`(?:${TOKEN_START}|(?<=${CITY}市?))(${anyOf('高新 经开')})区`;
+const DEVELOPMENT_ZONE = regex`(?:${TOKEN_START}|(?<=${CITY}市?))(${buildAlternation('高新 经开')})区`;
 
 const ENGLISH_WORD = "[A-Z][a-z'’]{2,14}";
 const STATED_ENGLISH_PATTERNS = [
   caseSensitiveRegex`\b(${ENGLISH_WORD}) (?:[Dd]istrict|New Area)`,
-  caseSensitiveRegex`${labelOf('District')}(${ENGLISH_WORD})`,
+  caseSensitiveRegex`${buildLabelSource('District')}(${ENGLISH_WORD})`,
 ];
 const SEPARATE_ENGLISH_WORD = caseSensitiveRegex`(?<![a-z] (?<!\bin )|[a-z])${ENGLISH_WORD}(?=[,.:\n)]|$)`;
 const PINYIN_WORD = /^(?:(?:[zcs]h|[b-df-hj-np-tw-z])?[aeiou]{1,3}(?:ng|n)?['’]?){2,3}$/i;

@@ -1,7 +1,7 @@
 import type { HomeMode } from '../../../../common/records/enums';
 import type { Findings, ImportKey } from '../fields';
 import { hasMatch, maskSpans } from '../text/findings';
-import { anyOf, regex } from '../text/patterns';
+import { buildAlternation, regex } from '../text/patterns';
 import { extractSchool, extractStreet } from './address';
 import { extractArea } from './area';
 import { extractBuildYear } from './buildYear';
@@ -37,13 +37,13 @@ const SUPPORTING_KEYS: ImportKey[] = [
   'totalFloors',
   'hasElevator',
 ];
-const OFFER = regex`${anyOf(`
+const OFFER = regex`${buildAlternation(`
   出售 出租 急售 急卖 要卖 想卖 转租 招租 直租 房源 房东 二手房 总价 售价 挂牌 月租 租金 看房 拎包
   for_sale for_rent to_rent
 `)}`;
 /** Requests, tradesmen's quotes, furniture sales and policy news describe a home, but offer none. */
 const NOT_AN_OFFER = regex`^[^]{0,12}求[租购]|\d{4}元?以[下内]|^[^]{0,30}装修预算|装修(?:报价|套餐)|半包|工期|自提(?![点柜])|包邮|搬家公司|^[^]{0,12}新政`;
-const OTHER_PROPERTY = anyOf('车位 车库 商铺 店铺 门面 仓库 厂房 写字楼 办公室');
+const OTHER_PROPERTY = buildAlternation('车位 车库 商铺 店铺 门面 仓库 厂房 写字楼 办公室');
 const OTHER_PROPERTY_OFFER = regex`^[^带含送室房居]{0,8}(?:${OTHER_PROPERTY}(?:出[租售]|转[让租]|招租)|(?:出[租售]|转让)${OTHER_PROPERTY})`;
 
 function isHomeListing(text: string, findings: Findings): boolean {

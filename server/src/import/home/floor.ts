@@ -1,11 +1,18 @@
 import { parseFloorLevel } from '../../../../common/parsers/floor';
 import { parseNumber } from '../../../../common/parsers/number';
 import type { Findings } from '../fields';
-import { findAll, findFirst, hasMatch, maskSpans, withValue, type Finding } from '../text/findings';
 import {
-  anyOf,
+  findAll,
+  findFirst,
+  hasMatch,
+  maskSpans,
+  replaceValue,
+  type Finding,
+} from '../text/findings';
+import {
+  buildAlternation,
+  buildLabelSource,
   COUNT,
-  labelOf,
   RANGE_START,
   regex,
   TOKEN_END,
@@ -15,8 +22,8 @@ import {
 const UNIT = '(?:层|楼|f(?![a-z]))';
 const ORDINAL = '(?:st|nd|rd|th)';
 const LEVEL = '(?:[低中高]楼?层|[底顶]层|[低中高]区|中间楼?层)';
-const FLOOR_LABEL = labelOf('所在楼层 所在层 层次 楼层 楼_层 floor');
-const TOTAL_LABEL = labelOf('总楼层 楼层总数 总层数 总层高 总高 楼高 总层 total_floors');
+const FLOOR_LABEL = buildLabelSource('所在楼层 所在层 层次 楼层 楼_层 floor');
+const TOTAL_LABEL = buildLabelSource('总楼层 楼层总数 总层数 总层高 总高 楼高 总层 total_floors');
 
 /** The floor and the total are the two groups of each pattern. */
 const FLOOR_PAIRS = [
@@ -30,7 +37,7 @@ const FLOOR_PAIRS = [
   regex`(${COUNT}) ?${UNIT} ?\([共总]?(${COUNT})${UNIT}?\)`,
 ];
 
-const BUILDING = anyOf(
+const BUILDING = buildAlternation(
   '板楼 塔楼 小高层 高层 洋房 楼房 小楼 多层 建筑 到顶 住宅 老楼 电梯楼 电梯洋房',
 );
 const TOTAL_PATTERNS = [
@@ -74,7 +81,7 @@ export function extractFloor(text: string): Findings {
   const pair = findFloorPair(text);
   if (pair) {
     const [floor, total] = pair.value;
-    return { floorLevel, floor: withValue(pair, floor), totalFloors: withValue(pair, total) };
+    return { floorLevel, floor: replaceValue(pair, floor), totalFloors: replaceValue(pair, total) };
   }
   const totals = TOTAL_PATTERNS.flatMap(pattern => findAll(text, pattern, parseNumber));
   const floor = findFirst(maskSpans(text, totals), FLOOR_PATTERNS, parseNumber);

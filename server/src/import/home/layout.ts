@@ -1,12 +1,12 @@
 import { parseLayout, type Layout } from '../../../../common/parsers/layout';
 import { parseNumber } from '../../../../common/parsers/number';
 import type { Findings } from '../fields';
-import { findAll, findFirst, hasMatch, withValue, type Finding } from '../text/findings';
+import { findAll, findFirst, hasMatch, replaceValue, type Finding } from '../text/findings';
 import {
+  buildSeparatedLabelSource,
   convertEnglishCount,
   COUNT,
   ENGLISH_COUNT,
-  separatedLabelOf,
   regex,
 } from '../text/patterns';
 
@@ -23,10 +23,10 @@ const ENGLISH_LAYOUT = regex`(?:${COUNT}|${ENGLISH_COUNT})[ -]?(?:bed(?:room)?s?
 
 /** In Sichuan and Qingdao, 套二 is a flat with two bedrooms. */
 const REGIONAL_ROOM_COUNT = regex`(?<![一这那整全配首两二每])套([一二三四五])(?![十百千万楼层年个直共口期区])`;
-const LABELLED_ROOM_COUNT = regex`${separatedLabelOf('卧室数 室数 房间数 bedrooms')}(\d)(?![\d.])`;
+const LABELLED_ROOM_COUNT = regex`${buildSeparatedLabelSource('卧室数 室数 房间数 bedrooms')}(\d)(?![\d.])`;
 const BATHROOM_COUNTS = [
   regex`(?<!家)((?:${COUNT}|[双单]))个?(?:卫生间|卫(?![生视星]))`,
-  regex`${separatedLabelOf('卫生间数 卫数 bathrooms')}(\d)(?![\d.])`,
+  regex`${buildSeparatedLabelSource('卫生间数 卫数 bathrooms')}(\d)(?![\d.])`,
   regex`(${COUNT}|${ENGLISH_COUNT})[ -]?bath(?:room)?s?\b`,
 ];
 
@@ -64,13 +64,13 @@ function findFullestLayout(text: string): Finding<Layout> | undefined {
 export function extractLayout(text: string): Findings {
   const layout = findFullestLayout(text);
   const layoutRooms =
-    withValue(layout, layout?.value.layoutRooms) ??
+    replaceValue(layout, layout?.value.layoutRooms) ??
     findFirst(text, [REGIONAL_ROOM_COUNT, LABELLED_ROOM_COUNT], parseCount);
   return {
     layoutRooms,
-    layoutHalls: withValue(layout, layout?.value.layoutHalls),
+    layoutHalls: replaceValue(layout, layout?.value.layoutHalls),
     layoutBathrooms:
-      withValue(layout, layout?.value.layoutBathrooms) ??
+      replaceValue(layout, layout?.value.layoutBathrooms) ??
       findFirst(text, BATHROOM_COUNTS, parseCount),
   };
 }

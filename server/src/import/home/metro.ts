@@ -4,13 +4,13 @@ import type { Findings } from '../fields';
 import { findAll, findFirst, hasMatch, keepToken, type Finding } from '../text/findings';
 import { ENGLISH_NAME, trimNameEnd, trimNameStart } from '../text/names';
 import {
-  anyOf,
+  buildAlternation,
+  buildLabelSource,
+  buildSeparatedLabelSource,
   caseSensitiveRegex,
   COUNT,
   HAN,
   IN_CLAUSE,
-  labelOf,
-  separatedLabelOf,
   NUMBER,
   RANGE_START,
   regex,
@@ -19,19 +19,19 @@ import { PROSE_WORD } from './nameVocabulary';
 
 const LINE_PATTERNS = [
   regex`(?<![a-z])(${COUNT}) ?号(?:线|地铁)`,
-  regex`${labelOf('地铁线路 地铁线')}(${COUNT})(?![\d米站])`,
+  regex`${buildLabelSource('地铁线路 地铁线')}(${COUNT})(?![\d米站])`,
   regex`\bline ?(${COUNT})\b`,
 ];
 
 const NAME = `${HAN}{2,14}`;
-const LINE = `(?:号线|${anyOf('亦庄线 八通线 昌平线 房山线 大兴线 燕房线 机场线 广佛线 浦江线 环线')})`;
+const LINE = `(?:号线|${buildAlternation('亦庄线 八通线 昌平线 房山线 大兴线 燕房线 机场线 广佛线 浦江线 环线')})`;
 const AFTER_LINE = String.raw`(?<=${LINE}(?:地铁站?)?[ :\-·(]{0,2})`;
 const NOT_A_STATION = '(?<!公交|火车|高铁|汽车|客运|加油|充电|驿|网|车)';
 const DISTANCE = String.raw`${NUMBER}多? ?(?:米|公里|千米|km|m(?![a-z²2])|met(?:er|re)s?)`;
 
 /** Each match is a run of characters that ends with the station's name. */
 const STATION_END_PATTERNS = [
-  regex`(?<=${separatedLabelOf('地铁站 最近地铁 地铁')})(?<!${HAN}{3}地铁站? )${NAME}?(?=站|地铁站)`,
+  regex`(?<=${buildSeparatedLabelSource('地铁站 最近地铁 地铁')})(?<!${HAN}{3}地铁站? )${NAME}?(?=站|地铁站)`,
   regex`${AFTER_LINE}${NAME}?(?=地铁|换乘站|${NOT_A_STATION}站(?!点|地))`,
   regex`${NAME}?(?=地铁[站口])`,
   regex`(?<!${HAN})${HAN}{2,4}(?= 地铁[站口])`,
@@ -55,7 +55,7 @@ const ENGLISH_STATION_PATTERNS = [
 ];
 
 const STATION_BOUNDARY = regex`${PROSE_WORD}|${LINE}|^米|小区|双线|[东南西北]段|[到至靠临离]|(?<=..)站`;
-const GENERIC_WORD = anyOf(
+const GENERIC_WORD = buildAlternation(
   '家门 对 正对 换乘 起始 始发 终点 首发 未来 规划 在建 过去 出来 交汇 出口',
 );
 const COUNT_OR_SIDE = '[一二两三四五六七八九十几双多]{1,2}条?|.?[东南西北]?[段侧边]';
@@ -63,7 +63,7 @@ const PROSE_CHARACTER = '[网我你他她们这那很也就没不无找看租售
 const GENERIC_NAME = regex`^(?:${GENERIC_WORD}|${COUNT_OR_SIDE})$|${PROSE_CHARACTER}`;
 
 const METRO = `(?:地铁|号线|轻轨|${NOT_A_STATION}站)`;
-const OTHER_TARGET = anyOf('公交 商场 超市 医院 学校 小学 公园 万达 菜场');
+const OTHER_TARGET = buildAlternation('公交 商场 超市 医院 学校 小学 公园 万达 菜场');
 const WALK = `(?:[，,] ?(?:步行|走路|距离|直线|大概|大约|约|只有|仅|出站|也就)${HAN}{0,4})?`;
 const AFTER_METRO = `${METRO}(?:(?!${OTHER_TARGET})${IN_CLAUSE}){0,12}${WALK}`;
 const DISTANCE_PATTERNS = [

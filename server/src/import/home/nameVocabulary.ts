@@ -1,6 +1,6 @@
-import { anyOf } from '../text/patterns';
+import { buildAlternation } from '../text/patterns';
 
-const PROSE_VOCABULARY = anyOf(`
+const PROSE_VOCABULARY = buildAlternation(`
   的 了 是 叫 离 距 等 及 有 近 位于 坐落于 距离 附近 旁边 旁 边上 对面 周边 紧邻 紧靠 毗邻 临近 靠近 邻近 紧挨 挨着 直达 直通 门口 楼下
   出门 下楼 出小区 步行 走路 骑车 开车 之间 往返 通勤 上班 方向 沿线 地铁 地铁站 地铁口 轻轨 公交 号线 双轨 交通 分钟 小时
   出售 出租 急售 急卖 诚售 诚意 诚心 转租 急转 急租 招租 直租 整租 合租 短租 长租 转让 推荐 主推 力荐 新上 新出 上新 特价 降价 捡漏 笋盘 好房
@@ -22,13 +22,13 @@ export const PROSE_CHARACTER =
   '[我你他她您们这那哪吗呢吧啊呀哦很挺也就还没不无请找看租售卖买装价费付押住搬给把被让要说问到去从个每约仅需含包件厅卫室房层]';
 
 /** How the names of residential communities end. */
-export const COMMUNITY_SUFFIX = anyOf(`
+export const COMMUNITY_SUFFIX = buildAlternation(`
   花园 家园 嘉园 佳园 小区 社区 公寓 大厦 新村 新邨 新城 山庄 别墅 公馆 华庭 豪庭 名邸 府邸 官邸 名居 雅居 人家 世家 名门 华府 学府 首府 半岛
   东里 西里 南里 北里 中里 街坊 新寓 新居 大院 宿舍 家属院 胡同 苑 园 府 庭 邸 轩 阁 墅 郡 院 寓 筑 庐 坊
 `);
 
 /** Endings that communities share with malls, villages and business areas. */
-export const WEAK_COMMUNITY_SUFFIX = anyOf(`
+export const WEAK_COMMUNITY_SUFFIX = buildAlternation(`
   广场 中心 天街 国际 天地 水岸 海岸 河畔 湖畔 绿洲 风景 印象 壹号 一号 一品 时代 世纪 阳光 春天 小镇 都市 星光 之星 之家 之光 森林 城 湾 里 居 村 台 岸 都 堡 座 境 著 宸 玺 悦
 `);
 
@@ -36,13 +36,13 @@ export const WEAK_COMMUNITY_SUFFIX = anyOf(`
 export const COMMUNITY_PART =
   '(?:第?[一二三四五六七八九十\\d]{1,2}(?:期|区|街区|组团|号院|村)|[东南西北中a-h][区苑园院]|\\(.期\\))';
 
-export const DEVELOPER = anyOf(`
+export const DEVELOPER = buildAlternation(`
   万科 保利 恒大 碧桂园 融创 中海 华润 龙湖 绿地 绿城 金地 招商 世茂 旭辉 金茂 远洋 富力 雅居乐 金科 蓝光 阳光城 正荣 融信 中粮 首开 首创
   金隅 合生 越秀 华发 仁恒 建发 中铁 中建 中交 万达 鲁能 佳兆业 卓越 星河 华侨城 龙光 奥园 建业 朗诗 复地 大华 新湖 禹洲 泰禾 荣盛 中骏 美的
 `);
 
 /** Places that end like a community, but that a listing names only as a landmark. */
-export const LANDMARK = anyOf(`
+export const LANDMARK = buildAlternation(`
   公园 幼儿园 科技园 软件园 产业园 工业园 创业园 创意园 动物园 植物园 校园 乐园 医院 学院 法院 影院 剧院 研究院 设计院 保健院 政府 大悦城
   万象城 大学城 商城 古玩城 购物中心 商业中心 市中心 中心城 万达广场 公里 城区 市区 园区 校区 片区 开发区 新区 景区 商务区
 `);

@@ -1,22 +1,28 @@
 import { parseOrientation } from '../../../../common/parsers/orientation';
 import type { Findings } from '../fields';
 import { findFirst } from '../text/findings';
-import { anyOf, labelOf, regex, TOKEN_END, TOKEN_START } from '../text/patterns';
+import {
+  buildAlternation,
+  buildLabelSource,
+  regex,
+  TOKEN_END,
+  TOKEN_START,
+} from '../text/patterns';
 
 const DIRECTION = '[东南西北]{1,2}';
 const DIRECTION_LIST = `${DIRECTION}(?:[ /、,]${DIRECTION}${TOKEN_END}){0,3}`;
 const ENGLISH_DIRECTION = '(?:north|south|east|west)(?:[ /-]?(?:north|south|east|west))?';
-const ROOM = anyOf('主卧 次卧 卧室 房间 单间');
+const ROOM = buildAlternation('主卧 次卧 卧室 房间 单间');
 
 const ORIENTATION_PATTERNS = [
-  regex`${labelOf('朝向 朝_向 朝向楼层')}[是为]?[朝正]?(${DIRECTION_LIST})`,
+  regex`${buildLabelSource('朝向 朝_向 朝向楼层')}[是为]?[朝正]?(${DIRECTION_LIST})`,
   regex`(?:${TOKEN_START}|(?<=\d[厅卫]))(?<![(-])(${DIRECTION_LIST})${TOKEN_END}(?!\))`,
   regex`(南北|东西)(?:双?通透?|朝?向|户型|对流|采光|的|[两二三四2-4][房居室])`,
   regex`(?<!坐)朝向?正?(${DIRECTION})(?![走二三四]环?)`,
   regex`(${DIRECTION})朝?向(?![阳东南西北])`,
   regex`(?:[正全纯双]|(?<=平米?)|${TOKEN_START})([南北])(?=[大主次]{0,2}卧|户型|的|${TOKEN_END})`,
   regex`(${ENGLISH_DIRECTION})[ -]facing`,
-  regex`(?:${anyOf('faces facing')} |${labelOf('orientation aspect')})(?:due )?(${ENGLISH_DIRECTION})\b`,
+  regex`(?:${buildAlternation('faces facing')} |${buildLabelSource('orientation aspect')})(?:due )?(${ENGLISH_DIRECTION})\b`,
 ];
 const ROOM_ORIENTATION_PATTERNS = [
   regex`(?<=${ROOM}[^，,。\n厅]{0,8})朝(${DIRECTION})`,

@@ -2,25 +2,25 @@ import { parsePaymentTerms } from '../../../../common/parsers/money';
 import { parseNumber } from '../../../../common/parsers/number';
 import { parseRentalType } from '../../../../common/parsers/words';
 import type { Findings } from '../fields';
-import { findFirst, findFirstCue, hasMatch, withValue } from '../text/findings';
+import { findFirst, findFirstCue, hasMatch, replaceValue } from '../text/findings';
 import {
-  anyOf,
+  buildAlternation,
+  buildLabelSource,
   convertEnglishCount,
   COUNT,
   ENGLISH_COUNT,
   IN_CLAUSE,
-  labelOf,
   regex,
 } from '../text/patterns';
 
 const STATED_TYPE_PATTERNS = [
-  regex`${labelOf('租赁方式 出租方式 租赁类型')}([整合]租)`,
+  regex`${buildLabelSource('租赁方式 出租方式 租赁类型')}([整合]租)`,
   regex`(?<![不可非拒绝能]|不是|接受|适合)([整合]租)(?!房?也?可|勿扰|的话|的?[吗么?]|还是)`,
 ];
 /** Ziroom calls its shared flats 友家. */
 const SHARED_PRODUCT = regex`友家(?=·)`;
 const BEDROOM = '[主次]卧';
-const SHARING = anyOf(`
+const SHARING = buildAlternation(`
   室友 舍友 合住 床位 隔断间 roommate roommates flatmate flatmates housemate housemates shared room_in room_for_rent
 `);
 const RENTAL_TYPE_CUES = [
@@ -90,11 +90,11 @@ export function extractPaymentTerms(text: string): Findings {
     );
   return {
     depositMonths:
-      withValue(terms, terms?.value.depositMonths) ??
+      replaceValue(terms, terms?.value.depositMonths) ??
       findFirst(text, DEPOSIT_PATTERNS, parseMonthCount) ??
       findFirst(text, [NO_DEPOSIT], () => 0),
     paymentMonths:
-      withValue(terms, terms?.value.paymentMonths) ??
+      replaceValue(terms, terms?.value.paymentMonths) ??
       findFirst(text, PAYMENT_PERIOD_PATTERNS, parseMonthCount) ??
       findFirst(text, PAYMENT_CYCLE_PATTERNS, parsePaymentCycle),
   };

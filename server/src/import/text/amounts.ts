@@ -3,12 +3,13 @@ import { scaleNumber, TEN_THOUSAND } from '../../../../common/parsers/number';
 import {
   findAll,
   getTextAfter,
+  getTextBefore,
   hasMatch,
   type Finding,
   type Span,
   type WordTable,
 } from './findings';
-import { anyOf, DIGITS, HAN, HAN_DIGIT, HAN_NUMERAL, regex } from './patterns';
+import { buildAlternation, DIGITS, HAN, HAN_DIGIT, HAN_NUMERAL, regex } from './patterns';
 
 /** A figure that could be money. `value` is as written: `裸车29.4` has the value 29.4. */
 export interface Amount<Role> extends Finding<number> {
@@ -20,21 +21,21 @@ export interface Amount<Role> extends Finding<number> {
   labelStart?: number;
 }
 
-const MEASURE_UNIT = anyOf('平米 平方 ㎡ 米 公里 千米 % 马力 千瓦 里程 三者 辆 美元');
+const MEASURE_UNIT = buildAlternation('平米 平方 ㎡ 米 公里 千米 % 马力 千瓦 里程 三者 辆 美元');
 /** These also start words (楼层, 户型), so they count only directly after a figure that has no 万. */
-const COUNTER = anyOf(`
+const COUNTER = buildAlternation(`
   平 室 厅 卫 层 楼 号 弄 栋 幢 单元 期 年 款 个月 个点 个油 日 天 周 分 秒 小时 点 岁 成 折 人 次 座 匹
   度 牛 站 路 线 梯 户 间 台 条 居 系 级 房一 房两 房二
 `);
 const NON_MONEY_UNIT = `(?: ?${MEASURE_UNIT}|(?<![万w])${COUNTER}(?![付租卧]|(?<=成)交))`;
 const MONTH_OF_DATE = String.raw`(?<=(?<!\d)\d{1,2})月`;
-const CURRENCY_SUFFIX = anyOf('元 块钱 块 rmb cny yuan r');
+const CURRENCY_SUFFIX = buildAlternation('元 块钱 块 rmb cny yuan r');
 const NOT_BEFORE_UNIT = String.raw`(?![多来]?${NON_MONEY_UNIT}|${MONTH_OF_DATE}|[a-z]|房\d)`;
 const MAGNITUDE = `(?:[百千]万|[万千亿]|[wk](?![a-z]))`;
 // The digits that speech puts after a magnitude: the 7 of 33万7, the 9千9 of 20万9千9.
 const REMAINDER = String.raw`(?<!\.\d{1,4} ?${MAGNITUDE})(?:零[1-9]百|\d{1,4}|${HAN_DIGIT})(?:千\d?${HAN_DIGIT}?)?(?!\.?\d|[万w房口])`;
 // A distance in metres has no decimals, so 4.28m is money.
-const MILLION = String.raw`(?:${anyOf('million mil')}|(?<=\.\d{1,3})m(?![a-z\d²]))`;
+const MILLION = String.raw`(?:${buildAlternation('million mil')}|(?<=\.\d{1,3})m(?![a-z\d²]))`;
 // Digits after a letter, a colon or a slash belong to a code, a time or a date.
 const NOT_IN_CODE = String.raw`(?<![\d_@#]|\d[./:]|[a-z](?<!rmb|cny))`;
 const ARABIC_AMOUNT = `${NOT_IN_CODE}${DIGITS}(?:多? ?${MAGNITUDE}(?:${REMAINDER})?| ?${MILLION})?`;
@@ -49,7 +50,7 @@ const RANGE_BEFORE = regex`\d[万wk元]?(?:-| ?[~–—至到] ?)$`;
 const RANGE_AFTER = regex`^(?:(?:-| ?[~–—至到] ?)¥?\d|起(?!租))`;
 
 const LABEL_WINDOW_LENGTH = 36;
-const FILLER = anyOf(`
+const FILLER = buildAlternation(`
   约 大约 大概 是 为 有 在 仅 仅需 仅售 只要 只需 才 要 需 共 合计 了 的 费 费用 价 价格 格 钱 金额 总额 另 另加 另算 另计
   预计 预估 差不多 左右 款 啊 就 也 还 每月 一个月 月 标 又 给 元 万 万元
 `);
@@ -74,8 +75,8 @@ function parseAmount(token: string): number | null {
   return value !== null && millionCount ? scaleNumber(value, 1_000_000) : value;
 }
 
-function isInRange(text: string, span: Span): boolean {
-  const before = text.slice(Math.max(0, span.start - 5), span.start);
+function isRangeBound(text: string, span: Span): boolean {
+  const before = getTextBefore(text, span, 5);
   return hasMatch(before, RANGE_BEFORE) || hasMatch(getTextAfter(text, span, 5), RANGE_AFTER);
 }
 
@@ -119,7 +120,7 @@ export function createAmountFinder<Role extends string>(
   return text => {
     const figures = findAll(text, AMOUNT, parseAmount);
     return figures.flatMap((figure, index) => {
-      if (isInRange(text, figure)) return [];
+      if (isRangeBound(text, figure)) return [];
       const windowStart = Math.max(
         figures[index - 1]?.end ?? 0,
         figure.start - LABEL_WINDOW_LENGTH,

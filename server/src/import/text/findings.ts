@@ -1,4 +1,4 @@
-import { anyOf, splitWords } from './patterns';
+import { buildAlternation, splitWords } from './patterns';
 
 /** Offsets in UTF-16 code units. `end` is exclusive. */
 export interface Span {
@@ -78,7 +78,7 @@ export function getTextAfter(text: string, span: Span, length: number): string {
 }
 
 /** A finding of another value with the same evidence. */
-export function withValue<Value>(
+export function replaceValue<Value>(
   span: Span | undefined,
   value: Value | null | undefined,
 ): Finding<Value> | undefined {
@@ -109,7 +109,7 @@ export function createWordTable<Value extends string>(
     for (const word of splitWords(vocabulary)) valuesByWord.set(word.toLowerCase(), value);
   }
   return {
-    source: anyOf([...valuesByWord.keys()]),
+    source: buildAlternation([...valuesByWord.keys()]),
     getValue: word => valuesByWord.get(word.toLowerCase()),
   };
 }

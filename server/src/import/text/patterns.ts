@@ -28,15 +28,15 @@ function createWordSource(word: string): string {
 }
 
 /** The source that matches the longest word of a vocabulary. A Latin word matches only whole. */
-export function anyOf(vocabulary: string | readonly string[]): string {
+export function buildAlternation(vocabulary: string | readonly string[]): string {
   const words = typeof vocabulary === 'string' ? splitWords(vocabulary) : [...vocabulary];
   words.sort((first, second) => second.length - first.length);
   return `(?:${words.map(createWordSource).join('|')})`;
 }
 
 /** The source that matches a field label and what separates it from its value. */
-export function labelOf(vocabulary: string): string {
-  return String.raw`${anyOf(vocabulary)}[\s:=】\]"]{0,4}`;
+export function buildLabelSource(vocabulary: string): string {
+  return String.raw`${buildAlternation(vocabulary)}[\s:=】\]"]{0,4}`;
 }
 
 export const HAN = '[\\u4e00-\\u9fff]';
@@ -55,12 +55,12 @@ export const NUMBER = String.raw`(?:(?<!\d\.?)${DIGITS}|(?<!${HAN_NUMERAL}|点)$
 /** An integer below 100: `3`, `两` or `二十一`. */
 export const COUNT = String.raw`(?:(?<!\d\.?)\d{1,2}(?!\.?\d)|(?<!${HAN_NUMERAL})(?:${HAN_DIGIT}?十${HAN_DIGIT}?|${HAN_DIGIT}))`;
 /** What may stand between a label and an approximate figure. */
-export const ABOUT = `(?:${anyOf('约 大约 大概 约为 是 为 有 仅 只有 才 不到 达 可达 about around approx. only is of')} ?){0,2}`;
+export const ABOUT = `(?:${buildAlternation('约 大约 大概 约为 是 为 有 仅 只有 才 不到 达 可达 about around approx. only is of')} ?){0,2}`;
 /** The first half of a range, for use in a lookbehind. */
 export const RANGE_START = String.raw`\d[万wk]? ?[-~–—至到] ?`;
 
 const ENGLISH_COUNTS = splitWords('one two three four five six seven eight nine ten');
-export const ENGLISH_COUNT = anyOf(ENGLISH_COUNTS);
+export const ENGLISH_COUNT = buildAlternation(ENGLISH_COUNTS);
 const ENGLISH_COUNT_PATTERN = regex`${ENGLISH_COUNT}`;
 
 /** Rewrites `two bedrooms` as `2 bedrooms`, which the parsers read. */
@@ -75,13 +75,13 @@ export function startsWithHan(text: string): boolean {
   return /^[\u4e00-\u9fff]/.test(text);
 }
 
-/** Like `labelOf`, for a label that is also an ordinary word and so needs a colon or a space. */
-export function separatedLabelOf(vocabulary: string): string {
-  return String.raw`${labelOf(vocabulary)}(?<=[\s:】])`;
+/** Like `buildLabelSource`, for a label that is also an ordinary word and so needs a colon or a space. */
+export function buildSeparatedLabelSource(vocabulary: string): string {
+  return String.raw`${buildLabelSource(vocabulary)}(?<=[\s:】])`;
 }
 
 /** The source that matches the unit of a table's label: the `(kW) ` of `最大功率(kW) 150`. */
-export function columnUnitOf(unit: string): string {
+export function buildColumnUnitSource(unit: string): string {
   return String.raw`\(${unit}\)[\s:]{0,2}`;
 }
 
