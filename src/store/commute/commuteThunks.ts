@@ -2,7 +2,8 @@ import { getCommuteId, type DestinationValues } from '../../../common/records/ty
 import { getLocationFields, type PickedLocation } from '../../domain/commute/places';
 import { getCommunityPoint } from '../../domain/commute/routePairs';
 import type { RecordEdit } from '../../domain/records/types';
-import { getTimestamp, saveRecords } from '../records/recordThunks';
+import { saveRecords } from '../records/recordThunks';
+import { saveWithUndo } from '../records/saveWithUndo';
 import type { AppThunk } from '../types';
 
 export function saveDestination(id: string, fields: Partial<DestinationValues>): AppThunk {
@@ -11,13 +12,7 @@ export function saveDestination(id: string, fields: Partial<DestinationValues>):
 
 /** Resolves to the function that undoes the deletion, also after a switch of workspace. */
 export function deleteDestination(id: string): AppThunk<Promise<() => Promise<void>>> {
-  return async (dispatch, getState) => {
-    const workspaceId = getState().workspaces.activeWorkspaceId;
-    const saveDeletedAt = (deletedAt: string | null) =>
-      dispatch(saveRecords([{ type: 'destination', id, fields: { deletedAt } }], { workspaceId }));
-    await saveDeletedAt(dispatch(getTimestamp()));
-    return () => saveDeletedAt(null);
-  };
+  return saveWithUndo((_records, now) => [{ type: 'destination', id, fields: { deletedAt: now } }]);
 }
 
 /** Null returns the commute to the minutes of its route. */

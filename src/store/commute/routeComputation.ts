@@ -12,7 +12,7 @@ import { isActive } from '../../domain/records/workspaceRecords';
 import { ApiError } from '../../services/api/errors';
 import { DEFAULT_RETRY_AFTER_MS, fetchRoute, type MapOutage } from '../../services/commute/mapApi';
 import { RouteQueue, type RouteOutcome } from '../../services/commute/RouteQueue';
-import { getTimestamp, saveRecords } from '../records/recordThunks';
+import { saveRecords } from '../records/recordThunks';
 import type { AppThunk } from '../types';
 import { selectPauseReason, selectRouteProgress } from './commuteSelectors';
 import { outageEnded, outageStarted, routesFailed } from './commuteSlice';
@@ -66,9 +66,7 @@ function saveOutcomes(outcomes: RouteOutcome[]): AppThunk {
     if (selectPauseReason(getState()) === 'readOnly') return;
     let saveFailure: FailureReason | null = null;
     try {
-      await dispatch(
-        saveRecords(records => createRouteEdits(records, outcomes, dispatch(getTimestamp()))),
-      );
+      await dispatch(saveRecords((records, now) => createRouteEdits(records, outcomes, now)));
     } catch {
       saveFailure = 'saveFailed';
     }
