@@ -27,7 +27,7 @@ export async function createActivationCode(page: Page, planId: PlanId): Promise<
   return (await postDevRoute(page, 'activation-codes', { planId })).code;
 }
 
-export async function readSignInCode(page: Page, email: string): Promise<string> {
+async function readSignInCode(page: Page, email: string): Promise<string> {
   const response = await page.request.get(`${API_URL}/dev/mail`, { params: { email } });
   return (await response.json()).mail.code;
 }

@@ -39,7 +39,7 @@ export async function reloadApp(page: Page) {
   await waitForTabs(page);
 }
 
-export async function waitForTabs(page: Page) {
+async function waitForTabs(page: Page) {
   await expect(page.getByRole('tablist')).toBeVisible({ timeout: 120_000 });
 }
 

@@ -18,7 +18,6 @@ export const common = {
   loading: 'Loading…',
   yes: 'Yes',
   no: 'No',
-  notSet: 'Not set',
   noData: 'no data',
   openSettings: 'Open system settings',
   mode: 'Mode',

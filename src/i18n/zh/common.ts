@@ -18,7 +18,6 @@ export const common = {
   loading: '正在加载…',
   yes: '是',
   no: '否',
-  notSet: '未填写',
   noData: '无数据',
   openSettings: '前往系统设置',
   mode: '类别',

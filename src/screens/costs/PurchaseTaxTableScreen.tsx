@@ -14,13 +14,13 @@ import { Notice } from '../../components/ui/Notice';
 import { Panel } from '../../components/ui/Panel';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
-import { showToast } from '../../components/ui/ToastHost';
 import { findReliefPeriod, suggestNextPeriod } from '../../domain/costs/purchaseTax';
 import { RATES_CHECKED_DATE } from '../../domain/costs/rates';
 import { TAX_TABLE_RULE } from '../../domain/forms/preferenceFields';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectCalculationContext } from '../../store/ranking/rankingSelectors';
 import { savePreferences } from '../../store/ranking/rankingThunks';
 
@@ -34,6 +34,7 @@ export function PurchaseTaxTableScreen(): ReactElement {
   const { formatDate } = useFormatters();
   const dispatch = useAppDispatch();
   const { runAction } = useAsyncAction();
+  const showUndoToast = useUndoToast();
   const { preferences, today } = useAppSelector(selectCalculationContext);
   const [edited, setEdited] = useState<EditedPeriod | null>(null);
   const table = preferences.purchaseTaxTable;
@@ -47,10 +48,7 @@ export function PurchaseTaxTableScreen(): ReactElement {
   };
   const saveTableWithUndo = async (periods: PurchaseTaxRelief[] | null, message: string) => {
     await saveTable(periods);
-    showToast({
-      message,
-      action: { label: t('common.undo'), onPress: () => runAction(() => saveTable(table)) },
-    });
+    showUndoToast(message, () => saveTable(table));
   };
   const resetTable = () => runAction(() => saveTableWithUndo(null, t('costs.taxTable.wasReset')));
 

@@ -7,11 +7,11 @@ import { WeightsEditor } from '../../components/scoring/WeightsEditor';
 import { IconButton } from '../../components/ui/IconButton';
 import { ModePicker } from '../../components/ui/ModePicker';
 import { Screen } from '../../components/ui/Screen';
-import { showToast } from '../../components/ui/ToastHost';
 import { spacing } from '../../constants/theme';
 import { resolveWeights } from '../../domain/scoring/weights';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectWeights } from '../../store/ranking/rankingSelectors';
 import { saveWeights } from '../../store/ranking/rankingThunks';
 import type { RootScreenProps } from '../../types/navigation';
@@ -21,15 +21,12 @@ export function WeightsScreen({ navigation, route }: RootScreenProps<'Weights'>)
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { runAction } = useAsyncAction();
+  const showUndoToast = useUndoToast();
   const savedWeights = useAppSelector(state => selectWeights(state, mode));
 
   const resetWeights = async () => {
     await dispatch(saveWeights(mode, resolveWeights()));
-    const restoreWeights = () => runAction(() => dispatch(saveWeights(mode, savedWeights)));
-    showToast({
-      message: t('scoring.weights.wasReset'),
-      action: { label: t('common.undo'), onPress: restoreWeights },
-    });
+    showUndoToast(t('scoring.weights.wasReset'), () => dispatch(saveWeights(mode, savedWeights)));
   };
 
   return (
