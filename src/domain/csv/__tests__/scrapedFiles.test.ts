@@ -34,6 +34,15 @@ describe('scraped homes', () => {
     expect(importRow(cells, 'rent').values[0].name).toBe('朗廷');
   });
 
+  it('reads a community with a dash from a community and a neighbourhood', () => {
+    const cells = { 地址: '文三路91-93号  -  文教', 总价: '452', 面积: '98' };
+    expect(importRow(cells).values[0]).toMatchObject({ name: '文三路91-93号', street: '文教' });
+  });
+
+  it('takes the layout from the title if its column has only placeholders', () => {
+    expect(importHome({ 标题: '文澜府 3室2厅 452万', 户型: '/' }).values[0].layoutRooms).toBe(3);
+  });
+
   it('does not take a slogan in a title for the community', () => {
     const text = 'title,price,area\n整租·朗廷2室1厅,5200,58\n整租·精装，南北2室1厅,5200,58';
     expect(importText(text, 'rent').skipped.map(row => row.line)).toEqual([3]);
@@ -122,6 +131,14 @@ describe('scraped cars', () => {
   it('finds the brand of a variant of a series', () => {
     const { values } = importCar({ 车系: '卡罗拉双擎E+', 售价: '12万' });
     expect(values[0]).toMatchObject({ brand: '丰田', series: '卡罗拉双擎E+' });
+  });
+
+  it('fills a blank series from another column of series, whatever its header', () => {
+    const text = '车辆品牌,品牌,车型,售价\n奥迪Q7,奥迪,Q7,50万\n别克GL8,别克,,20万';
+    expect(importText(text, 'car').values).toMatchObject([
+      { brand: '奥迪', series: 'Q7' },
+      { brand: '别克', series: '别克GL8' },
+    ]);
   });
 
   it('finds a column of trims by its values', () => {

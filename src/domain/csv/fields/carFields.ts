@@ -53,6 +53,10 @@ function isModelName(cell: string, isNamed: boolean): boolean {
   );
 }
 
+function isCatalogSeries(cell: string): boolean {
+  return !/^\d+$/.test(cell) && findCarSeries(cell) !== undefined && !findCarBrand(cell);
+}
+
 /** Also finds the mileage in a list of facts, such as `2.8万公里／2022-02／厦门`. */
 function parseMileageCell(text: string, scale: number): number | null {
   const facts = text.split(/[|/／丨]/);
@@ -72,7 +76,7 @@ export const CAR_NAME_FIELDS: readonly CsvField[] = [
     key: 'brand',
     label: createLabel('品牌', 'Brand'),
     names: 'make marque pinpai',
-    isTypical: cell => isModelName(cell, false) && cell.length <= 15,
+    isTypical: cell => isModelName(cell, false) && cell.length <= 15 && !isCatalogSeries(cell),
     isSignature: cell => findCarBrand(cell) !== undefined,
   }),
   defineTextField({
@@ -81,12 +85,12 @@ export const CAR_NAME_FIELDS: readonly CsvField[] = [
     names: '系列 serie chexi',
     hint: NAME_HEADER_PATTERN,
     isTypical: isModelName,
-    isSignature: cell => !/^\d+$/.test(cell) && findCarSeries(cell) !== undefined,
+    isSignature: isCatalogSeries,
   }),
   defineTextField({
     key: 'trim',
     label: createLabel('配置', 'Trim'),
-    names: '款型 车款 版本 车型配置 spec variant version',
+    names: '款型 车款 版本 版型 车型配置 spec variant version',
     hint: /^(?:车型|型号|model|chexing)$/,
     isTypical: isModelName,
     isSignature: cell => isModelName(cell, false) && /..[型版]$/.test(cell),
@@ -98,7 +102,10 @@ export const CAR_NAME_FIELDS: readonly CsvField[] = [
       example: '凯美瑞 2026款 2.0HE 精英版',
       hint: NAME_HEADER_PATTERN,
       isTypical: cell => MODEL_YEAR_PATTERN.test(cell),
-      isSignature: cell => cell.length > 6 && cell.length < 100 && MODEL_YEAR_PATTERN.test(cell),
+      // A second column of series fills the gaps of the first.
+      isSignature: cell =>
+        isCatalogSeries(cell) ||
+        (cell.length > 6 && cell.length < 100 && MODEL_YEAR_PATTERN.test(cell)),
       owns: [],
     },
     parseCarName,

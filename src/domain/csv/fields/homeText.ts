@@ -23,7 +23,8 @@ const COMMUNITY_SUFFIX_PATTERN =
 const SLOGAN_PATTERN = /[，,。！!+|\s]|精装|地铁|拎包|急[售租]|出[售租]|[整合]租/;
 const LAYOUT_PATTERN = /[\d一二两三四五][室房居厅]/;
 /** Lianjia's `community - neighbourhood`. */
-const SPACED_PAIR_PATTERN = /^([^\s-]*[\u4e00-\u9fff][^\s-]*)\s+-\s*([\u4e00-\u9fff][^\s-]*)$/;
+const SPACED_PAIR_PATTERN =
+  /^([^\s-]*[\u4e00-\u9fff][^\s-]*(?:[ -][^\s-]+)?)\s+-\s*([\u4e00-\u9fff][^\s-]*)$/;
 const METRO_PATTERN =
   /^(?:小区|地铁: ?)?距?离?(?:地铁)?(\d{1,2}号线(?:\([^)]*\))?|[\u4e00-\u9fff]{2,4}线)? ?(\D+?)(?:地铁)?站? ?(?:步行)?约?([\d.]+ ?(?:米|m|公里|km))$/;
 const CHAIN_START_PATTERN = /(?:^|\s)([\u4e00-\u9fff]{2}[区县]?)-[\u4e00-\u9fff]/;

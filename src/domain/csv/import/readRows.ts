@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import type { UntypedFields } from '../../../../common/records/types';
+import { cleanCell } from '../cellText';
 import { findField } from '../fields/modeFields';
 import { createCellCountCheck } from '../table/cellCounts';
 import type { CsvTable } from '../table/readTable';
@@ -39,7 +40,7 @@ function createCellsReader(table: CsvTable, { mode, columns }: ImportSettings) {
   // The first column to give a value that no column owns wins, and a location is the least certain.
   const orderedColumns = sortBy(mappedColumns, ({ field }) => field.key === 'location');
   const hasValues = (columnIndex: number) =>
-    table.rows.some(({ cells }) => !isBlank(cells[columnIndex] ?? ''));
+    table.rows.some(({ cells }) => cleanCell(cells[columnIndex] ?? '') !== null);
   const ownedKeys = new Set(
     mappedColumns.flatMap(({ field, columnIndex }) => (hasValues(columnIndex) ? field.owns : [])),
   );
