@@ -12,6 +12,7 @@ import type { Draft } from '../../services/storage/drafts';
 import type { DraftSource } from '../../store/drafts/createDrafts';
 import { loadDraft, removeDraft, saveDraft } from '../../store/drafts/draftThunks';
 import { discardUnsavedPhotos } from '../../store/photos/photoThunks';
+import { selectActiveWorkspaceId } from '../../store/workspaces/workspacesSlice';
 import { FormScreen, type FormScreenProps } from '../form/FormScreen';
 import { FormSlice } from '../form/FormSlice';
 import { SourceTextCard } from '../textImport/SourceTextCard';
@@ -43,7 +44,7 @@ export function DraftEditor({ source, onSave, children, ...screenProps }: Props)
   const createDraft = (): Draft | null => {
     const state = store.getState();
     const draft = source.createDraft(state, priceScale);
-    return draft && { ...draft, workspaceId: state.workspaces.activeWorkspaceId };
+    return draft && { ...draft, workspaceId: selectActiveWorkspaceId(state) };
   };
   const startSession = useEffectEvent(async () => {
     const newDraft = createDraft();

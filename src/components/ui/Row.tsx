@@ -64,7 +64,7 @@ export function Row({
         </AppText>
       )}
       {trailing === undefined && onPress ? (
-        <ChevronRight size={16} color={colors.placeholderText} />
+        <ChevronRight size={16} color={colors.placeholderText} style={styles.chevron} />
       ) : (
         trailing
       )}
@@ -104,5 +104,6 @@ const styles = StyleSheet.create({
   },
   // A long value gives way before a word of the label breaks.
   labels: { flex: 1, minWidth: 92, gap: 1 },
+  chevron: { flexShrink: 0 },
   value: { flexShrink: 1, maxWidth: '48%', textAlign: 'right' },
 });
