@@ -9,8 +9,9 @@ function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_COMMANDS.map(command => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
   return executablePath;
 }
 

@@ -45,8 +45,9 @@ function validateNumber(
 ): ValueIssue | null {
   if (typeof value !== 'number' || !Number.isFinite(value)) return INVALID_VALUE;
   if (rule.isPositive && value <= 0) return { code: 'notPositive' };
-  if (value < rule.min || value > rule.max)
+  if (value < rule.min || value > rule.max) {
     return { code: 'outOfRange', min: rule.min, max: rule.max };
+  }
   return rule.isInteger && !Number.isInteger(value) ? { code: 'notInteger' } : null;
 }
 

@@ -21,8 +21,9 @@ export class FakeNetwork implements Connectivity {
   /** Without `transport`, no server is reachable. */
   wrapTransport(transport?: AxiosAdapter): AxiosAdapter {
     return async config => {
-      if (!this.isOnline || !transport)
+      if (!this.isOnline || !transport) {
         throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+      }
       return transport(config);
     };
   }

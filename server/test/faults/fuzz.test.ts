@@ -97,22 +97,20 @@ it.each(ROUTES)(
 it('answers each change of any fields with a record or an error', async () => {
   const workspace = await createWorkspace(server);
   const fieldValue = fc.oneof(anyValue, fc.constantFrom(null, 1, getTime(1), 'a'));
-  const change = fc
-    .constantFrom(...RECORD_TYPES)
-    .chain(type =>
-      fc
-        .tuple(
-          fc.dictionary(fc.constantFrom(...Object.keys(FIELD_RULES[type])), fieldValue, {
-            maxKeys: 2,
-          }),
-          fc.constantFrom('a', 'b', 'buy', 'preferences'),
-          fc.nat(59),
-        )
-        .map(([fields, id, second]) => ({
-          ...buildRecord(type, fields, id),
-          updatedAt: getTime(second),
-        })),
-    );
+  const change = fc.constantFrom(...RECORD_TYPES).chain(type =>
+    fc
+      .tuple(
+        fc.dictionary(fc.constantFrom(...Object.keys(FIELD_RULES[type])), fieldValue, {
+          maxKeys: 2,
+        }),
+        fc.constantFrom('a', 'b', 'buy', 'preferences'),
+        fc.nat(59),
+      )
+      .map(([fields, id, second]) => ({
+        ...buildRecord(type, fields, id),
+        updatedAt: getTime(second),
+      })),
+  );
   await fc.assert(
     fc.asyncProperty(fc.array(change, { maxLength: 10 }), async changes => {
       expect(await workspace.push(...changes)).toHaveLength(changes.length);

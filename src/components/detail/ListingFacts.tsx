@@ -73,8 +73,9 @@ const MODE_FIELDS = {
 function getLabelKey<Field extends ListingField>(listing: Listing, field: Field) {
   if (listing.type === 'home') return field;
   if (field === 'viewingDate') return 'carViewingDate';
-  if (field === 'guidePrice' && listing.fields.isUsed)
+  if (field === 'guidePrice' && listing.fields.isUsed) {
     return listing.fields.discount == null ? 'askingPrice' : 'newCarPrice';
+  }
   return field;
 }
 

@@ -41,11 +41,12 @@ export function FilterSheet({ mode, filterKeys, query, onClose }: Props): ReactE
   const applyDraft = () => {
     if (invalidKey) {
       setWasRefused(true);
-      if (filterKeys.length > 1)
+      if (filterKeys.length > 1) {
         showToast({
           tone: 'error',
           message: t('list.checkRange', { label: getFilterLabel(mode, invalidKey, t) }),
         });
+      }
     } else {
       query.setFilters(draft.filters);
       onClose();
