@@ -14,8 +14,9 @@ interface Seed {
 export async function openApp(page: Page, { records, settings, hasSampleData }: Seed = {}) {
   await page.goto(`/?apiUrl=${API_URL}`);
   await waitForTabs(page);
-  if (hasSampleData)
+  if (hasSampleData) {
     await runAndRestart(page, () => page.evaluate(() => window.preview.loadSampleData()));
+  }
   if (records || settings) {
     await runAndRestart(page, () =>
       page.evaluate(seed => window.preview.seed(seed.records ?? [], seed.settings), {

@@ -67,5 +67,5 @@ export function TaxField(): ReactElement {
 
 const styles = StyleSheet.create({
   iconButton: { marginLeft: -spacing.tightGap, marginRight: -spacing.card },
-  button: { marginLeft: spacing.tightGap },
+  button: { flexShrink: 1, marginLeft: spacing.tightGap },
 });

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
-    paddingHorizontal: 13,
+    paddingHorizontal: 12,
     borderWidth: 1,
     borderRadius: radii.full,
     borderColor: colors.border,
