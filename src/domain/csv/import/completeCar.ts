@@ -113,14 +113,8 @@ export function createCarCompleter(
   ownedKeys: ReadonlySet<string>,
 ): (cells: CarCells) => Partial<CarValues> {
   const resolveCachedModel = memoize(resolveModel, (...names) => names.join('\n'));
-  return cells => {
-    const {
-      seriesInName,
-      modelYearInName,
-      maker,
-      salePrice: _salePrice,
-      ...fields
-    } = moveSeriesFromTrim(cells);
+  return ({ salePrice: _salePrice, ...cells }) => {
+    const { seriesInName, modelYearInName, maker, ...fields } = moveSeriesFromTrim(cells);
     const { brand, series, catalogSeries } = resolveCachedModel(
       fields.series ?? seriesInName,
       fields.brand,
