@@ -60,7 +60,7 @@ export function BottomSheet({
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      <ToastHost position="top" />
     </Modal>
   );
 }

@@ -33,7 +33,7 @@ let latestToast: { content: ToastContent; shownAt: number } | null = null;
 
 function displayToast(content: ToastContent): void {
   const visibilityTime = content.action || content.tone === 'error' ? 6_000 : 2_500;
-  Toast.show({ type: 'message', position: 'bottom', visibilityTime, props: content });
+  Toast.show({ type: 'message', visibilityTime, props: content });
 }
 
 export function showToast(content: ToastContent): void {
@@ -79,8 +79,13 @@ function renderToast({
 
 const TOAST_CONFIG: ToastConfig = { message: renderToast };
 
+interface Props {
+  /** `top` keeps a toast off the content of a bottom sheet. */
+  position?: 'top' | 'bottom';
+}
+
 /** Mounted at the root and in each native modal, which would otherwise cover the toast. */
-export function ToastHost(): ReactElement {
+export function ToastHost({ position = 'bottom' }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard only on iOS, and then covers a footer.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
@@ -88,7 +93,8 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={TOAST_CONFIG}
-      position="bottom"
+      position={position}
+      topOffset={insets.top + spacing.gap}
       avoidKeyboard={false}
       bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE}
     />
