@@ -144,3 +144,13 @@ describe('units', () => {
     ).toMatchObject({ price: 2_758, areaSqm: 20 });
   });
 });
+
+it('does not take a numbered floor level for the floor', () => {
+  const { values } = importText('小区,总价,面积,楼层级别\n文澜府,452,98,3');
+  expect(values[0].floor).toBeUndefined();
+});
+
+it('names a home by its location if that gives no community', () => {
+  const { values } = importText('位置,总价,面积\n西湖区文一路8号,452,98');
+  expect(values[0].name).toBe('西湖区文一路8号');
+});

@@ -53,13 +53,14 @@ function isModelName(cell: string, isNamed: boolean): boolean {
   );
 }
 
+/** A number or a single letter is more often a count or a grade than a series. */
 function isCatalogSeries(cell: string): boolean {
-  return !/^\d+$/.test(cell) && findCarSeries(cell) !== undefined && !findCarBrand(cell);
+  return !/^(?:\d+|[a-z])$/i.test(cell) && findCarSeries(cell) !== undefined && !findCarBrand(cell);
 }
 
 /** Also finds the mileage in a list of facts, such as `2.8万公里／2022-02／厦门`. */
 function parseMileageCell(text: string, scale: number): number | null {
-  const facts = text.split(/[|/／丨]/);
+  const facts = text.split(/[|/／丨]|(?<=[年月里]) /);
   const mileageText = facts.length > 1 ? facts.find(fact => /公里|km/i.test(fact)) : text;
   return parseMileage(mileageText ?? '', scale);
 }
@@ -177,9 +178,11 @@ export const CAR_SPECIFICATION_FIELDS: readonly CsvField[] = [
       key: 'mileageKm',
       label: createLabel('表显里程', 'Mileage'),
       exportUnit: KILOMETRES,
-      names: '行驶里程 里程 里程数 公里数 行驶公里数 行驶距离 行驶 odometer licheng',
-      hint: /^(?!.*(?:续航|保|range)).*(?:里程|公里|mileage|^miles?$|^kms?|kilomet)/,
-      isSignature: cell => /(?:^|[|/／丨]\s*)[\d.]+万公里/.test(cell),
+      names:
+        '行驶里程 里程 里程数 公里数 行驶公里数 行驶距离 行驶 odometer roadhaul licheng gonglishu',
+      // Ranges, warranties, speeds and figures per 100 km also name kilometres.
+      hint: /^(?!.*(?:续航|保|耗|[百每0]公里|时速|range|charge|per|km.?[hl]\b)).*(?:里程|公里|mileage|^miles?$|^kms?|kilomet)/,
+      isSignature: cell => /(?:^|[|/／丨]\s*|\d[年月] +)[\d.]+万公里/.test(cell),
       units: {
         stored: 'kilometre',
         other: 'tenThousandKilometres',

@@ -1,10 +1,12 @@
 import { parseLoanYears, parsePercentage } from '../../../../common/parsers/measures';
+import { parseMoney } from '../../../../common/parsers/money';
 import { parseLoanRateType } from '../../../../common/parsers/words';
 import {
   defineDateField,
   defineEnumField,
   defineMoneyField,
   defineNumberField,
+  YUAN,
 } from './defineField';
 import { createLabel, type CsvField } from './types';
 import { defineMoneyUnits } from './units';
@@ -17,8 +19,8 @@ const SALE_PRICE_FIELD = defineMoneyField({
   key: 'salePrice',
   label: createLabel('售价', 'Price after discount'),
   names:
-    '裸车价 成交价 现价 报价 车主报价 经销商报价 经销商价 二手价 二手车价 二手车价格 二手价格 当前价格 销售价格 一口价 定价 价格 车价 ' +
-    'saleprice sellprice askingprice dealerprice usedprice currentprice nowprice pricenow shprice shoujia xianjia price jiage 最低价 最低价格 最低售价 minprice',
+    '裸车价 成交价 优惠后价格 优惠后价 优惠价 折后价 现价 报价 车主报价 经销商报价 经销商价 经销商参考价 最低经销商价 裸车购买价 二手价 二手车价 二手车价格 二手价格 当前价格 销售价格 一口价 定价 价格 车价 ' +
+    'saleprice sellprice askingprice dealerprice usedprice currentprice nowprice pricenow shprice shoujia xianjia price jiage 最低价 最低价格 最低售价 最低报价 minprice',
   units: PRICE_UNITS,
 });
 
@@ -33,12 +35,17 @@ export const CAR_PRICE_FIELDS: readonly CsvField[] = [
     hint: /^(?!.*(?:最高|max)).*(?:指导价|guid.*price)|^(?:价格|price)$/,
     units: PRICE_UNITS,
   }),
-  defineMoneyField({
-    key: 'discount',
-    label: createLabel('优惠', 'Discount'),
-    names: '优惠金额 现金优惠 优惠幅度 直降 降价 比新车便宜 比新车省 已省',
-    units: defineMoneyUnits(100),
-  }),
+  defineNumberField(
+    {
+      key: 'discount',
+      label: createLabel('优惠', 'Discount'),
+      exportUnit: YUAN,
+      names: '优惠金额 现金优惠 优惠幅度 直降 降价 比新车便宜 比新车省 已省',
+      hint: /^降幅$/,
+      units: defineMoneyUnits(100),
+    },
+    (text, scale) => parseMoney(text.replace(/^[↓降省]\s*/, ''), scale),
+  ),
   // The sale price is stored as a discount, so it is not exported.
   { ...SALE_PRICE_FIELD, format: undefined },
 ];

@@ -20,7 +20,7 @@ export const FLOOR_FIELDS: readonly CsvField[] = [
         key: 'floor',
         label: createLabel('楼层', 'Floor'),
         names: '层 第几层 floornumber',
-        hint: /^(?!.*(?:总|层[高数]|total|sum|all|max)).*(?:楼层|flo|louceng)/,
+        hint: /^(?!.*(?:总|级别|层[高数]|total|sum|all|max)).*(?:楼层|flo|louceng)/,
         isTypical: cell => parseFloor(cell)?.floor !== undefined,
         isSignature: cell => /^\d+\/\d+[层楼]$/.test(cell),
         owns: ['floor'],

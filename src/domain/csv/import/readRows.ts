@@ -7,7 +7,7 @@ import { createCellCountCheck } from '../table/cellCounts';
 import type { CsvTable } from '../table/readTable';
 import { hasBrokenQuote, isBlank, type CsvRecord } from '../table/splitRecords';
 import { buildListing } from './buildListing';
-import { createCarCompleter, resolvePrices, type CarCells } from './completeCar';
+import { createCarCompleter } from './completeCar';
 import { completeHome } from './completeHome';
 import { findModeColumn, isOwnExport } from './ownExport';
 import { createCellReader } from './readCell';
@@ -74,10 +74,7 @@ function createCompleter(
     const addCity = (values: UntypedFields) => ({ cityCode: settings.cityCode, ...values });
     return isLiteral ? addCity : values => completeHome(addCity(values));
   }
-  const completeCar = createCarCompleter(ownedKeys);
-  return isLiteral
-    ? values => values
-    : (values: CarCells) => ({ ...completeCar(values), ...resolvePrices(values) });
+  return isLiteral ? values => values : createCarCompleter(ownedKeys);
 }
 
 /** Replaces "required" by what was wrong with the cell that should have provided the value. */

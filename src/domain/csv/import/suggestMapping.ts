@@ -29,7 +29,7 @@ const BUILDING_HEIGHTS = { minCount: 40, maxLowFraction: 0.05 };
 
 /** Headers of numbers that resemble a field and are not it, such as a unit price or a warranty. */
 const DECOY_HEADER_PATTERN =
-  /单价|均价|每平|[元万]\/(?:平|m2)|月供|物业|落地|质保|保修|unit.?price|price.?per.?[sm][q2e]|per.?price|avg|average|mean/;
+  /单价|均价|每平|[元万]\/(?:平|m2)|月供|物业|落地|质保|保修|warranty|insure\b|unit.?price|price.?per.?[sm][q2e]|per.?price|avg|average|mean/;
 /** Units that no field has. Their numbers would be read as if they were in the field's unit. */
 const FOREIGN_UNIT_PATTERN =
   /[年日]租|\/[年季天日]|美元|港[元币]|英[尺里]|\$|usd|hkd|sq.?ft|feet|\(miles\)|per.?(?:year|week|day)/;
@@ -59,6 +59,11 @@ function measureTypicalFit(column: Column, field: CsvField, isNamed: boolean): n
   });
 }
 
+/** Data sets for machine learning replace names, such as districts or brands, by numbers. */
+function hasCodesForText({ cells }: Column, field: CsvField): boolean {
+  return cells.every(cell => /^\d+$/.test(cell) && field.read(cell, 1)?.[field.key] === cell);
+}
+
 function findEvidence(column: Column, field: CsvField): { strength: number; fit: number } | null {
   const isNamed = column.headerForms.some(form => getFieldNames(field).includes(form));
   const isHinted = [column.header, ...column.headerForms].some(form => field.hint?.test(form));
@@ -72,10 +77,13 @@ function findEvidence(column: Column, field: CsvField): { strength: number; fit:
   if (signatureFit >= MIN_FIT.signature) {
     return { strength: EVIDENCE.valuesAlone, fit: signatureFit };
   }
-  // Bad values are mistakes to report, unless there are only bad ones under a vague word like `area`.
+  if (!isNamed) return null;
+  // Bad values are mistakes to report, unless all are codes, or stand under a vague word like `area`.
   const isMisnamed =
-    fit === 0 && column.cells.length >= MIN_CONTRADICTING_COUNT && /^[a-z]+$/.test(column.header);
-  return isNamed && !isMisnamed ? { strength: EVIDENCE.nameAlone, fit } : null;
+    fit === 0 &&
+    column.cells.length >= MIN_CONTRADICTING_COUNT &&
+    (/^[a-z]+$/.test(column.header) || hasCodesForText(column, field));
+  return isMisnamed ? null : { strength: EVIDENCE.nameAlone, fit };
 }
 
 /** Among equal evidence, the better fit wins, then the better name, then the fuller column. */
@@ -138,6 +146,11 @@ function findMedianPrice({ cells }: Column, field: CsvField): number {
   return field.units?.isOther(median) ? median * TEN_THOUSAND : median;
 }
 
+/** `new_price` can be the price of a new car, or the price that replaced `old_price`. */
+function isNewPriceColumn({ headerForms }: Column): boolean {
+  return headerForms.includes('newprice');
+}
+
 /** Of a used car's two prices, the higher is the price when new, unless a header says otherwise. */
 function assignUsedCarPrices(
   columns: Column[],
@@ -153,7 +166,9 @@ function assignUsedCarPrices(
   const [lowerIndex, higherIndex] = sortBy(priceColumns, column =>
     findMedianPrice(column, field),
   ).map(column => columns.indexOf(column));
-  if (fieldKeys[lowerIndex] === 'guidePrice' || fieldKeys[higherIndex] === 'salePrice') return;
+  const isLowerGuidePrice =
+    fieldKeys[lowerIndex] === 'guidePrice' && !isNewPriceColumn(columns[lowerIndex]);
+  if (isLowerGuidePrice || fieldKeys[higherIndex] === 'salePrice') return;
   fieldKeys[lowerIndex] = 'salePrice';
   fieldKeys[higherIndex] = 'guidePrice';
 }
@@ -169,7 +184,7 @@ function assignNameFallback(columns: Column[], fieldKeys: (string | null)[], mod
   if (columns.some(providesName)) return;
   const columnIndex = columns.findIndex(
     (column, index) =>
-      [null, 'title', 'street'].includes(fieldKeys[index]) &&
+      [null, 'title', 'street', 'location'].includes(fieldKeys[index]) &&
       column.headerForms.some(form => TITLE_HEADER_PATTERN.test(form)) &&
       measureFit(column.cells, isShortText) >= MIN_FIT.hint &&
       new Set(column.cells).size >= column.cells.length * MIN_DISTINCT_NAME_FRACTION,
@@ -222,7 +237,9 @@ export function suggestMapping(table: CsvTable, mode: Mode): (string | null)[] {
   );
 
   const priceField = findField(mode, mode === 'car' ? 'salePrice' : 'price');
-  if (priceField && !isExport && fieldKeys.includes('mileageKm')) {
+  const hasUsedCars =
+    mode === 'car' && (fieldKeys.includes('mileageKm') || columns.some(isNewPriceColumn));
+  if (priceField && !isExport && hasUsedCars) {
     assignUsedCarPrices(columns, fieldKeys, priceField);
   }
   const lacksPrice = findMissingFields(mode, fieldKeys).some(
