@@ -7,10 +7,14 @@ import {
   requiresUpload,
 } from '../../domain/sync/queue';
 import { restampRecords } from '../../domain/sync/restampRecords';
+import type { ApiResponse } from '../api/types';
 import { readCheckpoint, writeCheckpoint, type Checkpoint } from './checkpoint';
+import { storeDuringRequest, type StoreTask } from './storeDuringRequest';
 import { storeServerRecords } from './storeServerRecords';
 import type { ServerState } from './SyncApi';
 import type { SyncContext } from './types';
+
+type Page = ApiResponse<'pullRecords'>;
 
 /** One round may meet a new epoch, the next a clock that is ahead, and the third a tombstone. */
 const MAX_ROUND_COUNT = 4;
@@ -54,17 +58,20 @@ export class RecordExchange {
     const { api, workspaceId, onProgress } = this.context;
     const records = this.getPushableRecords();
     let completedCount = 0;
+    let storeTask: StoreTask = null;
     while (completedCount < records.length) {
       const changes = buildBatch(records, completedCount);
       if (changes.length < records.length) {
         onProgress({ phase: 'push', completedCount, totalCount: records.length });
       }
-      const response = await api.pushChanges(workspaceId, changes);
+      const response = await storeDuringRequest(api.pushChanges(workspaceId, changes), storeTask);
       if (!(await this.verifyEpoch(response))) return;
       const sentRecords = records.slice(completedCount, completedCount + changes.length);
-      await this.storeResults(sentRecords, response.results as ChangeResult[]);
+      const results = response.results as ChangeResult[];
+      storeTask = () => this.storeResults(sentRecords, results);
       completedCount += changes.length;
     }
+    await storeTask?.();
   }
 
   private async storeResults(sentRecords: StoredRecord[], results: ChangeResult[]): Promise<void> {
@@ -92,16 +99,24 @@ export class RecordExchange {
   private async pullRecords(): Promise<boolean> {
     const { api, workspaceId, onProgress } = this.context;
     let completedCount = 0;
-    let page;
-    do {
-      page = await api.pullPage(workspaceId, this.checkpoint.cursor);
+    let { cursor } = this.checkpoint;
+    let storeTask: StoreTask = null;
+    let hasMore = true;
+    while (hasMore) {
+      const page: Page = await storeDuringRequest(api.pullPage(workspaceId, cursor), storeTask);
       if (!(await this.verifyEpoch(page))) return false;
-      if (page.records.length > 0) await storeServerRecords(this.context, page.records);
-      await this.saveCheckpoint({ epoch: page.epoch, cursor: page.cursor });
+      storeTask = () => this.storePage(page);
+      ({ cursor, hasMore } = page);
       completedCount += page.records.length;
-      if (page.hasMore) onProgress({ phase: 'pull', completedCount, totalCount: null });
-    } while (page.hasMore);
+      if (hasMore) onProgress({ phase: 'pull', completedCount, totalCount: null });
+    }
+    await storeTask?.();
     return true;
+  }
+
+  private async storePage({ records, epoch, cursor }: Page): Promise<void> {
+    if (records.length > 0) await storeServerRecords(this.context, records);
+    await this.saveCheckpoint({ epoch, cursor });
   }
 
   /** Resolves to false if the server has been restored from a backup, which voids its response. */

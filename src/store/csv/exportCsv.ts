@@ -6,7 +6,7 @@ import { createCsvFormatter, createCsvTemplate } from '../../domain/csv/formatCs
 import type { Language } from '../../types/language';
 import { selectRanking } from '../ranking/rankingSelectors';
 import type { AppThunk } from '../types';
-import { mapInSlices } from '../mapInSlices';
+import { mapInSlices } from '../../services/mapInSlices';
 
 const CSV_MIME_TYPE = 'text/csv';
 const ROWS_PER_PART = 100;

@@ -18,7 +18,7 @@ import { selectWorkspaceRecords } from '../records/recordSelectors';
 import { loadRecords, saveRecords } from '../records/recordThunks';
 import type { AppThunk } from '../types';
 import { selectActiveWorkspaceId } from '../workspaces/workspacesSlice';
-import { yieldToInterface, type SliceOptions } from '../mapInSlices';
+import { yieldToInterface, type SliceOptions } from '../../services/mapInSlices';
 
 /** Fewer would re-rank the list more often; more would block the interface for longer. */
 const LISTINGS_PER_SAVE = 1_000;

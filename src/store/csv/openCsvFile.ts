@@ -2,7 +2,7 @@ import type { PickedDocument } from '../../device/types';
 import { CsvFileError, type CsvFileErrorCode } from '../../domain/csv/CsvFileError';
 import { checkFileSize, decodeCsv, type CsvEncoding } from '../../domain/csv/table/decodeCsv';
 import { readTable, type CsvTable } from '../../domain/csv/table/readTable';
-import { yieldToInterface } from '../mapInSlices';
+import { yieldToInterface } from '../../services/mapInSlices';
 
 export type CsvFileContent = { table: CsvTable } | { errorCode: CsvFileErrorCode | 'unreadable' };
 

@@ -4,7 +4,7 @@ import type { ImportResult, ImportSettings } from '../../domain/csv/import/types
 import type { CsvTable } from '../../domain/csv/table/readTable';
 import { selectListings } from '../listings/listingSelectors';
 import type { AppThunk } from '../types';
-import { mapInSlices, type SliceOptions } from '../mapInSlices';
+import { mapInSlices, type SliceOptions } from '../../services/mapInSlices';
 
 export interface ImportPreview extends ImportResult {
   duplicates: Duplicate[];

@@ -13,7 +13,7 @@ import type {
 } from '../../domain/records/types';
 import { requireWritableWorkspace } from '../../domain/workspaces/registry';
 import { STORAGE_BATCH_SIZE } from '../../services/storage/RecordStorage';
-import { mapInSlices } from '../mapInSlices';
+import { mapInSlices } from '../../services/mapInSlices';
 import type { AppThunk } from '../types';
 import { selectActiveWorkspaceId } from '../workspaces/workspacesSlice';
 import { selectWorkspaceRecords } from './recordSelectors';
