@@ -1,4 +1,5 @@
 import { sql, type Selectable } from 'kysely';
+import { RECORD_TYPES } from '../../../common/records/types';
 import { getParentId, isDeleted, isPurged, PURGEABLE_TYPES } from '../../../common/sync/tombstones';
 import type { Change, SyncRecord } from '../../../common/sync/types';
 import { RECORD_ID_PATTERN } from '../../../common/sync/validateChange';
@@ -32,7 +33,14 @@ export async function loadRelatedRecords(
   const hasDestination = changes.some(change => change.type === 'destination');
 
   const { rows } = await sql<RecordRow>`
-    with named as (select * from records where key = any(${namedKeys}))
+    with named as (
+      -- One index look-up for each key, which has at most one record of each type. With key = any(…),
+      -- the planner scans the whole table whenever its statistics lag behind a large push.
+      select found.* from unnest(${namedKeys}::text[]) as named_key
+      cross join lateral (
+        select * from records where key = named_key order by type limit ${RECORD_TYPES.length}
+      ) as found
+    )
     select type, id, revision, content from named
     union all
     select type, id, revision, content from records
