@@ -17,10 +17,9 @@ const TIMESTAMP_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
 export function isTimestamp(value: unknown): value is string {
-  // The round trip rejects a day that does not exist, which Date would roll over.
-  return (
-    typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && new Date(value).toJSON() === value
-  );
+  if (typeof value !== 'string' || !TIMESTAMP_PATTERN.test(value)) return false;
+  // Date rolls a day that does not exist over into the next month.
+  return new Date(value).getUTCDate() === Number(value.slice(8, 10));
 }
 
 function isCalendarDate(value: unknown): boolean {

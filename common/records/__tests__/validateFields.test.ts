@@ -18,6 +18,8 @@ test.each([
   ['home', { userRating: 0 }, 'outOfRange'],
   ['home', { userRating: 6 }, 'outOfRange'],
   ['home', { viewingDate: '2027-02-30' }, 'invalidValue'],
+  ['home', { deletedAt: '2027-13-01T00:00:00.000Z' }, 'invalidValue'],
+  ['home', { deletedAt: '2027-01-01T24:00:00.000Z' }, 'invalidValue'],
   ['home', { sourceUrl: 'weixin://open' }, 'invalidValue'],
   ['home', { notes: 'x'.repeat(10_001) }, 'tooLong'],
   ['home', { notes: 'a\u0000b' }, 'invalidValue'],
