@@ -101,3 +101,23 @@ test('storage failure', async ({ page, capture }) => {
   });
   await capture('load-error');
 });
+
+test('loading', async ({ page, capture }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    window.preview.storage.getAllKeys = () => new Promise(() => {});
+    window.preview.restartApp();
+  });
+  await capture('load-progress');
+});
+
+test('render error', async ({ page, capture }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    window.preview.adapters.views.GradientView = () => {
+      throw new Error('The view failed');
+    };
+    window.preview.restartApp();
+  });
+  await capture('render-error');
+});
