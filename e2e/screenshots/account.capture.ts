@@ -85,7 +85,7 @@ test('subscription', async ({ page, t, capture }) => {
 
 test('account', async ({ page, t, capture }) => {
   await openApp(page, { hasSampleData: true });
-  await signIn(page, { email: `zhang.wei.and.li.na.${generateEmail()}` });
+  await signIn(page, { email: `a.long.family.address.${generateEmail()}` });
   await pressButton(page, t('sync.firstSync.accept'));
   await expect(getButton(page, t('sync.firstSync.accept'))).toBeHidden();
   await openTab(page, t('common.settings'));

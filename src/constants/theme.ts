@@ -27,7 +27,6 @@ export const accentColors = {
   violet: '#BE9BFF',
   pink: '#FF9AC8',
   cyan: '#5AD7EE',
-  lime: '#BFE36B',
 } as const;
 
 export type AccentName = keyof typeof accentColors;
@@ -40,7 +39,7 @@ export const seriesColors = [
   accentColors.orange,
   accentColors.pink,
   accentColors.cyan,
-  accentColors.lime,
+  '#BFE36B',
   colors.warning,
   colors.danger,
   colors.text,

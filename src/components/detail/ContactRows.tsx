@@ -30,7 +30,7 @@ export function ContactRows({ listing }: Props): ReactElement | null {
         <Row
           icon={Phone}
           label={t(dialUrl ? 'detail.callAgent' : 'fields.agentPhone')}
-          value={phoneText}
+          description={phoneText}
           onPress={dialUrl ? () => openUrl(dialUrl) : undefined}
         />
       )}

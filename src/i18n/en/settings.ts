@@ -34,7 +34,6 @@ export const settings = {
     violet: 'Violet',
     pink: 'Pink',
     cyan: 'Cyan',
-    lime: 'Lime',
   },
   deleted: {
     hint: 'Deleted listings are kept for {{days}} days, then erased with their photos.',

@@ -55,7 +55,7 @@ export const account = {
   },
   plan: {
     pro: { title: '专业版', description: '{{date}}到期' },
-    free: { title: '免费版', description: '升级解锁 AI 导入、同步与共享' },
+    free: { title: '免费版', description: '解锁 AI 导入和同步共享' },
     lapsed: { title: '专业版已到期', description: '同步已暂停，记录全部保留' },
     sessionExpired: { title: '登录已失效', description: '重新登录后可使用专业版' },
   },

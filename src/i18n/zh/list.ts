@@ -10,9 +10,9 @@ export const list = {
   csvFileHint: '从表格一次导入多条',
   emptyTitle: { buy: '还没有房源', rent: '还没有房源', car: '还没有车辆' },
   emptyMessage: {
-    buy: '记下看中的房子，按你的标准自动排名。',
-    rent: '记下看过的房子，通勤租金一比就清楚。',
-    car: '记下各家店的报价，算清落地价再决定。',
+    buy: '记下看中的房子，\n按你的标准自动排名。',
+    rent: '记下看过的房子，\n通勤租金一比就清楚。',
+    car: '记下各家店的报价，\n算清落地价再决定。',
   },
   unreadable_one: '有 {{count}} 条记录无法读取，已原样保留，其余记录不受影响。',
   unreadable_other: '有 {{count}} 条记录无法读取，已原样保留，其余记录不受影响。',

@@ -34,7 +34,6 @@ export const settings = {
     violet: '紫色',
     pink: '粉色',
     cyan: '青色',
-    lime: '嫩绿',
   },
   deleted: {
     hint: '删除的记录保留 {{days}} 天，之后连同照片一起清除。',
