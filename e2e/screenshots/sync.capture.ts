@@ -100,7 +100,10 @@ test('workspaces', async ({ page, t, capture }) => {
   await capture('sync-invite');
   await callAsPartner('/workspaces/join', { code });
   await pressButton(page, t('common.done'));
-  await page.getByText(t('sync.workspace.members', { count: 2 }), { exact: true }).waitFor();
+  await page
+    .getByText(t('sync.workspace.members', { count: 2 }), { exact: true })
+    .filter({ visible: true })
+    .waitFor();
   await capture('sync-detail-owner');
   await pressButton(page, t('common.back'));
 

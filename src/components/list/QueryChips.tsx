@@ -6,7 +6,7 @@ import Columns3 from 'lucide-react-native/icons/columns-3';
 import Heart from 'lucide-react-native/icons/heart';
 import Layers from 'lucide-react-native/icons/layers';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -45,6 +45,12 @@ export function QueryChips({ mode, query, onOpenFilter }: Props): ReactElement {
   const groupBy = useAppSelector(state => state.settings.groupBy);
   const [openMenu, setOpenMenu] = useState<'sort' | 'group' | null>(null);
 
+  // A filter's chip moves to the start of the row when it is applied.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: 0 });
+  }, [filters]);
+
   const isShortlistOnly = xor(filters.choices.status, ['shortlisted']).length === 0;
   const [activeKeys, inactiveKeys] = partition(
     MODE_FILTER_KEYS[mode].filter(key => key !== 'status' || !isShortlistOnly),
@@ -64,6 +70,7 @@ export function QueryChips({ mode, query, onOpenFilter }: Props): ReactElement {
   return (
     <>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -23,12 +23,7 @@ export function SummaryStrip({ figures }: Props): ReactElement {
     <View style={styles.strip}>
       {figures.map(({ label, quantity }, index) => (
         <View key={label} accessible style={[styles.cell, index > 0 && styles.dividedCell]}>
-          <AppText
-            variant="small"
-            color={colors.secondaryText}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <AppText variant="small" color={colors.secondaryText} isCentered>
             {label}
           </AppText>
           <Amount quantity={quantity ?? MISSING_QUANTITY} />
@@ -52,6 +47,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 1,
     paddingHorizontal: 4,
     paddingVertical: 8,
